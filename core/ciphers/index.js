@@ -1,0 +1,68 @@
+import { ALPHABET, toLetters } from '../text/alphabet';
+import { fitsLimit, joinMessage, splitMessage, TOO_LONG } from '../text/message';
+import { caesar } from './caesar';
+import { enigma } from './enigma';
+import { railFence } from './rail_fence';
+import { scytale } from './scytale';
+import { substitution } from './substitution';
+import { vigenere } from './vigenere';
+
+/** Every cipher by its id, in the order that the picker shows. */
+export const CIPHERS = { railFence, scytale, caesar, substitution, vigenere, enigma };
+
+export const MODES = ['encrypt', 'decrypt'];
+
+export const isCipher = (id) => Object.keys(CIPHERS).includes(id);
+
+/** Checks a key as typed. Gives the clean `{ key }`, or `{ error, field, detail }`. */
+export const readKey = (cipher, typedKey) => CIPHERS[cipher].readKey(typedKey ?? {});
+
+const isTypedValue = (value) => ['string', 'number'].includes(typeof value);
+
+/** Whether a key panel can show this value: a typed field may be half done, but a picked one cannot be. */
+export function isEditableKey(cipher, key) {
+    const { defaultKey, pickedFields = [] } = CIPHERS[cipher];
+    const hasShape = Object.entries(defaultKey).every(([field, example]) =>
+        (Array.isArray(example) ? [key?.[field]].flat() : [key?.[field]]).every(isTypedValue),
+    );
+    return hasShape && !pickedFields.includes(readKey(cipher, key).field);
+}
+
+/** A key as typed, with some of its fields changed. */
+export function editKey(cipher, typedKey, changes) {
+    const edited = { ...typedKey, ...changes };
+    return CIPHERS[cipher].afterEdit?.(edited, changes) ?? edited;
+}
+
+/** Encrypts or decrypts. Bad input gives a blank output and the reason. */
+export function applyCipher({ cipher, mode, key: typedKey, text, settings }) {
+    if (!isCipher(cipher)) return { output: '', error: `Unknown cipher: ${cipher}` };
+    if (!MODES.includes(mode)) return { output: '', error: `Unknown mode: ${mode}` };
+    const { key, error } = readKey(cipher, typedKey);
+    if (error) return { output: '', error };
+    if (!fitsLimit(text)) return { output: '', error: TOO_LONG };
+
+    const { run, movesLetters } = CIPHERS[cipher];
+    const { letters, cases, gaps } = splitMessage(text);
+    const message = {
+        letters: run(letters, key, mode),
+        cases: movesLetters ? run(cases, key, mode) : cases,
+        gaps,
+    };
+    return { output: joinMessage(message, settings), error: null };
+}
+
+// A few texts, such as AB on a scytale, are changed by no key at all.
+const MOST_DRAWS = 32;
+
+/** A random key that changes the text, where any key can. */
+export function randomKey(cipher, random, text = '') {
+    const { letters } = splitMessage(text);
+    const sample = letters.length > 0 ? letters.subarray(0, 1000) : toLetters(ALPHABET);
+    const changesText = (key) => CIPHERS[cipher].run(sample, key, 'encrypt').some((c, i) => c !== sample[i]);
+    let key;
+    let draws = 0;
+    do key = CIPHERS[cipher].randomKey(random, letters.length);
+    while (!changesText(key) && ++draws < MOST_DRAWS);
+    return key;
+}
