@@ -1,0 +1,43 @@
+import { StyleSheet } from 'react-native';
+import { Button } from 'react-native-paper';
+
+import { CONTROL_RADIUS, TOUCH_SIZE, usePalette } from '../theme';
+import { Icon } from './icon';
+import { Tappable } from './tappable';
+
+/** `kind` is 'main', 'outlined', 'quiet' or 'danger'. `spoken` replaces the label for screen readers. */
+export function ActionButton({ label, spoken = label, kind = 'outlined', style, ...props }) {
+    const { dangerFill, onDangerFill } = usePalette();
+    const look = {
+        main: { mode: 'contained' },
+        outlined: { mode: 'outlined' },
+        quiet: { mode: 'text' },
+        danger: { mode: 'contained', buttonColor: dangerFill, textColor: onDangerFill },
+    }[kind];
+    return (
+        <Button
+            accessibilityLabel={spoken}
+            style={[styles.button, style]}
+            contentStyle={styles.content}
+            {...look}
+            {...props}
+        >
+            {label}
+        </Button>
+    );
+}
+
+export function IconButton({ icon, label, tone = 'text', style, ...props }) {
+    const palette = usePalette();
+    return (
+        <Tappable aria-label={label} style={[styles.iconButton, style]} {...props}>
+            <Icon name={icon} color={palette[tone]} size={24} />
+        </Tappable>
+    );
+}
+
+const styles = StyleSheet.create({
+    button: { borderRadius: CONTROL_RADIUS, maxWidth: '100%' },
+    content: { minHeight: TOUCH_SIZE },
+    iconButton: { alignItems: 'center', borderRadius: CONTROL_RADIUS },
+});

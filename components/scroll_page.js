@@ -1,0 +1,60 @@
+import { createContext, useCallback, useRef } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { COLUMN, GAP, SMALL_GAP } from '../theme';
+
+/** A field calls this with its view while it has the focus, and with null after. */
+export const KeepInView = createContext(() => {});
+
+/** A scrolling column of cards that keeps the field in use on screen when the keyboard takes its room. */
+export function ScrollPage({ children, reachesBottom = true }) {
+    const { bottom } = useSafeAreaInsets();
+    const scroller = useRef(null);
+    const content = useRef(null);
+    const view = useRef({ top: 0, height: 0, field: null });
+
+    const reveal = useCallback(() => {
+        view.current.field?.measureLayout(content.current, (_x, fieldTop, _width, fieldHeight) => {
+            const { top, height } = view.current;
+            const showingBottom = Math.max(top, fieldTop + fieldHeight + SMALL_GAP - height);
+            const y = Math.max(0, Math.min(showingBottom, fieldTop - SMALL_GAP));
+            if (y !== top) scroller.current?.scrollTo({ y });
+        });
+    }, []);
+
+    const keepInView = useCallback(
+        (field) => {
+            view.current.field = field;
+            reveal();
+        },
+        [reveal],
+    );
+
+    function handleLayout({ nativeEvent }) {
+        view.current.height = nativeEvent.layout.height;
+        reveal();
+    }
+
+    return (
+        <ScrollView
+            ref={scroller}
+            keyboardShouldPersistTaps="handled"
+            scrollEventThrottle={32}
+            onScroll={({ nativeEvent }) => (view.current.top = nativeEvent.contentOffset.y)}
+            onLayout={handleLayout}
+        >
+            <View
+                ref={content}
+                collapsable={false}
+                style={[styles.column, reachesBottom && { marginBottom: bottom }]}
+            >
+                <KeepInView value={keepInView}>{children}</KeepInView>
+            </View>
+        </ScrollView>
+    );
+}
+
+const styles = StyleSheet.create({
+    column: { ...COLUMN, padding: GAP, paddingTop: SMALL_GAP, gap: GAP },
+});

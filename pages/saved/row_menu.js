@@ -1,0 +1,70 @@
+import { MenuView } from '@react-native-menu/menu';
+import { useState } from 'react';
+import { Platform, StyleSheet, UIManager, View } from 'react-native';
+import { Menu, useTheme } from 'react-native-paper';
+
+import { IconButton } from '../../components/buttons';
+
+// The browser and Expo Go have no native menu view.
+const hasNativeMenu = () => Platform.OS !== 'web' && UIManager.hasViewManagerConfig('MenuView');
+
+// A row that handles the long press, even by doing nothing, does not also take it for a tap.
+const leaveToNativeMenu = () => {};
+
+/**
+ * Offers `actions` on a long press of the row, and from a button for those who use no gestures.
+ * `children` draws the row, given its `onLongPress`.
+ */
+export function RowMenu({ label, actions, children }) {
+    const { dark } = useTheme();
+    const [isOpen, setOpen] = useState(false);
+    const open = () => setOpen(true);
+    const close = () => setOpen(false);
+    const button = <IconButton icon="dots-vertical" tone="muted" label={label} onPress={open} />;
+
+    return (
+        <>
+            {hasNativeMenu() ? (
+                <MenuView
+                    testID="native-menu"
+                    shouldOpenOnLongPress
+                    themeVariant={dark ? 'dark' : 'light'}
+                    actions={actions.map(({ title, destructive }) => ({
+                        id: title,
+                        title,
+                        attributes: { destructive },
+                    }))}
+                    onPressAction={({ nativeEvent }) =>
+                        actions.find(({ title }) => title === nativeEvent.event).run()
+                    }
+                    style={styles.row}
+                >
+                    {children(leaveToNativeMenu)}
+                </MenuView>
+            ) : (
+                <View style={styles.row}>{children(open)}</View>
+            )}
+            {isOpen ? (
+                <Menu visible anchor={button} onDismiss={close}>
+                    {actions.map(({ title, icon, run }) => (
+                        <Menu.Item
+                            key={title}
+                            title={title}
+                            leadingIcon={icon}
+                            onPress={() => {
+                                close();
+                                run();
+                            }}
+                        />
+                    ))}
+                </Menu>
+            ) : (
+                button
+            )}
+        </>
+    );
+}
+
+const styles = StyleSheet.create({
+    row: { flex: 1 },
+});
