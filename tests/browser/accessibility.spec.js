@@ -1,0 +1,81 @@
+import { AxeBuilder } from '@axe-core/playwright';
+
+import { ENGLISH } from '../support/samples';
+import { expect, test } from './app';
+
+const CONTROLS =
+    'button, input, textarea, [role=button], [role=radio], [role=tab], [role=switch], [role=menuitem]';
+
+async function findFaults(page) {
+    const { violations } = await new AxeBuilder({ page }).analyze();
+    const small = await page.locator(CONTROLS).evaluateAll((controls) =>
+        controls
+            .filter(
+                (control) =>
+                    control.checkVisibility({ visibilityProperty: true }) &&
+                    !control.closest('[aria-hidden=true]'),
+            )
+            .filter((control) => control.offsetWidth < 44 || control.offsetHeight < 44)
+            .map((control) => `small target: ${control.ariaLabel ?? control.textContent}`),
+    );
+    const serious = violations.filter(({ impact }) => ['serious', 'critical'].includes(impact));
+    return [...serious.map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)}`), ...small];
+}
+
+// Polled, since colours and sizes are not final while something fades in.
+const audit = (page, screen) => expect.poll(() => findFaults(page), { message: screen }).toEqual([]);
+
+for (const colorScheme of ['light', 'dark']) {
+    test.describe(colorScheme, () => {
+        test.use({ colorScheme, viewport: { width: 320, height: 568 } });
+
+        test('Cipher', async ({ app, page }) => {
+            await audit(page, 'empty');
+            await app.type('Input', ENGLISH);
+            await app.press('radio', 'Decrypt');
+            for (const cipher of ['Caesar', 'Substitution', 'Rail Fence', 'Scytale', 'Vigenère', 'Enigma']) {
+                await app.press('radio', cipher);
+                if (['Caesar', 'Substitution'].includes(cipher)) {
+                    await app.press('button', 'Solve without key');
+                    await app.sees('Key found. The output reads as English.');
+                }
+                await audit(page, cipher);
+            }
+            await app.type('Plugboard pairs', 'AB AC');
+            await app.press('button', 'Clear Input');
+            await audit(page, 'an error and a notice');
+            await app.press('button', 'Left ring: A · 01');
+            await audit(page, 'ring picker');
+        });
+
+        test('Analysis and Tools', async ({ app, page }) => {
+            await app.press('tab', 'Analysis');
+            await audit(page, 'empty');
+            await app.type('Text to analyse', `Xqzj wjrds ${ENGLISH}${ENGLISH}`);
+            for (const section of ['Letters', 'N-grams', 'Words', 'Repeats', 'Coincidence', 'Fitness']) {
+                await app.press('radio', section);
+                await audit(page, section);
+            }
+            await app.sees('Weakest quadgrams');
+            await audit(page, 'Fitness, loaded');
+            await app.press('tab', 'Tools');
+            await app.press('button', 'Generate');
+            await audit(page, 'Tools');
+        });
+
+        test('Saved and Settings', async ({ app, page }) => {
+            await app.type('Input', 'Hello');
+            await app.saveAs('Test');
+            await audit(page, 'Saved');
+            await app.press('button', 'More actions for Test');
+            await audit(page, 'menu');
+            await app.press('menuitem', 'Rename');
+            await audit(page, 'sheet');
+            await app.press('button', 'Cancel');
+            await app.press('button', 'Settings');
+            await audit(page, 'Settings');
+            await app.press('button', 'Delete all saved items');
+            await audit(page, 'confirm dialog');
+        });
+    });
+}

@@ -1,0 +1,90 @@
+import { seededRandom } from '../support/samples';
+import { drive, expect, test } from './app';
+
+test('a reload in the middle of typing loses nothing', async ({ app, page }) => {
+    await app.press('radio', 'Vigenère');
+    await app.control('textbox', 'Input').pressSequentially('the very last key');
+    await page.reload();
+    await expect(app.control('textbox', 'Input')).toHaveValue('the very last key');
+    await expect(app.control('radio', 'Vigenère')).toBeChecked();
+    await expect(page.getByText(/Nothing is being saved/)).toHaveCount(0);
+});
+
+test('the draft is in the database for the next tab', async ({ app, page, context }) => {
+    await app.type('Input', 'Grüße 😀');
+    // A save queues behind the draft's own write.
+    await app.saveAs('Marker');
+    await page.close();
+    const next = drive(await context.newPage());
+    await next.open();
+    await expect(next.control('textbox', 'Input')).toHaveValue('Grüße 😀');
+});
+
+test('a second tab enciphers, says that it saves nothing, and harms nothing', async ({
+    app,
+    page,
+    context,
+}) => {
+    await app.type('Input', 'first');
+    await app.saveAs('Kept');
+    const second = drive(await context.newPage());
+    await second.open();
+    await expect(second.page.getByRole('alert')).toContainText('Nothing is being saved');
+    await second.type('Input', 'abc');
+    await expect(second.output).toHaveText('def');
+    await second.page.close();
+    await page.reload();
+    await expect(app.control('textbox', 'Input')).toHaveValue('first');
+    await app.press('tab', 'Saved');
+    await app.sees('Kept');
+});
+
+test('a 200,000-character paste is refused whole', async ({ app, page }) => {
+    await app.type('Input', 'keep me');
+    await page.keyboard.insertText('word '.repeat(40000));
+    await expect(page.getByRole('alert')).toContainText('at most 20,000 characters');
+    await expect(app.control('textbox', 'Input')).toHaveValue('keep me');
+});
+
+test('reference data that fails to load is named, and can be tried again', async ({ app, page }) => {
+    await page.route('**/*.js', (route) => route.abort());
+    await app.press('radio', 'Decrypt');
+    await app.type('Input', 'Uryyb gurer');
+    await app.press('button', 'Solve without key');
+    await expect(page.getByRole('alert')).toContainText('reference data could not be loaded');
+    await expect(app.output).toHaveText('Rovvy drobo');
+    await page.unroute('**/*.js');
+    await app.press('button', 'Solve without key');
+    await expect(app.output).toHaveText('Hello there');
+});
+
+test('start-up loads no reference data', async ({ app, page }) => {
+    await app.type('Input', 'abc');
+    await expect(app.output).toHaveText('def');
+    const urls = await page.evaluate(() => performance.getEntriesByType('resource').map(({ name }) => name));
+    const scripts = await Promise.all(
+        urls.filter((url) => url.endsWith('.js')).map(async (url) => (await page.request.get(url)).text()),
+    );
+    expect(scripts.length).toBeGreaterThan(0);
+    expect(scripts.some((code) => /\bTION"?:-|THE OF /.test(code))).toBe(false);
+});
+
+test('Cancel works in the middle of a solve', async ({ app, page }) => {
+    await app.press('radio', 'Substitution');
+    await app.press('radio', 'Decrypt');
+    await app.type('Input', seededRandom(1).letters(300));
+    // Holds the solver at a pause once it shows progress, so that it cannot finish before the click.
+    await page.evaluate(() => {
+        const { setTimeout: schedule } = window;
+        window.setTimeout = (task, ms) =>
+            ms === 0 && /Restart \d/.test(document.body.textContent)
+                ? (window.resume = task)
+                : schedule(task, ms);
+    });
+    await app.press('button', 'Solve without key');
+    await expect(page.getByText(/^Restart \d+ of 20$/)).toBeVisible();
+    await app.press('button', 'Cancel');
+    await page.evaluate(() => window.resume?.());
+    await app.sees('Cancelled. The key is unchanged.');
+    await expect(app.control('textbox', 'Cipher alphabet')).toHaveValue('QWERTYUIOPASDFGHJKLZXCVBNM');
+});

@@ -1,0 +1,67 @@
+import { createScorer, loadScorer } from '../../core';
+import { explainFitness, TYPICAL } from '../../core/fitness/explain';
+import { createReader, packNumber } from '../../core/fitness/packing';
+import { loadOnce } from '../../core/load_once';
+import { ALPHABET_KEY, encrypt, ENGLISH, seededRandom } from '../support/samples';
+
+describe('on a tiny table', () => {
+    const scorer = createScorer({ TION: -2.5, IONS: -3.5, ONSX: -6.1 });
+
+    test.each([
+        ['Ti-ón s', { total: -6, count: 2, perQuadgram: -3, label: 'English-like' }],
+        ['TIONQ', { total: -13.5, count: 2, perQuadgram: -6.75, label: 'random-like' }],
+        ['TIO', { total: 0, count: 0, perQuadgram: null, label: null }],
+    ])('scores %j', (text, expected) => expect(scorer.score(text)).toEqual(expected));
+
+    test('lists the weakest and the unseen quadgrams', () => {
+        const { weakest, unseen, unseenCount } = explainFitness('tions xz', scorer);
+        expect(weakest.map(({ quadgram }) => quadgram)).toEqual(['ONSX', 'IONS', 'TION']);
+        expect({ unseen, unseenCount }).toEqual({
+            unseen: [{ quadgram: 'NSXZ', score: -11, count: 1 }],
+            unseenCount: 1,
+        });
+    });
+});
+
+describe('on the bundled table', () => {
+    let scorer;
+    beforeAll(async () => (scorer = await loadScorer()));
+
+    test('loads once', async () => expect(await loadScorer()).toBe(scorer));
+
+    test('tells English from its ciphertext', () => {
+        expect(scorer.score(ENGLISH).label).toBe('English-like');
+        expect(scorer.score(encrypt('substitution', ALPHABET_KEY, ENGLISH)).label).toBe('random-like');
+    });
+
+    test('has the ends of the scale where English and random letters score', () => {
+        expect(Math.abs(scorer.score(ENGLISH).perQuadgram - TYPICAL.english)).toBeLessThan(0.15);
+        expect(scorer.score(seededRandom(3).letters(20000)).perQuadgram).toBeCloseTo(TYPICAL.random, 1);
+    });
+
+    test('marks the stretch around a wrong letter, and keeps the text whole', () => {
+        const text = '“We were all there in the morqing, and they were not.”';
+        const runs = explainFitness(text, scorer).stretches(0, 100);
+        expect(runs.map((run) => run.before + run.text + run.after).join('')).toBe(text);
+        expect(runs.filter(({ strength }) => strength === 'veryWeak').map((run) => run.text)).toEqual([
+            expect.stringContaining('q'),
+        ]);
+        expect(runs[0]).toMatchObject({
+            strength: 'good',
+            text: expect.stringContaining('We were all there'),
+        });
+    });
+});
+
+test('packed numbers read back', () => {
+    const numbers = [0, 45, 46, 2115, 2116, 531440];
+    expect(numbers.map(createReader(numbers.map(packNumber).join('')).number)).toEqual(numbers);
+});
+
+test('a failed load is tried again', async () => {
+    const load = loadOnce(
+        jest.fn().mockRejectedValueOnce(new Error('unreadable')).mockResolvedValue('table'),
+    );
+    await expect(load()).rejects.toThrow('unreadable');
+    await expect(load()).resolves.toBe('table');
+});

@@ -1,0 +1,129 @@
+import { readFileSync } from 'node:fs';
+
+import { createMemoryStorage } from '../../storage/memory_storage';
+import { openSqliteStorage } from '../../storage/sqlite_storage';
+import RELEASE_1 from '../fixtures/release_1.json';
+import { disk, fillDisk, insertDisk, query } from '../support/sqlite_on_sql_js';
+
+const item = (id, createdAt, changes) => ({
+    id,
+    title: `Item ${id}`,
+    cipher: 'caesar',
+    mode: 'encrypt',
+    inputText: 'abc',
+    outputText: 'def',
+    keyJson: '{"shift":3}',
+    createdAt,
+    updatedAt: createdAt,
+    ...changes,
+});
+
+beforeEach(() => insertDisk());
+
+describe.each([
+    ['SQLite', openSqliteStorage],
+    ['memory', createMemoryStorage],
+])('%s storage', (_, open) => {
+    let storage;
+    beforeEach(async () => (storage = await open()));
+    const ids = async () => (await storage.list()).map(({ id }) => id);
+
+    test('starts empty', async () => {
+        expect(
+            await Promise.all([
+                storage.list(),
+                storage.load('a'),
+                storage.loadDraft(),
+                storage.loadSettings(),
+            ]),
+        ).toEqual([[], null, null, null]);
+    });
+
+    test('lists newest first, also within one millisecond', async () => {
+        for (const saved of [item('z', 2), item('b', 1), item('a', 2)]) await storage.save(saved);
+        expect(await ids()).toEqual(['a', 'z', 'b']);
+    });
+
+    test('keeps any text as it is, and lists only its opening', async () => {
+        const saved = item('a', 1, {
+            title: "'); DROP TABLE savedItems; --",
+            inputText: '007\r\n"й"',
+            outputText: '😀'.repeat(20000),
+        });
+        await storage.save(saved);
+        expect(await storage.load('a')).toEqual(saved);
+        expect(await storage.list()).toEqual([
+            {
+                id: 'a',
+                title: saved.title,
+                cipher: 'caesar',
+                mode: 'encrypt',
+                createdAt: 1,
+                preview: '😀'.repeat(120),
+            },
+        ]);
+    });
+
+    test('renames, removes and clears', async () => {
+        for (const saved of [item('a', 1), item('b', 2)]) await storage.save(saved);
+        await expect(storage.save(item('a', 3))).rejects.toThrow();
+        await storage.rename('a', 'New', 9);
+        await storage.remove('b');
+        expect(await storage.load('a')).toEqual(item('a', 1, { title: 'New', updatedAt: 9 }));
+        expect(await ids()).toEqual(['a']);
+        await storage.clear();
+        expect(await ids()).toEqual([]);
+    });
+
+    test('keeps one draft and one set of settings, which clear leaves alone', async () => {
+        const { draft, settings } = RELEASE_1;
+        await storage.saveDraft({ ...draft, inputText: 'earlier' });
+        await storage.saveDraft(draft);
+        await storage.saveSettings({ ...settings, groupFive: false });
+        await storage.saveSettings(settings);
+        await storage.clear();
+        expect([await storage.loadDraft(), await storage.loadSettings()]).toEqual([draft, settings]);
+    });
+});
+
+describe('SQLite alone', () => {
+    test('opens the database of release 1 whole', async () => {
+        await insertDisk(readFileSync('tests/fixtures/release_1.db'));
+        const storage = await openSqliteStorage();
+        const items = await Promise.all((await storage.list()).map(({ id }) => storage.load(id)));
+        expect({ items, draft: await storage.loadDraft(), settings: await storage.loadSettings() }).toEqual(
+            RELEASE_1,
+        );
+    });
+
+    test('keeps what follows a NUL', async () => {
+        const storage = await openSqliteStorage();
+        await storage.save(item('a', 1, { inputText: 'one\0two' }));
+        expect((await storage.load('a')).inputText).toBe('one\ufffdtwo');
+    });
+
+    test('lists through the index that holds the previews', async () => {
+        const storage = await openSqliteStorage();
+        const exec = jest.spyOn(disk.database, 'exec');
+        await storage.list();
+        expect(query(`EXPLAIN QUERY PLAN ${exec.mock.calls[0][0]}`)[0].detail).toMatch(
+            /INDEX savedItemsList/,
+        );
+    });
+
+    test('rejects a save on a full disk and keeps what it had', async () => {
+        const storage = await openSqliteStorage();
+        await storage.save(item('a', 1));
+        fillDisk();
+        await expect(storage.save(item('b', 2, { inputText: 'x'.repeat(20000) }))).rejects.toThrow(
+            'disk is full',
+        );
+        expect(await storage.list()).toHaveLength(1);
+    });
+
+    test('leaves a database from a later release untouched', async () => {
+        query('PRAGMA user_version = 99');
+        await expect(openSqliteStorage()).rejects.toThrow('later release');
+        expect(query('SELECT * FROM sqlite_master')).toEqual([]);
+    });
+});
