@@ -3,10 +3,19 @@ import { Pressable, StyleSheet } from 'react-native';
 import { TOUCH_SIZE } from '../theme';
 
 /** A button with any content: big enough for a thumb, and dimmed while pressed. */
-export function Tappable({ style, disabled, role = 'button', ...props }) {
+export function Tappable({ style, disabled, role = 'button', onPress, ...props }) {
+    // In a browser only the button role answers the space bar by itself.
+    function pressOnSpace(event) {
+        if (event.key !== ' ' || role === 'button') return;
+        event.preventDefault();
+        onPress();
+    }
+
     return (
         <Pressable
             role={role}
+            onPress={onPress}
+            onKeyDown={pressOnSpace}
             disabled={disabled}
             style={({ pressed }) => [
                 styles.target,

@@ -3,6 +3,7 @@ import { withBreaks } from '../fitness/quadgram_index';
 import { countLetters, toLetters } from '../text/alphabet';
 import { excerptOf } from './ciphertext';
 import { createClimber, FEWEST_LETTERS } from './climber';
+import { ENGLISH_COST } from './verdict';
 import { judgeSpaced, judgeUnspaced } from './word_judge';
 
 export const MOST_RESTARTS = 20;
@@ -95,9 +96,12 @@ export function* searchKeys(ciphertext, context) {
     let best = { cost: Infinity, total: Infinity };
     let agreeing = 0;
     const isSettled = () => isConvincing(best.cost, letterCount);
+    // Restarts can agree on a wrong key, so their word counts only for one that reads as English.
+    const isAgreed = () =>
+        isSettled() ? agreeing >= 3 : agreeing >= 5 && best.cost < ENGLISH_COST * letterCount;
     const isHopeful = ({ bestTotal }) => (bestTotal ?? 0) < best.total + HOPELESS_LAG * letterCount;
 
-    while (progress.restarts < MOST_RESTARTS && agreeing < (isSettled() ? 3 : 5)) {
+    while (progress.restarts < MOST_RESTARTS && !isAgreed()) {
         const hopeful = isSettled() ? [best.reading] : readings.filter(isHopeful);
         const reading = hopeful[progress.restarts % hopeful.length];
         reading.climber ??= yield* climberFor(text, reading.trustsBreaks, context);

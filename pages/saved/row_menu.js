@@ -46,17 +46,19 @@ export function RowMenu({ label, actions, children }) {
             )}
             {isOpen ? (
                 <Menu visible anchor={button} onDismiss={close}>
-                    {actions.map(({ title, icon, run }) => (
-                        <Menu.Item
-                            key={title}
-                            title={title}
-                            leadingIcon={icon}
-                            onPress={() => {
-                                close();
-                                run();
-                            }}
-                        />
-                    ))}
+                    <View role="menu" aria-label={label}>
+                        {actions.map(({ title, icon, run }) => (
+                            <Menu.Item
+                                key={title}
+                                title={title}
+                                leadingIcon={icon}
+                                onPress={() => {
+                                    close();
+                                    run();
+                                }}
+                            />
+                        ))}
+                    </View>
                 </Menu>
             ) : (
                 button
