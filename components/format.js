@@ -1,7 +1,8 @@
 /** Stands where a figure cannot be worked out. */
 export const NO_VALUE = '–';
 
-export const formatCount = (count) => count.toLocaleString('en-US');
+/** Not `toLocaleString`, which on Android calls into Java for every table cell. */
+export const formatCount = (count) => String(count).replace(/\B(?=(\d{3})+$)/g, ',');
 
 /** With a true minus sign, and a dash for no value. */
 export const formatDecimal = (value, digits) =>

@@ -66,7 +66,8 @@ function keepWritten(writtenDraft) {
  */
 export async function startPersistence(openStorage) {
     const { storage = null, draftRow, settingsRow } = await readStored(openStorage).catch(() => ({}));
-    const guardedRow = takeGuardedDraft();
+    // A browser that blocks site data refuses this too.
+    const guardedRow = await takeGuardedDraft().catch(() => null);
     const draft = readDraftRow(guardedRow ?? draftRow);
     const settings = readSettingsRow(settingsRow);
     useDraft.setState(draft.value);

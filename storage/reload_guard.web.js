@@ -9,7 +9,7 @@ export function guardAgainstReload(readUnwritten) {
     return () => removeEventListener('pagehide', stash);
 }
 
-export function takeGuardedDraft() {
+export async function takeGuardedDraft() {
     const row = JSON.parse(sessionStorage.getItem(KEY));
     sessionStorage.removeItem(KEY);
     return row;

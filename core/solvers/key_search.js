@@ -96,7 +96,7 @@ export function* searchKeys(ciphertext, context) {
     let best = { cost: Infinity, total: Infinity };
     let agreeing = 0;
     const isSettled = () => isConvincing(best.cost, letterCount);
-    // Restarts can agree on a wrong key, so their word counts only for one that reads as English.
+    // Restarts can agree on a wrong key, so agreement counts only for one that reads as English.
     const isAgreed = () =>
         isSettled() ? agreeing >= 3 : agreeing >= 5 && best.cost < ENGLISH_COST * letterCount;
     const isHopeful = ({ bestTotal }) => (bestTotal ?? 0) < best.total + HOPELESS_LAG * letterCount;

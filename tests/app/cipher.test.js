@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { getRandomValues } from 'expo-crypto';
 

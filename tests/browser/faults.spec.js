@@ -88,3 +88,14 @@ test('Cancel works in the middle of a solve', async ({ app, page }) => {
     await app.sees('Cancelled. The key is unchanged.');
     await expect(app.control('textbox', 'Cipher alphabet')).toHaveValue('QWERTYUIOPASDFGHJKLZXCVBNM');
 });
+
+test('the app starts in a browser that blocks session storage', async ({ app, page }) => {
+    await page.addInitScript(() => {
+        Storage.prototype.getItem = () => {
+            throw new DOMException('Access is denied', 'SecurityError');
+        };
+    });
+    await app.open();
+    await app.type('Input', 'abc');
+    await expect(app.output).toHaveText('def');
+});
