@@ -5,6 +5,9 @@ import { CONTROL_RADIUS, TOUCH_SIZE, usePalette } from '../theme';
 import { Icon } from './icon';
 import { Tappable } from './tappable';
 
+// Paper keeps a button's label on one line, and the longest must still fit a small phone.
+const LARGEST_LABEL_SCALE = 1.5;
+
 /** `kind` is 'main', 'outlined', 'quiet' or 'danger'. `spoken` replaces the label for screen readers. */
 export function ActionButton({ label, spoken = label, kind = 'outlined', style, ...props }) {
     const { dangerFill, onDangerFill } = usePalette();
@@ -19,6 +22,8 @@ export function ActionButton({ label, spoken = label, kind = 'outlined', style, 
             accessibilityLabel={spoken}
             style={[styles.button, style]}
             contentStyle={styles.content}
+            labelStyle={!props.compact && !props.icon && styles.label}
+            maxFontSizeMultiplier={LARGEST_LABEL_SCALE}
             {...look}
             {...props}
         >
@@ -39,5 +44,6 @@ export function IconButton({ icon, label, tone = 'text', style, ...props }) {
 const styles = StyleSheet.create({
     button: { borderRadius: CONTROL_RADIUS, maxWidth: '100%' },
     content: { minHeight: TOUCH_SIZE },
+    label: { marginHorizontal: 12 },
     iconButton: { alignItems: 'center', borderRadius: CONTROL_RADIUS },
 });

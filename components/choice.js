@@ -41,7 +41,11 @@ export function Choice({
                                 onPress={() => onChange(option.value)}
                                 style={[styles.option, ground, isChosen && styles.chosen]}
                             >
-                                <AppText kind="label" tone={isChosen ? 'onAccent' : 'text'}>
+                                <AppText
+                                    kind="label"
+                                    tone={isChosen ? 'onAccent' : 'text'}
+                                    style={styles.text}
+                                >
                                     {option.label}
                                 </AppText>
                             </Tappable>
@@ -59,7 +63,8 @@ export const optionsFrom = (labels) => Object.entries(labels).map(([value, label
 const useStyles = themedStyles((palette) => ({
     field: { gap: 6 },
     options: { flexDirection: 'row', flexWrap: 'wrap', gap: SMALL_GAP },
-    slot: { flexGrow: 1 },
+    slot: { flexGrow: 1, maxWidth: '100%' },
+    text: { textAlign: 'center' },
     option: { alignItems: 'center', paddingHorizontal: 6, borderRadius: CONTROL_RADIUS },
     joined: { gap: 0, borderRadius: CONTROL_RADIUS },
     onCard: { backgroundColor: palette.page },

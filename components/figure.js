@@ -15,5 +15,5 @@ export function Figure({ label, value, tone, ...props }) {
 }
 
 const styles = StyleSheet.create({
-    figure: { flexGrow: 1, flexShrink: 1 },
+    figure: { flexGrow: 1, flexShrink: 1, marginRight: 6 },
 });

@@ -1,6 +1,6 @@
 import { toLetters } from '../text/alphabet';
 import { capitalsOf } from '../text/message';
-import { QUADGRAM_SLOTS, TRIGRAM_SLOTS } from './quadgram_index';
+import { QUADGRAM_SLOTS } from './quadgram_index';
 
 /** The log10 probability given to a quadgram that the table has never seen. */
 export const FLOOR = -11;
@@ -27,12 +27,17 @@ const AS_WRITTEN = Uint8Array.from({ length: 26 }, (_, letter) => letter);
 
 function sumScores(lookup, letters, mapping) {
     const count = letters.length;
-    const trigramSlots = TRIGRAM_SLOTS;
-    let index = (mapping[letters[0]] * 27 + mapping[letters[1]]) * 27 + mapping[letters[2]];
+    // The indexes of the last one, two and three letters. Keeping them spares a remainder, which is slow on Hermes.
+    let one = mapping[letters[2]];
+    let two = mapping[letters[1]] * 27 + one;
+    let three = mapping[letters[0]] * 27 * 27 + two;
     let sum = 0;
     for (let i = 3; i < count; i++) {
-        index = (index % trigramSlots) * 27 + mapping[letters[i]];
-        sum += lookup[index];
+        const letter = mapping[letters[i]];
+        sum += lookup[three * 27 + letter];
+        three = two * 27 + letter;
+        two = one * 27 + letter;
+        one = letter;
     }
     return sum;
 }

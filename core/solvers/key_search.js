@@ -10,7 +10,7 @@ export const MOST_RESTARTS = 20;
 
 // All figures were set by trial on texts that are neither in the reference data nor in the benchmark.
 const WAVE = { swaps: 10000, hot: 21, cold: 13 };
-const REFINEMENT = { swaps: 6000, hot: 11, cold: 8 };
+const REFINEMENT = { swaps: 10000, hot: 11, cold: 8 };
 // Word breaks make the landscape steeper.
 const SPACED_HEAT = 1.3;
 

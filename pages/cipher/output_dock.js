@@ -40,7 +40,7 @@ export function OutputDock({ pageHeight }) {
     const line = LINE_HEIGHT * fontScale;
     const lines = Math.max(
         1,
-        Math.round((pageHeight * SHARE_OF_PAGE[isExpanded ? 'expanded' : 'resting']) / line),
+        Math.floor((pageHeight * SHARE_OF_PAGE[isExpanded ? 'expanded' : 'resting']) / line),
     );
     const isBlank = output === '';
 

@@ -65,12 +65,7 @@ export function SolveCard() {
             {run.state === 'running' ? (
                 <Progress {...run} />
             ) : (
-                <ActionButton
-                    kind="main"
-                    icon="lock-open-variant-outline"
-                    label="Solve without key"
-                    onPress={solveWithoutKey}
-                />
+                <ActionButton kind="main" label="Solve without key" onPress={solveWithoutKey} />
             )}
             {run.state === 'failed' && <Message text={run.error} />}
             {run.state === 'cancelled' && <Message tone="muted" text="Cancelled. The key is unchanged." />}

@@ -1,14 +1,20 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Row } from '../../components/row';
 import { TextField } from '../../components/text_field';
 
 /** Number fields side by side. Each of `fields` is a TextField's props. */
 export function FieldRow({ fields }) {
+    const width = { flexBasis: 120 * useWindowDimensions().fontScale };
     return (
         <Row style={styles.row}>
             {fields.map((field) => (
-                <TextField key={field.label} style={styles.field} textStyle={styles.number} {...field} />
+                <TextField
+                    key={field.label}
+                    style={[styles.field, width]}
+                    textStyle={styles.number}
+                    {...field}
+                />
             ))}
         </Row>
     );
@@ -16,6 +22,6 @@ export function FieldRow({ fields }) {
 
 const styles = StyleSheet.create({
     row: { alignItems: 'flex-start', rowGap: 12 },
-    field: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
+    field: { flexGrow: 1, flexShrink: 1 },
     number: { letterSpacing: 0 },
 });
