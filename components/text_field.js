@@ -70,6 +70,8 @@ export function TextField({
                     spellCheck={false}
                     keyboardAppearance={dark ? 'dark' : 'light'}
                     disableFullscreenUI
+                    // A browser that must guess the direction rescans a long text at every key.
+                    dir={keypad === 'title' ? 'auto' : 'ltr'}
                     style={[styles.box, boxStyle]}
                     outlineStyle={styles.outline}
                     contentStyle={[styles.text, keypad !== 'title' && CIPHER_TYPE, textStyle]}
