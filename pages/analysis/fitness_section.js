@@ -1,5 +1,4 @@
 import { useEffect } from 'react';
-import { ActivityIndicator } from 'react-native-paper';
 
 import { AppText } from '../../components/app_text';
 import { ActionButton } from '../../components/buttons';
@@ -7,6 +6,7 @@ import { Figure } from '../../components/figure';
 import { FitnessFigures } from '../../components/fitness_figures';
 import { formatCount, formatDecimal, NO_VALUE } from '../../components/format';
 import { Message } from '../../components/message';
+import { Spinner } from '../../components/spinner';
 import { explainFitness, RELIABLE_LETTERS } from '../../core/fitness/explain';
 import { FLOOR } from '../../core/fitness/scorer';
 import { requestScorer, useScorer } from '../../state/scorer';
@@ -70,6 +70,6 @@ export function FitnessSection({ text }) {
             </>
         );
     }
-    if (!scorer) return <ActivityIndicator aria-label="Loading the English reference data" />;
+    if (!scorer) return <Spinner label="Loading the English reference data" />;
     return <Explanation fitness={explainFitness(text, scorer)} />;
 }

@@ -1,5 +1,4 @@
 import { StyleSheet } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
 
 import { AppText } from '../../components/app_text';
 import { ActionButton } from '../../components/buttons';
@@ -7,6 +6,7 @@ import { Card } from '../../components/card';
 import { FitnessFigures } from '../../components/fitness_figures';
 import { Message } from '../../components/message';
 import { Row } from '../../components/row';
+import { Spinner } from '../../components/spinner';
 import { cancelSolving, solveWithoutKey, useSolverRun } from '../../state/solver_run';
 import { ShiftCandidates } from './shift_candidates';
 
@@ -27,7 +27,7 @@ const VERDICTS = {
 function Progress({ restarts, mostRestarts }) {
     return (
         <Row>
-            <ActivityIndicator aria-label="Solving" size={22} />
+            <Spinner label="Solving" />
             <AppText style={styles.status}>
                 {mostRestarts
                     ? `Restart ${Math.min(restarts + 1, mostRestarts)} of ${mostRestarts}`

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect, useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ConfirmDialog } from '../../components/app_dialog';
 import { EmptyState } from '../../components/empty_state';
+import { Spinner } from '../../components/spinner';
 import { deleteItem, refreshSavedItems, useSavedItems } from '../../state/saved_items';
 import { showTab } from '../../state/tabs';
 import { COLUMN, GAP, SMALL_GAP } from '../../theme';
@@ -34,7 +34,7 @@ export function SavedPage() {
             />
         );
     }
-    if (!items) return <ActivityIndicator aria-label="Loading saved messages" style={styles.loading} />;
+    if (!items) return <Spinner label="Loading saved messages" style={styles.loading} />;
     if (items.length === 0) {
         const action = { label: 'Go to Cipher', onPress: () => showTab('cipher') };
         return (
@@ -52,6 +52,7 @@ export function SavedPage() {
             <FlatList
                 data={items}
                 windowSize={7}
+                maxToRenderPerBatch={2}
                 renderItem={({ item }) => <SavedRow item={item} onRename={rename} onDelete={setDoomed} />}
                 contentContainerStyle={[styles.list, { paddingBottom: GAP + bottom }]}
             />
