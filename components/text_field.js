@@ -2,7 +2,7 @@ import { useContext, useEffect, useRef, useState } from 'react';
 import { Platform, View } from 'react-native';
 import { TextInput, useTheme } from 'react-native-paper';
 
-import { acceptsText } from '../state/notices';
+import { acceptsText, withdrawUndo } from '../state/notices';
 import { CONTROL_RADIUS, SMALL_GAP, themedStyles } from '../theme';
 import { AppText, CIPHER_TYPE } from './app_text';
 import { Message } from './message';
@@ -50,6 +50,12 @@ export function TextField({
         return () => keepInView(null);
     }, [hasFocus, error, keepInView]);
 
+    function handleText(text) {
+        if (!acceptsText(text)) return;
+        withdrawUndo();
+        onChange(text);
+    }
+
     return (
         <View ref={field} collapsable={false} style={[styles.field, style]}>
             {showsLabel && <AppText kind="label">{label}</AppText>}
@@ -61,7 +67,7 @@ export function TextField({
                     aria-label={label}
                     aria-invalid={Boolean(error)}
                     value={String(value)}
-                    onChangeText={(text) => acceptsText(text) && onChange(text)}
+                    onChangeText={handleText}
                     onFocus={() => setHasFocus(true)}
                     onBlur={() => setHasFocus(false)}
                     error={Boolean(error)}

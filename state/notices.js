@@ -15,6 +15,11 @@ export const notifyError = (message) => notify(message, { isError: true });
 
 export const dismissNotice = () => useNotice.setState({ notice: null });
 
+/** Once something new is typed, an Undo from before would throw it away. */
+export function withdrawUndo() {
+    if (useNotice.getState().notice?.undo) dismissNotice();
+}
+
 /** Whether a text fits the limit. One that does not is refused whole, since a cut text deciphers wrongly. */
 export function acceptsText(text) {
     if (fitsLimit(text)) return true;

@@ -1,5 +1,5 @@
 /** How many rows a table shows. */
-export const TABLE_ROWS = 30;
+const TABLE_ROWS = 30;
 
 /** The first `limit` items in the order of `compare`, without sorting the thousands behind them. */
 export function topItems(items, compare, limit = TABLE_ROWS) {

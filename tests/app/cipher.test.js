@@ -1,4 +1,4 @@
-import { fireEvent } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { getRandomValues } from 'expo-crypto';
 
@@ -117,6 +117,13 @@ test('Clear can be undone', async () => {
     await press('button', 'Clear Input');
     await press('button', 'Undo');
     expect(output()).toBe('Привет zruog');
+});
+
+test('typing withdraws an Undo that would throw the new text away', async () => {
+    await type('Input', 'old');
+    await press('button', 'Clear Input');
+    await type('Input', 'new');
+    expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
 });
 
 test('a relaunch restores the settings, the text and each key as typed', async () => {
