@@ -59,6 +59,9 @@ export const CARD_RADIUS = 16;
 export const CONTROL_RADIUS = 12;
 export const TOUCH_SIZE = 44;
 
+/** How far large text may grow in the bars whose labels must share one line. */
+export const BAR_TEXT_SCALE = 1.3;
+
 /** Centres a screen's content on wide windows. */
 export const COLUMN = { width: '100%', maxWidth: 680, alignSelf: 'center' };
 

@@ -1,6 +1,7 @@
 import { ALPHABET } from '../text/alphabet';
 import { readCapitals } from '../typed_values';
 import { REFLECTORS, ROTORS, runMachine } from './enigma_machine';
+import { doubledLetters } from './key_fields';
 
 export const ROTOR_NAMES = Object.keys(ROTORS);
 export const REFLECTOR_NAMES = Object.keys(REFLECTORS);
@@ -25,7 +26,7 @@ function readPlugs(typed) {
     const letters = groups.join('');
     if (/[^A-Z]/.test(letters)) return { error: 'Plugs must be pairs of letters, such as AB CD' };
 
-    const doubled = [...ALPHABET].filter((letter) => letters.indexOf(letter) !== letters.lastIndexOf(letter));
+    const doubled = doubledLetters(letters);
     if (doubled.length > 0)
         return { error: 'Letter already plugged', detail: `Used twice: ${doubled.join(' ')}.` };
     if (letters.length > 2 * MAX_PLUGS) return { error: `The plugboard takes at most ${MAX_PLUGS} pairs` };

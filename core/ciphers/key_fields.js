@@ -1,4 +1,9 @@
+import { ALPHABET } from '../text/alphabet';
 import { readInteger } from '../typed_values';
+
+/** The letters that stand more than once in a field of capitals, in order. */
+export const doubledLetters = (capitals) =>
+    [...ALPHABET].filter((letter) => capitals.indexOf(letter) !== capitals.lastIndexOf(letter));
 
 /** Reads one numeric field of a key: `{ key }` with that field alone, or `{ error, field }`. */
 export function readNumberField(typedKey, field, limits) {

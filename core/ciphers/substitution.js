@@ -1,6 +1,7 @@
 import { ALPHABET, invert, toLetters } from '../text/alphabet';
 import { capitalsOf } from '../text/message';
 import { readCapitals } from '../typed_values';
+import { doubledLetters } from './key_fields';
 
 /** The keyword without its duplicates, then the rest of A–Z in order. */
 export const alphabetFromKeyword = (keyword) => [...new Set(capitalsOf(keyword) + ALPHABET)].join('');
@@ -8,7 +9,7 @@ export const alphabetFromKeyword = (keyword) => [...new Set(capitalsOf(keyword) 
 function describeFaults(alphabet) {
     const faults = {
         Missing: [...ALPHABET].filter((letter) => !alphabet.includes(letter)),
-        Doubled: [...ALPHABET].filter((letter) => alphabet.indexOf(letter) !== alphabet.lastIndexOf(letter)),
+        Doubled: doubledLetters(alphabet),
         'Not a letter': [...new Set(alphabet.replace(/[A-Z]/g, ''))]
             .slice(0, 5)
             .map((character) => (character.trim() ? `“${character}”` : 'space')),

@@ -1,11 +1,9 @@
+import { tally } from '../analysis/top_items';
 import { countLetters } from '../text/alphabet';
-import { dropInvisible } from '../text/fold';
-import { splitMessage } from '../text/message';
+import { isInsideWord, splitMessage } from '../text/message';
 
 const LONGEST_MEAN_WORD = 12;
 const PIECE_LETTERS = 32;
-
-const isInsideWord = (gap) => /^['‘’ʼ`´]?$/.test(dropInvisible(gap));
 
 function endsWhere(gaps, endsGroup) {
     const ends = [];
@@ -15,12 +13,8 @@ function endsWhere(gaps, endsGroup) {
 
 /** Blocks, such as groups of five, nearly all have the same length. Words never do. */
 function areBlocks(ends) {
-    const tally = new Map();
-    ends.forEach((end, i) => {
-        const length = end - (i === 0 ? 0 : ends[i - 1]);
-        tally.set(length, (tally.get(length) ?? 0) + 1);
-    });
-    return ends.length > 2 && Math.max(...tally.values()) >= 0.8 * (ends.length - 1);
+    const lengths = tally(ends.map((end, i) => end - (i === 0 ? 0 : ends[i - 1])));
+    return ends.length > 2 && Math.max(...lengths.values()) >= 0.8 * (ends.length - 1);
 }
 
 /** The letters of a ciphertext, and `wordEnds` unless its breaks are plainly not those between words. */

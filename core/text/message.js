@@ -61,10 +61,13 @@ export const capitalsOf = (text) =>
         .replace(/[^A-Za-z]+/g, '')
         .toUpperCase();
 
+const tidyWordMarks = (text) => dropInvisible(text).replace(/[‘’ʼ`´]/g, "'");
+
+/** Whether a gap between two letters leaves them in one word, as `wordsOf` sees it. */
+export const isInsideWord = (gap) => ['', "'"].includes(tidyWordMarks(gap));
+
 /** The text's words in capitals, with inner apostrophes kept and made straight. */
 export function wordsOf(text) {
-    const plain = dropInvisible(fold(text))
-        .replace(/[‘’ʼ`´]/g, "'")
-        .replace(/[^A-Za-z']+/g, ' ');
+    const plain = tidyWordMarks(fold(text)).replace(/[^A-Za-z']+/g, ' ');
     return plain.toUpperCase().match(/[A-Z]+(?:'[A-Z]+)*/g) ?? [];
 }

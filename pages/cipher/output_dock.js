@@ -7,19 +7,17 @@ import { AppText } from '../../components/app_text';
 import { Icon } from '../../components/icon';
 import { Tappable } from '../../components/tappable';
 import { copyOutput, presentOutput, swapOutput, useOutput } from '../../state/output';
-import { CARD_RADIUS, COLUMN, GAP, SMALL_GAP, themedStyles, usePalette } from '../../theme';
+import { BAR_TEXT_SCALE, CARD_RADIUS, COLUMN, GAP, SMALL_GAP, themedStyles, usePalette } from '../../theme';
 
 const LINE_HEIGHT = 24;
 const SHARE_OF_PAGE = { resting: 0.15, expanded: 0.62 };
-// The header shares one line among four buttons.
-const LARGEST_LABEL_SCALE = 1.3;
 
 function DockButton({ icon, label, ...props }) {
     const styles = useStyles();
     return (
         <Tappable aria-label={label} style={styles.button} {...props}>
             <Icon name={icon} color={usePalette().accent} size={20} />
-            <AppText kind="caption" tone="accent" maxFontSizeMultiplier={LARGEST_LABEL_SCALE}>
+            <AppText kind="caption" tone="accent" maxFontSizeMultiplier={BAR_TEXT_SCALE}>
                 {label}
             </AppText>
         </Tappable>
@@ -59,7 +57,7 @@ export function OutputDock({ pageHeight }) {
                     onPress={() => setExpanded(!isExpanded)}
                     style={styles.toggle}
                 >
-                    <AppText kind="heading" maxFontSizeMultiplier={LARGEST_LABEL_SCALE}>
+                    <AppText kind="heading" maxFontSizeMultiplier={BAR_TEXT_SCALE}>
                         Output
                     </AppText>
                     <Icon name={isExpanded ? 'chevron-down' : 'chevron-up'} color={palette.muted} />

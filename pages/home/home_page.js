@@ -9,7 +9,7 @@ import { CrashGuard } from '../../components/crash_guard';
 import { Message } from '../../components/message';
 import { useDatabase } from '../../state/database';
 import { showTab, useTabs } from '../../state/tabs';
-import { COLUMN, GAP, SMALL_GAP } from '../../theme';
+import { BAR_TEXT_SCALE, COLUMN, GAP, SMALL_GAP } from '../../theme';
 import { AnalysisPage } from '../analysis/analysis_page';
 import { CipherPage } from '../cipher/cipher_page';
 import { SavedPage } from '../saved/saved_page';
@@ -73,7 +73,7 @@ export function HomePage({ navigation }) {
                             role="heading"
                             aria-level={1}
                             numberOfLines={1}
-                            maxFontSizeMultiplier={1.3}
+                            maxFontSizeMultiplier={BAR_TEXT_SCALE}
                             style={styles.title}
                         >
                             Cipher Encryption Tool

@@ -3,10 +3,7 @@ import { View } from 'react-native';
 import { AppText } from '../../components/app_text';
 import { Icon } from '../../components/icon';
 import { Tappable } from '../../components/tappable';
-import { CARD_RADIUS, themedStyles, usePalette } from '../../theme';
-
-// Four labels share one line, so they grow less than other text.
-const LARGEST_LABEL_SCALE = 1.3;
+import { BAR_TEXT_SCALE, CARD_RADIUS, themedStyles, usePalette } from '../../theme';
 
 export function TabBar({ tabs, current, onChoose }) {
     const styles = useStyles();
@@ -29,7 +26,7 @@ export function TabBar({ tabs, current, onChoose }) {
                             kind="caption"
                             tone={tone}
                             numberOfLines={1}
-                            maxFontSizeMultiplier={LARGEST_LABEL_SCALE}
+                            maxFontSizeMultiplier={BAR_TEXT_SCALE}
                         >
                             {label}
                         </AppText>
