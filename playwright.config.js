@@ -1,6 +1,6 @@
 const { launchOptions } = require('./scripts/chromium');
 
-const PORT = 8091;
+const PORT = Number(process.env.PORT ?? 8091);
 const baseURL = `http://127.0.0.1:${PORT}`;
 
 module.exports = {
