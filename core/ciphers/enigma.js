@@ -65,6 +65,9 @@ export const enigma = {
         return { key: { rotors, reflector, rings, positions, plugs: pairs } };
     },
 
+    describeKey: ({ rotors, reflector, rings, positions, plugs }) =>
+        `${rotors.join(' ')}, reflector ${reflector}, rings ${rings}, start ${positions}, ${plugs.join(' ') || 'no plugs'}`,
+
     // The machine is its own inverse, so the mode plays no part.
     run: runMachine,
 

@@ -1,4 +1,6 @@
 import { ALPHABET, toLetters } from '../text/alphabet';
+import { rearrangeCharacters } from '../text/characters';
+import { fold } from '../text/fold';
 import { fitsLimit, joinMessage, splitMessage, TOO_LONG } from '../text/message';
 import { caesar } from './caesar';
 import { enigma } from './enigma';
@@ -28,10 +30,23 @@ export function isEditableKey(cipher, key) {
     return hasShape && !pickedFields.includes(readKey(cipher, key).field);
 }
 
-/** A key as typed, with some of its fields changed. */
-export function editKey(cipher, typedKey, changes) {
-    const edited = { ...typedKey, ...changes };
-    return CIPHERS[cipher].afterEdit?.(edited, changes) ?? edited;
+function runOnLetters({ run, layoutOf }, { mode, key, text, settings }) {
+    const { letters, cases, gaps } = splitMessage(text);
+    const message = {
+        letters: run(letters, key, mode),
+        cases: layoutOf ? run(cases, key, mode) : cases,
+        gaps,
+    };
+    return joinMessage(message, settings);
+}
+
+/** Folding can change a text's length, so it is done on the plain side only. Remove and blocks do not apply. */
+function runOnEveryCharacter({ run }, { mode, key, text, settings }) {
+    const move = (source) => rearrangeCharacters(source, (characters) => run(characters, key, mode));
+    const output = mode === 'encrypt' ? move(fold(text)) : fold(move(text));
+    return settings?.outputCase === 'upper'
+        ? output.replace(/[a-z]+/g, (word) => word.toUpperCase())
+        : output;
 }
 
 /** Encrypts or decrypts. Bad input gives a blank output and the reason. */
@@ -41,15 +56,8 @@ export function applyCipher({ cipher, mode, key: typedKey, text, settings }) {
     const { key, error } = readKey(cipher, typedKey);
     if (error) return { output: '', error };
     if (!fitsLimit(text)) return { output: '', error: TOO_LONG };
-
-    const { run, movesLetters } = CIPHERS[cipher];
-    const { letters, cases, gaps } = splitMessage(text);
-    const message = {
-        letters: run(letters, key, mode),
-        cases: movesLetters ? run(cases, key, mode) : cases,
-        gaps,
-    };
-    return { output: joinMessage(message, settings), error: null };
+    const runCipher = key.moves === 'all' ? runOnEveryCharacter : runOnLetters;
+    return { output: runCipher(CIPHERS[cipher], { mode, key, text, settings }), error: null };
 }
 
 // A few texts, such as AB on a scytale, are changed by no key at all.
@@ -66,3 +74,5 @@ export function randomKey(cipher, random, text = '') {
     while (!changesText(key) && ++draws < MOST_DRAWS);
     return key;
 }
+
+export const editKey = (_, typedKey, changes) => ({ ...typedKey, ...changes });

@@ -10,3 +10,6 @@ export function readNumberField(typedKey, field, limits) {
     const { value, error } = readInteger(typedKey[field], limits);
     return error ? { error, field } : { key: { [field]: value } };
 }
+
+/** Every value that a numeric field can take. */
+export const wholeNumbers = ({ min, max }) => Array.from({ length: max - min + 1 }, (_, i) => min + i);

@@ -6,6 +6,13 @@ import { doubledLetters } from './key_fields';
 /** The keyword without its duplicates, then the rest of A–Z in order. */
 export const alphabetFromKeyword = (keyword) => [...new Set(capitalsOf(keyword) + ALPHABET)].join('');
 
+/** The alphabet in which a cipher letter stands for a plain one. The letter that stood there takes its old meaning. */
+export function reassign(alphabet, cipherLetter, plainLetter) {
+    const displaced = alphabet[ALPHABET.indexOf(plainLetter)];
+    const swapped = { [cipherLetter]: displaced, [displaced]: cipherLetter };
+    return Array.from(alphabet, (letter) => swapped[letter] ?? letter).join('');
+}
+
 function describeFaults(alphabet) {
     const faults = {
         Missing: [...ALPHABET].filter((letter) => !alphabet.includes(letter)),
@@ -32,6 +39,8 @@ export const substitution = {
             ? { error: 'Key needs each letter once', detail, field: 'alphabet' }
             : { key: { alphabet } };
     },
+
+    describeKey: ({ alphabet }) => alphabet,
 
     run(letters, { alphabet }, mode) {
         const mapping = mode === 'encrypt' ? toLetters(alphabet) : invert(toLetters(alphabet));

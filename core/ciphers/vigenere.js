@@ -20,6 +20,8 @@ export const vigenere = {
         return error ? { error, field: 'keyword' } : { key: { keyword } };
     },
 
+    describeKey: ({ keyword }) => `Keyword ${keyword}`,
+
     run(letters, { keyword }, mode) {
         const steps = toLetters(keyword).map((step) => (mode === 'encrypt' ? step : 26 - step));
         return letters.map((letter, i) => (letter + steps[i % steps.length]) % 26);

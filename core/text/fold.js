@@ -40,17 +40,30 @@ const spellingOf = new Map(
 ).set('ẞ', 'SS');
 
 const NON_ASCII = /[\ud800-\udbff][\udc00-\udfff]|[\u0080-\uffff]/g;
-const ACCENTS = /[\u0300-\u036f\u1ab0-\u1aff\u1dc0-\u1dff]+/g;
-const ACCENTED_LETTER = new RegExp(`([A-Za-z])${ACCENTS.source}`, 'g');
-// Modifier letters are left out: most of them serve as apostrophes.
+const ACCENT_RANGES = '\u0300-\u036f\u1ab0-\u1aff\u1dc0-\u1dff';
+const ACCENTS = new RegExp(`[${ACCENT_RANGES}]+`, 'g');
+// A letter may also carry a frame, or the mark that draws it as an emoji.
+const ACCENTED_LETTER = new RegExp(`([A-Za-z])[${ACCENT_RANGES}\u20dd-\u20e4\ufe0e\ufe0f]+`, 'g');
+// Modifier letters are left out: those that are not raised Latin letters serve as apostrophes and accents.
 const LETTER = /[\p{Lu}\p{Ll}\p{Lt}\p{Lo}]/u;
+const MODIFIER_LETTER = /\p{Lm}/u;
+// Alphabets in brackets, circles and squares, by the code of their A. Unicode files them as symbols.
+const ENCLOSED = { a: [0x249c, 0x24d0], A: [0x24b6, 0x1f110, 0x1f130, 0x1f150, 0x1f170] };
 // Unicode files this emoji as a lower-case letter.
 const INFORMATION_SIGN = '\u2139';
 
 const isLetter = (character) => character !== INFORMATION_SIGN && LETTER.test(character);
 
+function unenclose(character) {
+    const code = character.codePointAt(0);
+    for (const [first, starts] of Object.entries(ENCLOSED)) {
+        const start = starts.find((candidate) => code >= candidate && code < candidate + 26);
+        if (start) return String.fromCharCode(first.charCodeAt(0) + code - start);
+    }
+}
+
 function spell(character) {
-    if (!isLetter(character)) return character;
+    if (!isLetter(character) && !MODIFIER_LETTER.test(character)) return unenclose(character) ?? character;
     const bare = spellingOf.get(character) ?? character.normalize('NFKD').replace(ACCENTS, '');
     const spelling = spellingOf.get(bare) ?? bare;
     return /^[A-Za-z]+$/.test(spelling) ? spelling : character;
@@ -67,9 +80,14 @@ export function fold(text) {
         .replace(ACCENTED_LETTER, '$1');
 }
 
+// Pairs of these are flags, so they cannot be spelled out. Singly they look like squared letters.
+const FLAG_LETTERS = /(?:\ud83c[\udde6-\uddff])+/g;
+const hasLoneFlagLetter = (text) => (text.match(FLAG_LETTERS) ?? []).some((run) => run.length % 4 !== 0);
+
 /** Whether the text has letters that no cipher will touch, such as Greek or Chinese. */
 export function hasOtherScript(text) {
-    return [...new Set(text.match(NON_ASCII))].some((c) => isLetter(c) && spell(c) === c);
+    const staysAsTyped = (character) => isLetter(character) && spell(character) === character;
+    return [...new Set(text.match(NON_ASCII))].some(staysAsTyped) || hasLoneFlagLetter(text);
 }
 
 /** Drops the soft hyphens and zero-width marks that come along unseen with pasted text. */

@@ -16,6 +16,17 @@ export const fitsLimit = (text) =>
     text.length <= MAX_CHARACTERS ||
     (text.length <= 2 * MAX_CHARACTERS && countCharacters(text) <= MAX_CHARACTERS);
 
+const countLettersIn = (text) => text.replace(/[^A-Za-z]+/g, '').length;
+
+/** The text, or the text less its block spaces if only they pass the limit. Null if it is too long either way. */
+export function withinLimit(text) {
+    if (fitsLimit(text)) return text;
+    const joined = text.replace(/ /g, '');
+    if (!fitsLimit(joined)) return null;
+    const blocks = text.trim().split(' ').slice(0, -1);
+    return blocks.every((block) => countLettersIn(block) === BLOCK_SIZE) ? joined : null;
+}
+
 /**
  * Takes a text apart: its letters (0–25), each letter's case (1 for lower), and the gaps.
  * `gaps[i]` is what stands before letter i, and the last gap is what follows the last letter.

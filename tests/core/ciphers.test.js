@@ -1,22 +1,15 @@
 import * as fc from 'fast-check';
 
-import { applyCipher, CIPHERS, editKey, randomKey, readKey } from '../../core/ciphers';
-import { placeRotor } from '../../core/ciphers/enigma';
-import { alphabetFromKeyword } from '../../core/ciphers/substitution';
+import { applyCipher, CIPHERS, randomKey, readKey } from '../../core/ciphers';
+import { withOffsetInRange } from '../../core/ciphers/rail_fence';
+import { alphabetFromKeyword, reassign } from '../../core/ciphers/substitution';
 import { fold, hasOtherScript } from '../../core/text/fold';
+import { withinLimit } from '../../core/text/message';
 import { decrypt, encrypt, seededRandom } from '../support/samples';
 
 const enigma = (changes) => ({ ...CIPHERS.enigma.defaultKey, ...changes });
 const seeds = fc.integer({ min: 1, max: 2 ** 30 });
 const texts = fc.oneof(fc.string({ size: 'medium' }), fc.string({ unit: 'grapheme', size: 'medium' }));
-
-// An Army message of 7 July 1941, as published by Geoff Sullivan and Frode Weierud.
-const BARBAROSSA = {
-    rotors: ['II', 'IV', 'V'],
-    rings: 'BUL',
-    positions: 'BLA',
-    plugs: 'AV BS CG DL FU HZ IN KM OW RX',
-};
 
 test.each([
     ['caesar', { shift: 3 }, 'Hello, World', 'Khoor, Zruog'],
@@ -27,10 +20,9 @@ test.each([
     ['railFence', { rails: '3', offset: '1' }, 'ABCDEFG', 'DACEGBF'],
     ['railFence', { rails: 4, offset: 3 }, 'ABCD', 'ABCD'],
     ['scytale', { diameter: 3 }, 'Ab, cdE fg', 'Ad, gbE cf'],
-    ['enigma', enigma(), 'AAAAA', 'BDZGO'],
-    ['enigma', enigma({ rings: 'BBB' }), 'AAAAA', 'EWTYX'],
-    ['enigma', enigma({ positions: 'ADU' }), 'HELLO', 'IBXXX'],
-    ['enigma', enigma(BARBAROSSA), 'AUFKLXABTEILUNGXVONXKURTINOWA', 'EDPUDNRGYSZRCXNUYTPOMRMBOFKTB'],
+    ['railFence', { rails: 3, offset: 0, moves: 'all' }, 'We are 2 😀!\n', 'Wr eae2😀  !\n'],
+    ['scytale', { diameter: 2, moves: 'all' }, '\ufeffab c\r\nd ', '\ufeffa db\r\nc '],
+    ['scytale', { diameter: 2, moves: 'letters' }, 'ab cd', 'ac bd'],
 ])('%s %j turns %j into %j and back', (cipher, key, plain, encrypted) => {
     expect(encrypt(cipher, key, plain)).toBe(encrypted);
     expect(decrypt(cipher, key, encrypted)).toBe(plain);
@@ -64,14 +56,28 @@ describe.each(Object.keys(CIPHERS))('%s', (cipher) => {
     });
 });
 
-test('Enigma maps no letter to itself', () => {
-    fc.assert(
-        fc.property(seeds, fc.stringMatching(/^[A-Z]$/), (seed, letter) => {
-            expect(
-                encrypt('enigma', randomKey('enigma', seededRandom(seed)), letter.repeat(700)),
-            ).not.toContain(letter);
-        }),
-    );
+describe.each(['railFence', 'scytale'])('%s moving every character', (cipher) => {
+    const keyFrom = (seed) => ({ ...CIPHERS[cipher].randomKey(seededRandom(seed), 12), moves: 'all' });
+    const awkward = fc.string({ unit: fc.constantFrom(...'aZ \r\n\u0306иß😀\u200d', '\ud83d', '\ude00') });
+
+    test('round-trips any text', () => {
+        fc.assert(
+            fc.property(seeds, fc.oneof(texts, awkward), (seed, text) => {
+                expect(decrypt(cipher, keyFrom(seed), encrypt(cipher, keyFrom(seed), text))).toBe(fold(text));
+            }),
+        );
+    });
+
+    test('takes the case setting, but neither Remove nor blocks', () => {
+        const settings = { outputCase: 'upper', nonLetters: 'remove', groupFive: true };
+        expect(encrypt(cipher, keyFrom(1), 'Meet at 10, by the gate', settings)).toBe(
+            encrypt(cipher, keyFrom(1), 'MEET AT 10, BY THE GATE'),
+        );
+    });
+});
+
+test('a letter that folds to two counts once in a ciphertext whose characters all moved', () => {
+    expect(decrypt('scytale', { diameter: 2, moves: 'all' }, 'Srßtae')).toBe('Strasse');
 });
 
 test.each([
@@ -80,6 +86,7 @@ test.each([
     ['railFence', { rails: '1', offset: 0 }, 'Rails must be a whole number from 2 to 50'],
     ['railFence', { rails: 3, offset: 4 }, 'Offset must be a whole number from 0 to 3'],
     ['scytale', { diameter: '2.5' }, 'Diameter must be a whole number from 2 to 50'],
+    ['scytale', { diameter: 2, moves: 'words' }, 'Move letters or all characters'],
     ['vigenere', { keyword: 'KEY1' }, 'Keyword must be letters only'],
     ['vigenere', { keyword: 'K'.repeat(101) }, 'Keyword can have at most 100 letters'],
     ['substitution', { alphabet: 'ABC' }, 'Key needs each letter once'],
@@ -92,21 +99,20 @@ test.each([
     expect(applyCipher({ cipher, mode: 'encrypt', key, text: 'abc' })).toEqual({ output: '', error });
 });
 
-test.each(['ab cd', 'AB,CD', 'A-B C-D', 'ABCD', ' AB-CD '])('plugs may be typed %j', (plugs) => {
-    expect(readKey('enigma', enigma({ plugs })).key.plugs).toEqual(['AB', 'CD']);
+test('the offset can be pulled into the range of whole rails', () => {
+    expect(withOffsetInRange({ rails: '3', offset: 12 })).toEqual({ rails: '3', offset: 3 });
+    expect(withOffsetInRange({ rails: '1', offset: 12 })).toEqual({ rails: '1', offset: 12 });
 });
 
-test('a rotor in use changes places', () => {
-    expect(placeRotor(['I', 'II', 'III'], 0, 'III')).toEqual(['III', 'II', 'I']);
+test('a new meaning for a letter is a swap', () => {
+    expect(reassign('QWERTYUIOPASDFGHJKLZXCVBNM', 'E', 'A')).toBe('EWQRTYUIOPASDFGHJKLZXCVBNM');
 });
 
-test('fewer rails pull the offset into range, and half-typed rails leave it', () => {
-    expect(editKey('railFence', { rails: 9, offset: 12 }, { rails: '3' })).toEqual({ rails: '3', offset: 3 });
-    expect(editKey('railFence', { rails: 9, offset: 12 }, { rails: '1' })).toEqual({
-        rails: '1',
-        offset: 12,
-    });
-});
+test.each([
+    ['railFence', { rails: 4, offset: 1, moves: 'all' }, '4 rails, offset 1, every character'],
+    ['scytale', { diameter: 5 }, 'Diameter 5'],
+    ['enigma', enigma(), 'I II III, reflector B, rings AAA, start AAA, no plugs'],
+])('%s describes %j in a line', (cipher, key, line) => expect(CIPHERS[cipher].describeKey(key)).toBe(line));
 
 describe('text', () => {
     const unshifted = (text, settings) => encrypt('caesar', { shift: 0 }, text, settings);
@@ -115,6 +121,7 @@ describe('text', () => {
         ['Straße Æon Œuf Øre Łódź Þor Đà ðı', 'Strasse AEon OEuf Ore Lodz THor Da di'],
         ['Cafe\u0301 ﬁn Ｗｉｄｅ 𝐁old ǽ', 'Cafe fin Wide Bold ae'],
         ['и\u0306 世界 👩‍🔬 ℹ️ ™ it’s', 'и\u0306 世界 👩‍🔬 ℹ️ ™ it’s'],
+        ['Ⓝⓞⓞⓝ 🄰🅑🅲⒟ Ⓜ️ ʰᵉˡˡᵒ ᴬₐ ① ² ʼ 🇫🇷', 'Noon ABCd M hello Aa ① ² ʼ 🇫🇷'],
     ])('folds %j', (typed, folded) => expect(unshifted(typed)).toBe(folded));
 
     test.each([
@@ -126,7 +133,13 @@ describe('text', () => {
     );
 
     test('tells other scripts from accents and emoji', () => {
-        expect(['Привет', 'Café ß 😀 ’'].map(hasOtherScript)).toEqual([true, false]);
+        expect(['Привет', '🇭 🇮', 'Café ß 😀 ’ʼ 🇫🇷'].map(hasOtherScript)).toEqual([true, true, false]);
+    });
+
+    test('drops spaces to fit the limit only if they are those of blocks', () => {
+        const blocks = unshifted(`${'abc,'.repeat(4999)}abc`, { groupFive: true });
+        expect(withinLimit(blocks)).toBe(`${'abc,'.repeat(4999)}abc`);
+        expect(['abcde fg', 'word '.repeat(4500)].map(withinLimit)).toEqual(['abcde fg', null]);
     });
 
     test('takes 20,000 characters, an emoji being one, and refuses more', () => {

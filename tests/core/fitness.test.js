@@ -13,6 +13,13 @@ describe('on a tiny table', () => {
         ['TIO', { total: 0, count: 0, perQuadgram: null, label: null }],
     ])('scores %j', (text, expected) => expect(scorer.score(text)).toEqual(expected));
 
+    test.each([
+        [-5.3, 'English-like'],
+        [-5.301, 'random-like'],
+    ])('labels %d a quadgram as %s', (score, label) => {
+        expect(createScorer({ WORD: score }).score('word').label).toBe(label);
+    });
+
     test('lists the weakest and the unseen quadgrams', () => {
         const { weakest, unseen, unseenCount } = explainFitness('tions xz', scorer);
         expect(weakest.map(({ quadgram }) => quadgram)).toEqual(['ONSX', 'IONS', 'TION']);
