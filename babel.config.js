@@ -1,5 +1,6 @@
 module.exports = {
     presets: ['babel-preset-expo'],
+    plugins: ['preval'],
     // Jest runs CommonJS, which has no import().
     env: { test: { plugins: ['@babel/plugin-transform-dynamic-import'] } },
 };
