@@ -44,6 +44,12 @@ module.exports = [
                     selector: 'Literal[value=/^(#[0-9a-fA-F]{3,8}$|rgba?\\()/]',
                     message: 'Colours live in theme.js.',
                 },
+                {
+                    selector:
+                        'JSXOpeningElement:matches([name.name=/^(Pressable|Touchable.*|Button|AppText|Text)$/], [name.property.name="Item"]) > JSXAttribute[name.name="onPress"]:not([value.expression.callee.name="guardTap"])',
+                    message:
+                        'Use Tappable or ActionButton, or guardTap, so that a double tap does one thing.',
+                },
             ],
         },
     },

@@ -2,8 +2,18 @@ import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 
 import App from './App';
+import { TapShield } from './components/tap_guard';
 
 // The splash stays until the stored theme is known, so a dark start never flashes white.
 preventAutoHideAsync();
 
-registerRootComponent(App);
+function Root() {
+    return (
+        <>
+            <App />
+            <TapShield />
+        </>
+    );
+}
+
+registerRootComponent(Root);

@@ -5,6 +5,7 @@ import { CARD_RADIUS, GAP } from '../theme';
 import { AppText } from './app_text';
 import { ActionButton } from './buttons';
 import { Row } from './row';
+import { guardTap, TapShield } from './tap_guard';
 
 /** A centred dialog, open while it is mounted. `action` is a button beside Cancel. */
 export function AppDialog({ title, onCancel, action, children }) {
@@ -17,7 +18,7 @@ export function AppDialog({ title, onCancel, action, children }) {
             aria-label={title}
             onRequestClose={onCancel}
         >
-            <Dialog visible onDismiss={onCancel} style={styles.dialog}>
+            <Dialog visible onDismiss={guardTap(onCancel)} style={styles.dialog}>
                 <ScrollView style={styles.scroller} contentContainerStyle={styles.content}>
                     <AppText kind="title" role="heading" aria-level={2} style={styles.title}>
                         {title}
@@ -29,6 +30,7 @@ export function AppDialog({ title, onCancel, action, children }) {
                     </Row>
                 </ScrollView>
             </Dialog>
+            <TapShield />
         </Modal>
     );
 }

@@ -3,13 +3,22 @@ import { Button } from 'react-native-paper';
 
 import { CONTROL_RADIUS, TOUCH_SIZE, usePalette } from '../theme';
 import { Icon } from './icon';
+import { guardTap } from './tap_guard';
 import { Tappable } from './tappable';
 
 // Paper keeps a button's label on one line, and the longest must still fit a small phone.
 const LARGEST_LABEL_SCALE = 1.5;
 
 /** `kind` is 'main', 'outlined', 'quiet' or 'danger'. `spoken` replaces the label for screen readers. */
-export function ActionButton({ label, spoken = label, kind = 'outlined', style, ...props }) {
+export function ActionButton({
+    label,
+    spoken = label,
+    kind = 'outlined',
+    onPress,
+    repeats,
+    style,
+    ...props
+}) {
     const { dangerFill, onDangerFill } = usePalette();
     const look = {
         main: { mode: 'contained' },
@@ -20,6 +29,7 @@ export function ActionButton({ label, spoken = label, kind = 'outlined', style, 
     return (
         <Button
             accessibilityLabel={spoken}
+            onPress={guardTap(onPress, { repeats })}
             style={[styles.button, style]}
             contentStyle={styles.content}
             labelStyle={!props.compact && !props.icon && styles.label}

@@ -1,9 +1,10 @@
 import { Pressable, StyleSheet } from 'react-native';
 
 import { TOUCH_SIZE } from '../theme';
+import { guardTap } from './tap_guard';
 
-/** A button with any content: big enough for a thumb, and dimmed while pressed. */
-export function Tappable({ style, disabled, role = 'button', onPress, ...props }) {
+/** A button with any content: big enough for a thumb, and dimmed while pressed. See `guardTap` for `repeats`. */
+export function Tappable({ style, disabled, role = 'button', onPress, repeats, ...props }) {
     // In a browser only the button role answers the space bar by itself.
     function pressOnSpace(event) {
         if (event.key !== ' ' || role === 'button') return;
@@ -14,7 +15,7 @@ export function Tappable({ style, disabled, role = 'button', onPress, ...props }
     return (
         <Pressable
             role={role}
-            onPress={onPress}
+            onPress={guardTap(onPress, { repeats })}
             onKeyDown={pressOnSpace}
             disabled={disabled}
             style={({ pressed }) => [

@@ -4,6 +4,7 @@ import { Platform, StyleSheet, UIManager, View } from 'react-native';
 import { Menu, useTheme } from 'react-native-paper';
 
 import { IconButton } from '../../components/buttons';
+import { coverWindow, guardTap } from '../../components/tap_guard';
 
 // The browser and Expo Go have no native menu view.
 const hasNativeMenu = () => Platform.OS !== 'web' && UIManager.hasViewManagerConfig('MenuView');
@@ -34,9 +35,10 @@ export function RowMenu({ label, actions, children }) {
                         title,
                         attributes: { destructive },
                     }))}
-                    onPressAction={({ nativeEvent }) =>
-                        actions.find(({ title }) => title === nativeEvent.event).run()
-                    }
+                    onPressAction={({ nativeEvent }) => {
+                        coverWindow();
+                        actions.find(({ title }) => title === nativeEvent.event).run();
+                    }}
                     style={styles.row}
                 >
                     {children(leaveToNativeMenu)}
@@ -45,17 +47,17 @@ export function RowMenu({ label, actions, children }) {
                 <View style={styles.row}>{children(open)}</View>
             )}
             {isOpen ? (
-                <Menu visible anchor={button} onDismiss={close}>
+                <Menu visible anchor={button} onDismiss={guardTap(close)}>
                     <View role="menu" aria-label={label}>
                         {actions.map(({ title, icon, run }) => (
                             <Menu.Item
                                 key={title}
                                 title={title}
                                 leadingIcon={icon}
-                                onPress={() => {
+                                onPress={guardTap(() => {
                                     close();
                                     run();
-                                }}
+                                })}
                             />
                         ))}
                     </View>

@@ -1,11 +1,12 @@
 import { useRef, useState } from 'react';
-import { Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '../../components/app_text';
 import { ActionButton } from '../../components/buttons';
 import { Message } from '../../components/message';
 import { Row } from '../../components/row';
+import { Tappable } from '../../components/tappable';
 import { TextField } from '../../components/text_field';
 import { readTitle } from '../../core/saved_title';
 import { renameItem, saveDraftAs } from '../../state/saved_items';
@@ -18,7 +19,7 @@ function TitleSheet({ heading, confirmLabel, firstTitle = '', submit, onClose })
     const [typed, setTyped] = useState(firstTitle);
     const [wasTried, setTried] = useState(false);
     const [failure, setFailure] = useState(null);
-    // A ref, because the second tap of a double tap comes before the next render.
+    // A ref, because a second Enter may come before the next render.
     const isBusy = useRef(false);
     const { title, error } = readTitle(typed);
 
@@ -42,7 +43,7 @@ function TitleSheet({ heading, confirmLabel, firstTitle = '', submit, onClose })
     return (
         <View style={[styles.scrim, { paddingTop: top }]}>
             {/* A stray tap outside must not throw away a typed title. */}
-            <Pressable
+            <Tappable
                 aria-hidden
                 tabIndex={-1}
                 style={StyleSheet.absoluteFill}
