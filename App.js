@@ -7,7 +7,7 @@ import { hideAsync as hideSplash } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect } from 'react';
-import { KeyboardAvoidingView, StyleSheet, useColorScheme, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -18,6 +18,7 @@ import { NoticeBar } from './components/notice_bar';
 import { HomePage } from './pages/home/home_page';
 import { RenameSheet, SaveSheet } from './pages/saved/title_sheet';
 import { SettingsPage } from './pages/settings/settings_page';
+import { followAnalysisText } from './state/analysis_text';
 import { useDatabase } from './state/database';
 import { followDraft } from './state/output';
 import { startPersistence } from './state/persistence';
@@ -31,6 +32,13 @@ const PAPER_SETTINGS = { icon: Icon };
 const PAGE_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
 const SHEET_OPTIONS = { presentation: 'transparentModal', cardOverlayEnabled: false };
 
+const withNoticeBar = ({ children }) => (
+    <>
+        {children}
+        <NoticeBar />
+    </>
+);
+
 /** Loads the fonts and what was stored, and says when the first screen can be drawn. */
 function useStartUp(openStorage) {
     const [hasFonts, fontError] = useFonts({ PlusJakartaSans_400Regular, PlusJakartaSans_600SemiBold });
@@ -39,7 +47,8 @@ function useStartUp(openStorage) {
         const started = startPersistence(openStorage);
         return () => started.then((stop) => stop());
     }, [openStorage]);
-    useEffect(() => (isRestored ? followDraft() : undefined), [isRestored]);
+    useEffect(followDraft, []);
+    useEffect(followAnalysisText, []);
     return isRestored && (hasFonts || Boolean(fontError));
 }
 
@@ -59,22 +68,26 @@ function ThemedApp() {
             behavior="padding"
             style={[styles.fill, { backgroundColor: paper.palette.page }]}
         >
-            <View style={styles.fill}>
+            {/* Its insets are those of its own frame, so above the keyboard there is none at the bottom. */}
+            <SafeAreaProvider>
                 <PaperProvider theme={paper} settings={PAPER_SETTINGS}>
                     <StatusBar style={isDark ? 'light' : 'dark'} />
                     <CrashGuard>
                         <NavigationContainer theme={navigation} documentTitle={{ enabled: false }}>
                             <Stack.Navigator screenOptions={PAGE_OPTIONS}>
                                 <Stack.Screen name="Home" component={HomePage} />
-                                <Stack.Screen name="Settings" component={SettingsPage} />
+                                <Stack.Screen
+                                    name="Settings"
+                                    component={SettingsPage}
+                                    layout={withNoticeBar}
+                                />
                                 <Stack.Screen name="Save" component={SaveSheet} options={SHEET_OPTIONS} />
                                 <Stack.Screen name="Rename" component={RenameSheet} options={SHEET_OPTIONS} />
                             </Stack.Navigator>
                         </NavigationContainer>
                     </CrashGuard>
-                    <NoticeBar />
                 </PaperProvider>
-            </View>
+            </SafeAreaProvider>
         </KeyboardAvoidingView>
     );
 }
@@ -83,9 +96,7 @@ export default function App({ openStorage = openSqliteStorage }) {
     if (!useStartUp(openStorage)) return null;
     return (
         <GestureHandlerRootView style={styles.fill}>
-            <SafeAreaProvider>
-                <ThemedApp />
-            </SafeAreaProvider>
+            <ThemedApp />
         </GestureHandlerRootView>
     );
 }

@@ -53,7 +53,29 @@ export const FONTS = {
     }),
 };
 
+const sans = (fontFamily, fontSize, lineHeight) => ({ fontFamily, fontSize, lineHeight });
+
+/** The type scale. */
+export const TYPE = {
+    figure: sans(FONTS.bold, 24, 32),
+    title: sans(FONTS.bold, 20, 28),
+    heading: sans(FONTS.bold, 16, 22),
+    label: sans(FONTS.bold, 14, 20),
+    caption: sans(FONTS.bold, 12, 16),
+    body: sans(FONTS.regular, 15, 22),
+    hint: sans(FONTS.regular, 13, 19),
+    cipher: { fontFamily: FONTS.mono, fontSize: 16, lineHeight: 24, letterSpacing: 0.8 },
+    data: { fontFamily: FONTS.mono, fontSize: 14, lineHeight: 20 },
+    // Small enough that a whole alphabet, or ten plug pairs, fits one line of the narrowest phone.
+    longKey: { fontFamily: FONTS.mono, fontSize: 13.5, lineHeight: 20, letterSpacing: 0 },
+};
+
+/** The width of a character of the monospace faces, as a share of their size. */
+export const MONO_ADVANCE = 0.6021;
+
 export const GAP = 16;
+export const PAGE_GAP = 12;
+export const CARD_PADDING = 14;
 export const SMALL_GAP = 8;
 export const CARD_RADIUS = 16;
 export const CONTROL_RADIUS = 12;

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { CARD_RADIUS, GAP, themedStyles } from '../theme';
+import { CARD_PADDING, CARD_RADIUS, themedStyles } from '../theme';
 import { AppText } from './app_text';
 import { Row } from './row';
 
@@ -23,7 +23,7 @@ export function Card({ title, action, children }) {
 }
 
 const useStyles = themedStyles((palette) => ({
-    card: { backgroundColor: palette.card, borderRadius: CARD_RADIUS, padding: GAP, gap: 12 },
+    card: { backgroundColor: palette.card, borderRadius: CARD_RADIUS, padding: CARD_PADDING, gap: 12 },
     header: { justifyContent: 'space-between' },
     title: { flexShrink: 1 },
     // The button's touch area reaches into the card's padding, so the header stays one line high.

@@ -1,41 +1,64 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
-import { Snackbar } from 'react-native-paper';
+import { AccessibilityInfo, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { dismissNotice, useNotice } from '../state/notices';
-import { COLUMN, CONTROL_RADIUS, TOUCH_SIZE } from '../theme';
+import { COLUMN, CONTROL_RADIUS, PAGE_GAP, SMALL_GAP, themedStyles, TOUCH_SIZE } from '../theme';
+import { AppText } from './app_text';
+import { Tappable } from './tappable';
 
-const BRIEF_MS = 2000;
-const LONG_MS = 10000;
+// A notice that is no error goes once there has been time to read it.
+const readingTime = (message) => 2000 + 60 * message.length;
 
-/** The passing notice at the foot of the screen. Errors and offers of Undo stay longer. */
-export function NoticeBar() {
-    const notice = useNotice((state) => state.notice);
-    // The bar is a live region, which iOS does not have.
+function Notice({ notice, reachesBottom }) {
+    const styles = useStyles();
+    const { bottom } = useSafeAreaInsets();
+    const { message, isError } = notice;
+
     useEffect(() => {
-        if (notice && Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(notice.message);
+        // Phones do not speak on a role alone.
+        AccessibilityInfo.announceForAccessibility(notice.message);
+        if (notice.isError) return;
+        const timer = setTimeout(dismissNotice, readingTime(notice.message));
+        return () => clearTimeout(timer);
     }, [notice]);
-    if (!notice) return null;
 
-    const { id, message, isError, undo } = notice;
-    const action = undo ? { label: 'Undo', onPress: undo } : isError && { label: 'OK' };
     return (
-        <Snackbar
-            key={id}
-            visible
-            role={isError ? 'alert' : 'status'}
-            onDismiss={dismissNotice}
-            duration={action ? LONG_MS : BRIEF_MS}
-            action={action ? { ...action, contentStyle: styles.action } : undefined}
-            wrapperStyle={COLUMN}
-            style={styles.bar}
-        >
-            {message}
-        </Snackbar>
+        <View style={[styles.place, reachesBottom && { marginBottom: bottom }]}>
+            <View role={isError ? 'alert' : 'status'} style={styles.bar}>
+                <AppText kind="hint" style={[styles.ink, styles.message]}>
+                    {message}
+                </AppText>
+                {isError && (
+                    <Tappable aria-label="OK" onPress={dismissNotice} style={styles.button}>
+                        <AppText kind="label" style={styles.ink}>
+                            OK
+                        </AppText>
+                    </Tappable>
+                )}
+            </View>
+        </View>
     );
 }
 
-const styles = StyleSheet.create({
-    bar: { borderRadius: CONTROL_RADIUS },
-    action: { minHeight: TOUCH_SIZE },
-});
+/** The notice, at the foot of the screen in front. It takes room of its own, so it covers nothing. */
+export function NoticeBar({ reachesBottom = true }) {
+    const notice = useNotice((state) => state.notice);
+    const isInFront = useIsFocused();
+    return notice && isInFront && <Notice notice={notice} reachesBottom={reachesBottom} />;
+}
+
+const useStyles = themedStyles((palette) => ({
+    place: { ...COLUMN, paddingHorizontal: PAGE_GAP, paddingVertical: 6 },
+    bar: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        minHeight: TOUCH_SIZE,
+        borderRadius: CONTROL_RADIUS,
+        backgroundColor: palette.text,
+    },
+    ink: { color: palette.page },
+    message: { flex: 1, paddingHorizontal: PAGE_GAP, paddingVertical: SMALL_GAP },
+    button: { alignItems: 'center', paddingHorizontal: PAGE_GAP },
+}));

@@ -2,7 +2,7 @@ import { createContext, useCallback, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { COLUMN, GAP, SMALL_GAP } from '../theme';
+import { COLUMN, PAGE_GAP, SMALL_GAP } from '../theme';
 
 /** A field calls this with its view while it has the focus, and with null after. */
 export const KeepInView = createContext(() => {});
@@ -56,5 +56,5 @@ export function ScrollPage({ children, reachesBottom = true }) {
 }
 
 const styles = StyleSheet.create({
-    column: { ...COLUMN, padding: GAP, paddingTop: SMALL_GAP, gap: GAP },
+    column: { ...COLUMN, padding: PAGE_GAP, paddingTop: 4, gap: PAGE_GAP },
 });

@@ -1,10 +1,12 @@
+import omit from 'lodash/omit';
 import { useContext, useEffect, useRef, useState } from 'react';
 import { Platform, View } from 'react-native';
 import { TextInput, useTheme } from 'react-native-paper';
 
-import { acceptsText, withdrawUndo } from '../state/notices';
-import { CONTROL_RADIUS, SMALL_GAP, themedStyles } from '../theme';
-import { AppText, CIPHER_TYPE } from './app_text';
+import { acceptText } from '../state/notices';
+import { noteFieldInUse } from '../state/room';
+import { CONTROL_RADIUS, SMALL_GAP, themedStyles, TYPE } from '../theme';
+import { AppText } from './app_text';
 import { Message } from './message';
 import { KeepInView } from './scroll_page';
 
@@ -20,11 +22,39 @@ const KEYPADS = {
     }),
 };
 
-/** A labelled field with its hint or error below. `before` and `after` are buttons beside the box. */
+// A line height pushes a single line off centre on iOS.
+const typeOf = (kind, isMultiline) => (isMultiline ? TYPE[kind] : omit(TYPE[kind], 'lineHeight'));
+
+/** Takes typing that fits the limit. After typing that does not, puts the caret back where it was. */
+function useLimitedTyping(value, onChange) {
+    const caret = useRef(0);
+    const [selection, setSelection] = useState();
+    // Held for one frame only, or the user could not move it.
+    useEffect(() => {
+        if (!selection) return;
+        const frame = requestAnimationFrame(() => setSelection(undefined));
+        return () => cancelAnimationFrame(frame);
+    }, [selection]);
+    return {
+        selection,
+        // A phone gives the caret with the event, and a browser on the element.
+        onChange: ({ nativeEvent, target }) =>
+            (caret.current = nativeEvent.selection?.end ?? target.selectionEnd),
+        onChangeText(text) {
+            const accepted = acceptText(text);
+            const place = caret.current - (text.length - value.length);
+            if (accepted === null) setSelection({ start: place, end: place });
+            else onChange(accepted);
+        },
+    };
+}
+
+/** A labelled field with its hint or error below. `before` and `after` stand beside the box. */
 export function TextField({
     label,
     showsLabel = true,
     keypad = 'text',
+    kind = 'cipher',
     value,
     onChange,
     hint,
@@ -42,6 +72,7 @@ export function TextField({
     const keepInView = useContext(KeepInView);
     const field = useRef(null);
     const [hasFocus, setHasFocus] = useState(false);
+    const typing = useLimitedTyping(String(value), onChange);
 
     // Again when an error appears, so that it does not open behind the keyboard.
     useEffect(() => {
@@ -50,11 +81,7 @@ export function TextField({
         return () => keepInView(null);
     }, [hasFocus, error, keepInView]);
 
-    function handleText(text) {
-        if (!acceptsText(text)) return;
-        withdrawUndo();
-        onChange(text);
-    }
+    useEffect(() => (hasFocus ? noteFieldInUse() : undefined), [hasFocus]);
 
     return (
         <View ref={field} collapsable={false} style={[styles.field, style]}>
@@ -67,20 +94,26 @@ export function TextField({
                     aria-label={label}
                     aria-invalid={Boolean(error)}
                     value={String(value)}
-                    onChangeText={handleText}
+                    {...typing}
                     onFocus={() => setHasFocus(true)}
                     onBlur={() => setHasFocus(false)}
                     error={Boolean(error)}
                     autoCorrect={false}
                     autoComplete="off"
                     spellCheck={false}
+                    // iOS would add spaces around a paste, and a transposition may count them.
+                    smartInsertDelete={false}
                     keyboardAppearance={dark ? 'dark' : 'light'}
                     disableFullscreenUI
                     // A browser that must guess the direction rescans a long text at every key.
                     dir={keypad === 'title' ? 'auto' : 'ltr'}
                     style={[styles.box, boxStyle]}
                     outlineStyle={styles.outline}
-                    contentStyle={[styles.text, keypad !== 'title' && CIPHER_TYPE, textStyle]}
+                    contentStyle={[
+                        styles.text,
+                        keypad !== 'title' && typeOf(kind, inputProps.multiline),
+                        textStyle,
+                    ]}
                     {...KEYPADS[keypad]}
                     {...inputProps}
                 />

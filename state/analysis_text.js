@@ -1,38 +1,35 @@
-import debounce from 'lodash/debounce';
 import { create } from 'zustand';
 
-import { DEBOUNCE_MS, useDraft } from './draft';
-import { acceptsText, notify } from './notices';
-import { outputAsInput } from './output';
+import { useDraft } from './draft';
+import { createWithHistory } from './history';
+import { acceptText, refuse } from './notices';
+import { presentOutput } from './output';
 
-/** `text` is what the Analysis box holds. `settledText` trails it by the debounce, and is what gets analysed. */
-export const useAnalysisText = create(() => ({ text: '', settledText: '' }));
+/** What the Analysis box holds. */
+export const [useAnalysisText, analysisHistory] = createWithHistory({ text: '' });
 
-const settleSoon = debounce(
-    () => useAnalysisText.setState(({ text }) => ({ settledText: text })),
-    DEBOUNCE_MS,
-);
+/** The text that gets analysed, which trails typing by the debounce. */
+export const useAnalysedText = create(() => '');
 
-export function typeAnalysisText(text) {
-    useAnalysisText.setState({ text });
-    settleSoon();
+/** Keeps the analysed text in step with the box. Returns a function that stops it. */
+export const followAnalysisText = () =>
+    analysisHistory.follow(() => useAnalysedText.setState(useAnalysisText.getState().text));
+
+export const typeAnalysisText = (text) =>
+    analysisHistory.type({ text }, { field: 'text', before: useAnalysisText.getState().text, after: text });
+
+export const clearAnalysisText = () => analysisHistory.commit({ text: '' });
+
+function takeFromCipher(offered, whyEmpty) {
+    if (offered === '') return refuse(whyEmpty);
+    const text = acceptText(offered);
+    if (text !== null) analysisHistory.commit({ text });
 }
 
-const showText = (text) => useAnalysisText.setState({ text, settledText: text });
+export const analyseCipherInput = () =>
+    takeFromCipher(useDraft.getState().inputText, 'The cipher input is empty');
 
-function replaceText(text, message) {
-    const before = useAnalysisText.getState().text;
-    showText(text);
-    if (before !== '' && before !== text) notify(message, { undo: () => showText(before) });
+export function analyseCipherOutput() {
+    const { output, whyBlank } = presentOutput();
+    takeFromCipher(output, whyBlank ?? 'The cipher output is empty');
 }
-
-export const clearAnalysisText = () => replaceText('', 'Text cleared');
-
-function takeFromCipher(text, name) {
-    if (text === '') notify(`The cipher ${name} is empty`);
-    else if (acceptsText(text)) replaceText(text, `Now analysing the cipher ${name}`);
-}
-
-export const analyseCipherInput = () => takeFromCipher(useDraft.getState().inputText, 'input');
-
-export const analyseCipherOutput = () => takeFromCipher(outputAsInput(), 'output');

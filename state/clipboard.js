@@ -1,8 +1,7 @@
-import { setStringAsync } from 'expo-clipboard';
-
-import { notify, notifyError } from './notices';
+import { notify, refuse } from './notices';
+import { writeClipboard } from './system_clipboard';
 
 export async function copyText(text) {
-    if (await setStringAsync(text).catch(() => false)) notify('Copied');
-    else notifyError('Could not copy. Select the text and copy it by hand.');
+    if (await writeClipboard(text).catch(() => false)) notify('Copied');
+    else refuse('Could not copy. Select the text and copy it by hand.');
 }

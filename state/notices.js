@@ -1,28 +1,36 @@
 import { create } from 'zustand';
 
-import { fitsLimit, TOO_LONG } from '../core/text/message';
+import { TOO_LONG, withinLimit } from '../core/text/message';
 
-/** The one passing notice: `{ id, message, isError, undo }`, or null. */
+/** The one notice on show: `{ message, isError, lasts }`, or null. */
 export const useNotice = create(() => ({ notice: null }));
-
-let lastId = 0;
-
-export function notify(message, options) {
-    useNotice.setState({ notice: { id: ++lastId, message, ...options } });
-}
-
-export const notifyError = (message) => notify(message, { isError: true });
 
 export const dismissNotice = () => useNotice.setState({ notice: null });
 
-/** Once something new is typed, an Undo from before would throw it away. */
-export function withdrawUndo() {
-    if (useNotice.getState().notice?.undo) dismissNotice();
+function show(notice) {
+    useNotice.setState({ notice });
+    return () => useNotice.getState().notice === notice && dismissNotice();
 }
 
-/** Whether a text fits the limit. One that does not is refused whole, since a cut text deciphers wrongly. */
-export function acceptsText(text) {
-    if (fitsLimit(text)) return true;
-    notifyError(`${TOO_LONG}, so nothing was changed.`);
-    return false;
+/** Says what an action did. It goes by itself, or at the next edit or change of tab. */
+export const notify = (message) => show({ message });
+
+/** Says why an action did nothing. It stays until the next edit or change of tab. */
+export const refuse = (message) => show({ message, isError: true });
+
+/** Names a fault that no edit mends. It stays until dismissed, or until the function returned is called. */
+export const notifyError = (message) => show({ message, isError: true, lasts: true });
+
+/** Ends a notice about the last action, now that there has been another. */
+export function outdateNotice() {
+    const { notice } = useNotice.getState();
+    if (notice && !notice.lasts) dismissNotice();
+}
+
+/** The text as a box can hold it, or null. One too long is refused whole, since a cut text deciphers wrongly. */
+export function acceptText(text) {
+    const accepted = withinLimit(text);
+    if (accepted === null) refuse(`${TOO_LONG}, so nothing was changed.`);
+    else outdateNotice();
+    return accepted;
 }

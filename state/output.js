@@ -1,33 +1,33 @@
-import debounce from 'lodash/debounce';
 import { create } from 'zustand';
 
 import { applyCipher } from '../core/ciphers';
+import { changeBetween, isAnotherText } from '../core/text/change';
 import { hasOtherScript } from '../core/text/fold';
-import { fitsLimit } from '../core/text/message';
 import { copyText } from './clipboard';
-import { DEBOUNCE_MS, useDraft } from './draft';
-import { acceptsText } from './notices';
+import { changeDraft, draftHistory, useDraft } from './draft';
+import { acceptText } from './notices';
 import { useSettings } from './settings';
 
-/** The output on show, which trails the draft by the debounce. */
+/** The output on show and the input that it came from. Both trail typing by the debounce. */
 export const useOutput = create(() => ({
     output: '',
-    error: null,
+    whyBlank: null,
     skipsOtherScript: false,
     inputText: '',
     changedAt: null,
 }));
 
+function explainBlank(error, inputText) {
+    if (error) return `No output. ${error}.`;
+    return inputText === '' ? null : 'No output. The input has no letters, and Settings removes the rest.';
+}
+
 /** The output for the draft as it is this instant. Actions use this, never the one on show. */
 export function presentOutput() {
     const { cipher, mode, keys, inputText } = useDraft.getState();
-    return applyCipher({
-        cipher,
-        mode,
-        key: keys[cipher],
-        text: inputText,
-        settings: useSettings.getState(),
-    });
+    const settings = useSettings.getState();
+    const { output, error } = applyCipher({ cipher, mode, key: keys[cipher], text: inputText, settings });
+    return { output, whyBlank: output === '' ? explainBlank(error, inputText) : null };
 }
 
 // More than a burst of typing adds between two outputs.
@@ -36,9 +36,9 @@ const PASTE_LENGTH = 60;
 /** Where a long output should scroll to: its 'end' for typing there, its 'start' for a new text, else nowhere. */
 function placeOfChange(before, after) {
     if (before === after) return null;
-    const [shorter, longer] = before.length < after.length ? [before, after] : [after, before];
-    if (longer.startsWith(shorter)) return longer.length - shorter.length < PASTE_LENGTH ? 'end' : 'start';
-    return before[0] === after[0] ? null : 'start';
+    const { start, added } = changeBetween(before, after);
+    if (added.length >= PASTE_LENGTH || isAnotherText(before, after)) return 'start';
+    return start + added.length === after.length ? 'end' : null;
 }
 
 function showOutput() {
@@ -53,23 +53,9 @@ function showOutput() {
 
 /** Keeps the output in step with the draft and the settings. Returns a function that stops it. */
 export function followDraft() {
-    const showSoon = debounce(showOutput, DEBOUNCE_MS);
     showOutput();
-    const subscriptions = [
-        useSettings.subscribe(showSoon),
-        useDraft.subscribe((draft, before) => {
-            showSoon();
-            // Only typing needs the debounce.
-            if (draft.cipher !== before.cipher || draft.mode !== before.mode) showSoon.flush();
-        }),
-    ];
-    return () => [...subscriptions, showSoon.cancel].forEach((stop) => stop());
-}
-
-/** The present output as the text of a box: less its block spaces, if only they would pass the limit. */
-export function outputAsInput() {
-    const { output } = presentOutput();
-    return fitsLimit(output) || !useSettings.getState().groupFive ? output : output.replace(/ /g, '');
+    const subscriptions = [draftHistory.follow(showOutput), useSettings.subscribe(showOutput)];
+    return () => subscriptions.forEach((stop) => stop());
 }
 
 export function copyOutput() {
@@ -78,7 +64,7 @@ export function copyOutput() {
 }
 
 export function swapOutput() {
-    const inputText = outputAsInput();
-    if (inputText === '' || !acceptsText(inputText)) return;
-    useDraft.setState(({ mode }) => ({ inputText, mode: mode === 'encrypt' ? 'decrypt' : 'encrypt' }));
+    const inputText = acceptText(presentOutput().output);
+    if (inputText)
+        changeDraft({ inputText, mode: useDraft.getState().mode === 'encrypt' ? 'decrypt' : 'encrypt' });
 }

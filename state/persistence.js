@@ -3,7 +3,8 @@ import { AppState } from 'react-native';
 
 import { guardAgainstReload, takeGuardedDraft } from '../storage/reload_guard';
 import { tryStorage, useDatabase } from './database';
-import { DEBOUNCE_MS, useDraft } from './draft';
+import { draftHistory, useDraft } from './draft';
+import { DEBOUNCE_MS } from './history';
 import { notifyError } from './notices';
 import { useSettings } from './settings';
 import { readDraftRow, readSettingsRow, toDraftRow } from './stored_rows';
@@ -70,7 +71,7 @@ export async function startPersistence(openStorage) {
     const guardedRow = await takeGuardedDraft().catch(() => null);
     const draft = readDraftRow(guardedRow ?? draftRow);
     const settings = readSettingsRow(settingsRow);
-    useDraft.setState(draft.value);
+    draftHistory.startFrom(draft.value);
     useSettings.setState(settings.value);
     useDatabase.setState({ storage, status: storage ? 'open' : 'closed' });
 

@@ -6,7 +6,7 @@ import { doubledLetters } from './key_fields';
 export const ROTOR_NAMES = Object.keys(ROTORS);
 export const REFLECTOR_NAMES = Object.keys(REFLECTORS);
 
-const MAX_PLUGS = 10;
+export const MAX_PLUGS = 10;
 
 /** Plugs as one line of text. A key holds either its list of pairs or what is being typed. */
 export const plugsAsText = (plugs) => (Array.isArray(plugs) ? plugs.join(' ') : plugs);

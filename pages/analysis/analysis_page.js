@@ -7,6 +7,7 @@ import { Choice } from '../../components/choice';
 import { EmptyState } from '../../components/empty_state';
 import { Figure } from '../../components/figure';
 import { NO_VALUE } from '../../components/format';
+import { HistoryButtons } from '../../components/history_buttons';
 import { Message } from '../../components/message';
 import { MessageBox } from '../../components/message_box';
 import { Row } from '../../components/row';
@@ -16,8 +17,10 @@ import { capitalsOf } from '../../core/text/message';
 import {
     analyseCipherInput,
     analyseCipherOutput,
+    analysisHistory,
     clearAnalysisText,
     typeAnalysisText,
+    useAnalysedText,
     useAnalysisText,
 } from '../../state/analysis_text';
 import { CoincidenceSection } from './coincidence_section';
@@ -57,6 +60,8 @@ const CipherButtons = memo(function CipherButtons() {
     );
 });
 
+const TextHistory = () => <HistoryButtons history={analysisHistory} />;
+
 function TextCard() {
     const text = useAnalysisText((state) => state.text);
     return (
@@ -67,6 +72,7 @@ function TextCard() {
             value={text}
             onChange={typeAnalysisText}
             onClear={clearAnalysisText}
+            Tools={TextHistory}
         >
             <CipherButtons />
         </MessageBox>
@@ -74,7 +80,7 @@ function TextCard() {
 }
 
 function Findings({ section: { title, Section } }) {
-    const text = useAnalysisText((state) => state.settledText);
+    const text = useAnalysedText();
     const hasEnoughLetters = useMemo(() => capitalsOf(text).length >= FEWEST_LETTERS, [text]);
     if (text.trim() === '') {
         return (

@@ -1,80 +1,69 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Choice, optionsFrom } from '../../components/choice';
-import { MODE_LABELS } from '../../components/format';
-import { Message } from '../../components/message';
-import { MessageBox } from '../../components/message_box';
+import { NoticeBar } from '../../components/notice_bar';
 import { ScrollPage } from '../../components/scroll_page';
-import { CIPHERS } from '../../core/ciphers';
 import { SOLVERS } from '../../core/solvers';
-import { chooseCipher, chooseMode, clearInputText, setInputText, useDraft } from '../../state/draft';
-import { useOutput } from '../../state/output';
-import { SMALL_GAP } from '../../theme';
+import { useDraft } from '../../state/draft';
+import { useIsCramped } from '../../state/room';
+import { useTabs } from '../../state/tabs';
+import { COLUMN, PAGE_GAP } from '../../theme';
+import { CipherBar } from './cipher_bar';
+import { InputCard } from './input_card';
 import { KeyCard } from './key_card';
-import { OutputDock } from './output_dock';
+import { OutputDock, OutputPane } from './output_dock';
 import { SolveCard } from './solve_card';
 
-const CIPHER_OPTIONS = Object.values(CIPHERS).map(({ id, name }) => ({ value: id, label: name }));
-const MODE_OPTIONS = optionsFrom(MODE_LABELS);
-
-// On its own, so that a keystroke redraws nothing else.
-function InputCard({ mode }) {
-    const inputText = useDraft((draft) => draft.inputText);
-    const skipsOtherScript = useOutput((output) => output.skipsOtherScript);
-    return (
-        <MessageBox
-            title="Input"
-            placeholder={mode === 'encrypt' ? 'Type a message' : 'Paste the ciphertext'}
-            value={inputText}
-            onChange={setInputText}
-            onClear={clearInputText}
-        >
-            {skipsOtherScript && (
-                <Message
-                    tone="caution"
-                    text="Only A–Z is enciphered. Letters of other scripts count as non-letters."
-                />
-            )}
-        </MessageBox>
-    );
+/** A phone upright has one column. Held sideways it has the output beside it, and a tablet the pictures too. */
+function useLayout() {
+    const { width, height } = useWindowDimensions();
+    if (width < 560) return 'upright';
+    return height < 600 ? 'sideways' : 'tablet';
 }
 
 export function CipherPage() {
     const cipher = useDraft((draft) => draft.cipher);
     const mode = useDraft((draft) => draft.mode);
+    const isShown = useTabs(({ current }) => current === 'cipher');
+    const isCramped = useIsCramped();
+    const { bottom } = useSafeAreaInsets();
     const [height, setHeight] = useState(null);
+    const layout = useLayout();
+    const isUpright = layout === 'upright';
+
+    const workings = null;
     return (
         <View style={styles.page} onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
-            <ScrollPage reachesBottom={false}>
-                <View style={styles.pickers}>
-                    <Choice
-                        onPage
-                        label="Cipher"
-                        options={CIPHER_OPTIONS}
-                        perRow={3}
-                        value={cipher}
-                        onChange={chooseCipher}
-                    />
-                    <Choice
-                        onPage
-                        joined
-                        label="Mode"
-                        options={MODE_OPTIONS}
-                        value={mode}
-                        onChange={chooseMode}
-                    />
+            <View style={styles.column}>
+                {!isCramped && <CipherBar cipher={cipher} />}
+                <ScrollPage reachesBottom={!isUpright}>
+                    <InputCard mode={mode} />
+                    {mode === 'decrypt' && cipher in SOLVERS && <SolveCard />}
+                    <KeyCard cipher={cipher} />
+                    {layout !== 'tablet' && workings}
+                </ScrollPage>
+                {isShown && <NoticeBar reachesBottom={!isUpright} />}
+                {isUpright && <OutputDock pageHeight={height} />}
+            </View>
+            {layout === 'sideways' && (
+                <View style={[styles.side, { marginBottom: Math.max(bottom, PAGE_GAP) }]}>
+                    <OutputPane style={styles.column} />
                 </View>
-                <InputCard mode={mode} />
-                {mode === 'decrypt' && cipher in SOLVERS && <SolveCard />}
-                <KeyCard cipher={cipher} />
-            </ScrollPage>
-            <OutputDock pageHeight={height} />
+            )}
+            {layout === 'tablet' && (
+                <View style={styles.column}>
+                    <OutputPane style={styles.overWorkings} />
+                    <ScrollPage>{workings}</ScrollPage>
+                </View>
+            )}
         </View>
     );
 }
 
 const styles = StyleSheet.create({
-    page: { flex: 1 },
-    pickers: { gap: 1.5 * SMALL_GAP },
+    page: { ...COLUMN, maxWidth: 2 * COLUMN.maxWidth, flex: 1, flexDirection: 'row' },
+    column: { flex: 1 },
+    side: { flex: 0.85, marginTop: 4, marginRight: PAGE_GAP },
+    overWorkings: { height: '30%', marginTop: 4, marginHorizontal: PAGE_GAP, marginBottom: PAGE_GAP - 4 },
 });

@@ -1,7 +1,9 @@
+import { StyleSheet } from 'react-native';
+
 import { ActionButton } from '../../components/buttons';
 import { Card } from '../../components/card';
 import { readKey } from '../../core/ciphers';
-import { changeKey, drawRandomKey, useDraft } from '../../state/draft';
+import { changeKey, drawRandomKey, typeKeyField, useDraft } from '../../state/draft';
 import { CaesarPanel } from './key_panels/caesar_panel';
 import { EnigmaPanel } from './key_panels/enigma_panel';
 import { RailFencePanel } from './key_panels/rail_fence_panel';
@@ -18,25 +20,36 @@ const KEY_PANELS = {
     enigma: EnigmaPanel,
 };
 
-/** A panel gets the key as typed, the clean key if there is one, and `bind(field)` for a field's props. */
+/** A panel gets the key as typed, and the props of a field that is typed in or of one that is picked. */
 export function KeyCard({ cipher }) {
     const typedKey = useDraft((draft) => draft.keys[cipher]);
-    const { key, field: faultyField, error, detail } = readKey(cipher, typedKey);
-    const bind = (field) => ({
+    const { field: faultyField, error, detail } = readKey(cipher, typedKey);
+    const bindTyped = (field) => ({
+        value: typedKey[field],
+        onChange: (text) => typeKeyField(field, text),
+        ...(field === faultyField && { error, detail }),
+    });
+    const bindPicked = (field) => ({
         value: typedKey[field],
         onChange: (value) => changeKey({ [field]: value }),
-        ...(field === faultyField && { error, detail }),
     });
 
     const Panel = KEY_PANELS[cipher];
     return (
-        <Card
-            title="Key"
-            action={
-                <ActionButton kind="quiet" icon="dice-5-outline" label="Random key" onPress={drawRandomKey} />
-            }
-        >
-            <Panel typedKey={typedKey} cleanKey={key} bind={bind} />
+        <Card title="Key">
+            <Panel typedKey={typedKey} bindTyped={bindTyped} bindPicked={bindPicked} />
+            <ActionButton
+                kind="quiet"
+                icon="dice-5-outline"
+                label="Random key"
+                onPress={drawRandomKey}
+                style={styles.random}
+            />
         </Card>
     );
 }
+
+const styles = StyleSheet.create({
+    // At the foot and on the left, away from the steppers and from a thumb that scrolls.
+    random: { alignSelf: 'flex-start', marginLeft: -10, marginTop: -4, marginBottom: -8 },
+});

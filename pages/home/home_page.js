@@ -1,15 +1,16 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { memo, useCallback, useState } from 'react';
-import { BackHandler, Keyboard, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { memo, useCallback } from 'react';
+import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
-import { AppText } from '../../components/app_text';
 import { IconButton } from '../../components/buttons';
 import { CrashGuard } from '../../components/crash_guard';
 import { Message } from '../../components/message';
+import { NoticeBar } from '../../components/notice_bar';
 import { useDatabase } from '../../state/database';
+import { noteHeight, useIsCramped } from '../../state/room';
 import { showTab, useTabs } from '../../state/tabs';
-import { BAR_TEXT_SCALE, COLUMN, GAP, SMALL_GAP } from '../../theme';
+import { COLUMN, SMALL_GAP } from '../../theme';
 import { AnalysisPage } from '../analysis/analysis_page';
 import { CipherPage } from '../cipher/cipher_page';
 import { SavedPage } from '../saved/saved_page';
@@ -22,9 +23,6 @@ const TABS = [
     { id: 'tools', label: 'Tools', icon: 'calculator-variant-outline', Page: memo(ToolsPage) },
     { id: 'saved', label: 'Saved', icon: 'bookmark-outline', Page: memo(SavedPage) },
 ];
-
-// Below this height, as on a small phone or above the keyboard, the title gives up its line.
-const ROOM_FOR_TITLE = 660;
 
 const NOT_SAVING = Platform.select({
     web: 'Nothing is being saved: storage could not be opened. If the app is open in another tab, close that one and reload.',
@@ -53,37 +51,23 @@ function chooseTab(tab) {
 export function HomePage({ navigation }) {
     const { current, visited } = useTabs();
     const isSaving = useDatabase(({ status }) => status === 'open');
-    const [hasTitle, setHasTitle] = useState(useWindowDimensions().height >= ROOM_FOR_TITLE);
+    const isCramped = useIsCramped();
     useBackToCipher(current !== 'cipher');
 
-    const settingsButton = (
-        <IconButton icon="cog-outline" label="Settings" onPress={() => navigation.navigate('Settings')} />
-    );
     return (
         <SafeAreaView
             edges={['top', 'left', 'right']}
             style={styles.fill}
-            onLayout={({ nativeEvent }) => setHasTitle(nativeEvent.layout.height >= ROOM_FOR_TITLE)}
+            onLayout={({ nativeEvent }) => noteHeight(nativeEvent.layout.height)}
         >
-            <View role="banner" style={styles.header}>
-                {hasTitle && (
-                    <View style={styles.line}>
-                        <AppText
-                            kind="title"
-                            role="heading"
-                            aria-level={1}
-                            numberOfLines={1}
-                            maxFontSizeMultiplier={BAR_TEXT_SCALE}
-                            style={styles.title}
-                        >
-                            Cipher Encryption Tool
-                        </AppText>
-                        {settingsButton}
-                    </View>
-                )}
+            <View role="banner" style={[styles.header, isCramped && styles.away]}>
                 <View style={styles.line}>
                     <TabBar tabs={TABS} current={current} onChoose={chooseTab} />
-                    {!hasTitle && settingsButton}
+                    <IconButton
+                        icon="cog-outline"
+                        label="Settings"
+                        onPress={() => navigation.navigate('Settings')}
+                    />
                 </View>
                 {!isSaving && <Message text={NOT_SAVING} />}
             </View>
@@ -101,6 +85,8 @@ export function HomePage({ navigation }) {
                     </View>
                 ))}
             </View>
+            {/* Cipher has its own, above the output. */}
+            {current !== 'cipher' && <NoticeBar />}
         </SafeAreaView>
     );
 }
@@ -109,7 +95,7 @@ const styles = StyleSheet.create({
     fill: { flex: 1 },
     header: { ...COLUMN, paddingHorizontal: SMALL_GAP, paddingVertical: 4, gap: 2 },
     line: { flexDirection: 'row', alignItems: 'center' },
-    title: { flex: 1, marginLeft: GAP - SMALL_GAP },
+    away: { display: 'none' },
     // `display: none` would lose the scroll position.
     hidden: {
         pointerEvents: 'none',

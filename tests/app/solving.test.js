@@ -3,6 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { loadScorer } from '../../core/fitness/load_scorer';
 import { useSolverRun } from '../../state/solver_run';
 import {
+    chooseCipher,
     control,
     expectText,
     field,
@@ -30,7 +31,7 @@ beforeEach(async () => {
 
 /** Fake time stands still while code runs. Moving it at each look at the clock makes the solver pause, as it does in use. */
 async function startSlowSolve() {
-    await press('radio', 'Substitution');
+    await chooseCipher('Substitution');
     await type('Input', encrypt('substitution', ALPHABET_KEY, PLAIN));
     let now = Date.now();
     jest.spyOn(Date, 'now').mockImplementation(() => (now += 0.05));
@@ -53,7 +54,7 @@ test('check 6: keyless Caesar, with alternates one tap away', async () => {
 });
 
 test('check 7: keyless Substitution, with the fitness that Analysis gives', async () => {
-    await press('radio', 'Substitution');
+    await chooseCipher('Substitution');
     await type('Input', encrypt('substitution', ALPHABET_KEY, PLAIN));
     await press('button', 'Solve without key');
     expect(shareRight(output(), PLAIN)).toBeGreaterThanOrEqual(0.9);
@@ -67,7 +68,7 @@ test('check 7: keyless Substitution, with the fitness that Analysis gives', asyn
 });
 
 test('a short text is refused', async () => {
-    await press('radio', 'Substitution');
+    await chooseCipher('Substitution');
     await type('Input', 'too short');
     await press('button', 'Solve without key');
     expectText('Need at least 50 letters to solve');
@@ -93,7 +94,9 @@ test('quick tab and cipher changes during a solve touch no key', async () => {
     for (const [role, name] of [
         ['tab', 'Tools'],
         ['tab', 'Cipher'],
+        ['button', /^Cipher: /],
         ['radio', 'Caesar'],
+        ['button', /^Cipher: /],
         ['radio', 'Substitution'],
     ]) {
         fireEvent.press(control(role, name));

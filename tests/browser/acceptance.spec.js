@@ -11,7 +11,7 @@ test('check 1: Caesar, and Copy', async ({ app, context }) => {
 });
 
 test('check 2: Vigenère round trip', async ({ app }) => {
-    await app.press('radio', 'Vigenère');
+    await app.chooseCipher('Vigenère');
     await app.type('Keyword', 'LEMON');
     await app.type('Input', 'ATTACKATDAWN');
     await expect(app.output).toHaveText('LXFOPVEFRNHR');
@@ -24,14 +24,14 @@ for (const [check, cipher, input, output] of [
     [4, 'Rail Fence', 'WEAREDISCOVERED', 'WECRERDSOEEAIVD'],
 ]) {
     test(`check ${check}: ${cipher}`, async ({ app }) => {
-        await app.press('radio', cipher);
+        await app.chooseCipher(cipher);
         await app.type('Input', input);
         await expect(app.output).toHaveText(output);
     });
 }
 
 test('check 5: Substitution key check', async ({ app }) => {
-    await app.press('radio', 'Substitution');
+    await app.chooseCipher('Substitution');
     await app.type('Input', 'abc');
     await expect(app.output).toHaveText('qwe');
     await app.type('Cipher alphabet', 'ABCDEFGHIJKLMNOPQRSTUVWXYA');
@@ -50,7 +50,7 @@ test('check 6: keyless Caesar', async ({ app }) => {
 
 test('check 7: keyless Substitution', async ({ app }) => {
     const plain = firstLetters(ENGLISH, 400);
-    await app.press('radio', 'Substitution');
+    await app.chooseCipher('Substitution');
     await app.press('radio', 'Decrypt');
     await app.type('Input', encrypt('substitution', ALPHABET_KEY, plain));
     await app.press('button', 'Solve without key');

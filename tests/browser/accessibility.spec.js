@@ -34,7 +34,7 @@ for (const colorScheme of ['light', 'dark']) {
             await app.type('Input', ENGLISH);
             await app.press('radio', 'Decrypt');
             for (const cipher of ['Caesar', 'Substitution', 'Rail Fence', 'Scytale', 'Vigenère', 'Enigma']) {
-                await app.press('radio', cipher);
+                await app.chooseCipher(cipher);
                 if (['Caesar', 'Substitution'].includes(cipher)) {
                     await app.press('button', 'Solve without key');
                     await app.sees('Key found. The output reads as English.');

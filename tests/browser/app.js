@@ -17,6 +17,10 @@ export function drive(page) {
             await page.goto('/');
             await control('textbox', 'Input').waitFor();
         },
+        async chooseCipher(name) {
+            await page.getByRole('button', { name: /^Cipher: / }).click();
+            await press('radio', name);
+        },
         async saveAs(title) {
             await press('button', 'Save');
             await type('Title', title);

@@ -2,11 +2,11 @@ import { seededRandom } from '../support/samples';
 import { drive, expect, test } from './app';
 
 test('a reload in the middle of typing loses nothing', async ({ app, page }) => {
-    await app.press('radio', 'Vigenère');
+    await app.chooseCipher('Vigenère');
     await app.control('textbox', 'Input').pressSequentially('the very last key');
     await page.reload();
     await expect(app.control('textbox', 'Input')).toHaveValue('the very last key');
-    await expect(app.control('radio', 'Vigenère')).toBeChecked();
+    await expect(app.control('button', 'Cipher: Vigenère')).toBeVisible();
     await expect(page.getByText(/Nothing is being saved/)).toHaveCount(0);
 });
 
@@ -70,7 +70,7 @@ test('start-up loads no reference data', async ({ app, page }) => {
 });
 
 test('Cancel works in the middle of a solve', async ({ app, page }) => {
-    await app.press('radio', 'Substitution');
+    await app.chooseCipher('Substitution');
     await app.press('radio', 'Decrypt');
     await app.type('Input', seededRandom(1).letters(300));
     // Holds the solver at a pause once it shows progress, so that it cannot finish before the click.

@@ -12,7 +12,7 @@ for (const [cipher, label] of [
         page,
     }) => {
         await app.type('Input', 'Hello');
-        await app.press('radio', cipher);
+        await app.chooseCipher(cipher);
         await app.press('textbox', label);
         await page.setViewportSize({ width: 360, height: 340 });
         await expect(app.control('textbox', label)).toBeInViewport({ ratio: 0.98 });

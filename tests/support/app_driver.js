@@ -1,10 +1,10 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
 import { AppState, UIManager } from 'react-native';
 
 import App from '../../App';
-import { useAnalysisText } from '../../state/analysis_text';
+import { analysisHistory, useAnalysedText } from '../../state/analysis_text';
 import { useDatabase } from '../../state/database';
-import { useDraft } from '../../state/draft';
+import { DEFAULT_DRAFT, draftHistory } from '../../state/draft';
 import { useNotice } from '../../state/notices';
 import { useOutput } from '../../state/output';
 import { useSavedItems } from '../../state/saved_items';
@@ -15,9 +15,8 @@ import { useTabs } from '../../state/tabs';
 import { insertDisk } from './sqlite_on_sql_js';
 
 const STORES = [
-    useAnalysisText,
+    useAnalysedText,
     useDatabase,
-    useDraft,
     useNotice,
     useOutput,
     useSavedItems,
@@ -32,6 +31,8 @@ export const wait = (ms = 160) => act(() => jest.advanceTimersByTimeAsync(ms));
 
 /** Starts the app with nothing in memory, on whatever the database holds. */
 export async function launch(props) {
+    draftHistory.startFrom(DEFAULT_DRAFT);
+    analysisHistory.startFrom({ text: '' });
     STORES.forEach((store) => store.setState(store.getInitialState(), true));
     render(<App {...props} />);
     await wait();
@@ -57,11 +58,21 @@ export const control = (role, name) => screen.getByRole(role, { name });
 
 export const field = (label) => screen.getByLabelText(label);
 
-export const output = () => screen.getByTestId('output').props.children;
+/** As much of the output as is drawn. */
+export const output = () =>
+    within(screen.getByTestId('output'))
+        .queryAllByText(/^/)
+        .map((piece) => piece.props.children)
+        .join('');
 
 export async function press(role, name) {
     fireEvent.press(control(role, name));
     await wait(600);
+}
+
+export async function chooseCipher(name) {
+    await press('button', /^Cipher: /);
+    await press('radio', name);
 }
 
 export async function type(label, text) {

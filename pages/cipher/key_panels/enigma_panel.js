@@ -3,7 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/app_text';
 import { Choice } from '../../../components/choice';
 import { TextField } from '../../../components/text_field';
-import { placeRotor, plugsAsText, REFLECTOR_NAMES, ROTOR_NAMES } from '../../../core/ciphers/enigma';
+import {
+    MAX_PLUGS,
+    placeRotor,
+    plugsAsText,
+    REFLECTOR_NAMES,
+    ROTOR_NAMES,
+} from '../../../core/ciphers/enigma';
 import { ALPHABET } from '../../../core/text/alphabet';
 import { SMALL_GAP } from '../../../theme';
 import { RotorPicker } from './rotor_picker';
@@ -43,12 +49,12 @@ const ROTOR_SETTINGS = [
     },
 ];
 
-export function EnigmaPanel({ bind }) {
-    const plugs = bind('plugs');
+export function EnigmaPanel({ bindTyped, bindPicked }) {
+    const plugs = bindTyped('plugs');
     return (
         <>
             {ROTOR_SETTINGS.map(({ field, title, name, place, ...picker }) => {
-                const { value, onChange } = bind(field);
+                const { value, onChange } = bindPicked(field);
                 return (
                     <View key={field} style={styles.setting}>
                         <AppText kind="label">{title}</AppText>
@@ -71,16 +77,16 @@ export function EnigmaPanel({ bind }) {
                 showsLabel
                 label="Reflector"
                 options={asOptions(REFLECTOR_NAMES)}
-                {...bind('reflector')}
+                {...bindPicked('reflector')}
             />
             <TextField
                 label="Plugboard pairs"
                 keypad="letters"
                 placeholder="None"
-                hint="Up to 10 pairs, such as AB CD."
+                hint={`Up to ${MAX_PLUGS} pairs, such as AB CD.`}
                 {...plugs}
                 value={plugsAsText(plugs.value)}
-                textStyle={styles.plugs}
+                kind="longKey"
             />
         </>
     );
@@ -89,6 +95,4 @@ export function EnigmaPanel({ bind }) {
 const styles = StyleSheet.create({
     setting: { gap: 6 },
     slots: { flexDirection: 'row', gap: SMALL_GAP },
-    // Ten pairs fit a phone's width.
-    plugs: { fontSize: 14, letterSpacing: 0 },
 });

@@ -1,17 +1,26 @@
-import { offsetLimits, RAILS } from '../../../core/ciphers/rail_fence';
+import { offsetLimits, RAILS, withOffsetInRange } from '../../../core/ciphers/rail_fence';
 import { readInteger } from '../../../core/typed_values';
+import { changeKey } from '../../../state/draft';
+import { MovesChoice } from './moves_choice';
 import { Stepper } from './stepper';
 
-export function RailFencePanel({ typedKey, bind }) {
+export function RailFencePanel({ typedKey, bindTyped, bindPicked }) {
     const offset = offsetLimits(readInteger(typedKey.rails, RAILS).value ?? RAILS.max);
     return (
         <>
-            <Stepper limits={RAILS} hint="Rows of the zigzag, 2 to 50." {...bind('rails')} />
+            <Stepper
+                limits={RAILS}
+                meaning="Rows of the zigzag"
+                {...bindTyped('rails')}
+                onStep={(rails) => changeKey(withOffsetInRange({ ...typedKey, rails }))}
+            />
             <Stepper
                 limits={offset}
-                hint={`Steps into the zigzag before the first letter, 0 to ${offset.max}.`}
-                {...bind('offset')}
+                meaning="Steps before the first letter"
+                {...bindTyped('offset')}
+                onStep={bindPicked('offset').onChange}
             />
+            <MovesChoice {...bindPicked('moves')} />
         </>
     );
 }

@@ -1,12 +1,17 @@
 import { DIAMETER } from '../../../core/ciphers/scytale';
+import { MovesChoice } from './moves_choice';
 import { Stepper } from './stepper';
 
-export function ScytalePanel({ bind }) {
+export function ScytalePanel({ bindTyped, bindPicked }) {
     return (
-        <Stepper
-            limits={DIAMETER}
-            hint="Letters per turn, 2 to 50: the length of each row. Some tools count the rows instead."
-            {...bind('diameter')}
-        />
+        <>
+            <Stepper
+                limits={DIAMETER}
+                meaning="Letters per turn (the length of a row, not the number of rows)"
+                {...bindTyped('diameter')}
+                onStep={bindPicked('diameter').onChange}
+            />
+            <MovesChoice {...bindPicked('moves')} />
+        </>
     );
 }

@@ -1,12 +1,13 @@
 import clamp from 'lodash/clamp';
 
+import { AppText } from '../../../components/app_text';
 import { IconButton } from '../../../components/buttons';
 import { TextField } from '../../../components/text_field';
 import { readInteger } from '../../../core/typed_values';
 import { themedStyles } from '../../../theme';
 
 /** A number within `limits`, typed or stepped. With `wraps`, a step past one end comes round to the other. */
-export function Stepper({ limits, wraps, ...field }) {
+export function Stepper({ limits, meaning, wraps, onStep, ...field }) {
     const styles = useStyles();
     const { name, min, max } = limits;
     const { value: number } = readInteger(field.value, { min: -Infinity, max: Infinity });
@@ -21,26 +22,37 @@ export function Stepper({ limits, wraps, ...field }) {
                 label={`${verb} ${name.toLowerCase()}`}
                 tone="accent"
                 disabled={next === number}
-                onPress={() => field.onChange(next)}
+                onPress={() => onStep(next)}
                 style={styles.button}
             />
         );
     }
 
+    // The number is not centred: on Android a drag that starts on a centred field cannot scroll the page.
     return (
         <TextField
             label={name}
             keypad="digits"
             selectTextOnFocus
-            before={stepButton(-1, 'minus', 'Decrease')}
-            after={stepButton(1, 'plus', 'Increase')}
-            textStyle={styles.number}
+            showsLabel={false}
+            hint={meaning && `${meaning}, ${min} to ${max}.`}
+            before={
+                <AppText kind="label" style={styles.name}>
+                    {name}
+                </AppText>
+            }
+            after={
+                <>
+                    {stepButton(-1, 'minus', 'Decrease')}
+                    {stepButton(1, 'plus', 'Increase')}
+                </>
+            }
             {...field}
         />
     );
 }
 
 const useStyles = themedStyles((palette) => ({
-    button: { width: 56, height: 48, backgroundColor: palette.page },
-    number: { textAlign: 'center' },
+    name: { minWidth: 68 },
+    button: { width: 48, height: 48, backgroundColor: palette.page },
 }));

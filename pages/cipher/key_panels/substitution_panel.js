@@ -1,12 +1,9 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { ActionButton } from '../../../components/buttons';
 import { TextField } from '../../../components/text_field';
 import { alphabetFromKeyword } from '../../../core/ciphers/substitution';
 import { capitalsOf } from '../../../core/text/message';
-import { readCapitals } from '../../../core/typed_values';
-import { AlphabetMap } from './alphabet_map';
 
 function KeywordHelper({ onBuild }) {
     const [keyword, setKeyword] = useState('');
@@ -27,18 +24,11 @@ function KeywordHelper({ onBuild }) {
     );
 }
 
-export function SubstitutionPanel({ typedKey, bind }) {
-    const alphabet = bind('alphabet');
+export function SubstitutionPanel({ bindTyped, bindPicked }) {
     return (
         <>
-            <TextField label="Cipher alphabet" keypad="letters" textStyle={styles.alphabet} {...alphabet} />
-            <AlphabetMap cipherAlphabet={[...readCapitals(typedKey.alphabet)]} />
-            <KeywordHelper onBuild={alphabet.onChange} />
+            <TextField label="Cipher alphabet" keypad="letters" kind="longKey" {...bindTyped('alphabet')} />
+            <KeywordHelper onBuild={bindPicked('alphabet').onChange} />
         </>
     );
 }
-
-const styles = StyleSheet.create({
-    // All 26 letters fit the narrowest phone.
-    alphabet: { fontSize: 14, letterSpacing: 0 },
-});

@@ -1,12 +1,13 @@
 import { TextField } from '../../../components/text_field';
+import { MAX_KEYWORD_LENGTH } from '../../../core/ciphers/vigenere';
 
-export function VigenerePanel({ bind }) {
+export function VigenerePanel({ bindTyped }) {
     return (
         <TextField
             label="Keyword"
             keypad="letters"
-            hint="1 to 100 letters. A shifts by 0, B by 1, and so on."
-            {...bind('keyword')}
+            hint={`Up to ${MAX_KEYWORD_LENGTH} letters. A shifts by 0, B by 1, and so on.`}
+            {...bindTyped('keyword')}
         />
     );
 }
