@@ -7,8 +7,8 @@ export function HistoryButtons({ history }) {
     const { undo, redo, useCanUndo, useCanRedo } = history;
     return (
         <View style={styles.pair}>
-            <IconButton icon="undo" label="Undo" disabled={!useCanUndo()} onPress={undo} />
-            <IconButton icon="redo" label="Redo" disabled={!useCanRedo()} onPress={redo} />
+            <IconButton repeats icon="undo" label="Undo" disabled={!useCanUndo()} onPress={undo} />
+            <IconButton repeats icon="redo" label="Redo" disabled={!useCanRedo()} onPress={redo} />
         </View>
     );
 }

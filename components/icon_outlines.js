@@ -17,6 +17,7 @@ const NAMES = [
     'chevron-left',
     'chevron-right',
     'chevron-up',
+    'close',
     'cog-outline',
     'content-copy',
     'database-alert-outline',
@@ -27,9 +28,11 @@ const NAMES = [
     'minus',
     'pencil-outline',
     'plus',
+    'redo',
     'swap-vertical',
     'text-search',
     'trash-can-outline',
+    'undo',
 ];
 
 module.exports = Object.fromEntries(NAMES.map((name) => [name, ICONS[camelCase(`mdi-${name}`)]]));

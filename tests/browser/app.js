@@ -10,7 +10,6 @@ export function drive(page) {
         control,
         press,
         type,
-        chooseCipher: (name) => press('radio', name),
         output: page.getByTestId('output'),
         sees: (text) => expect(page.getByText(text, { exact: true })).toBeVisible(),
         async open() {

@@ -18,6 +18,7 @@ export function Stepper({ limits, meaning, wraps, onStep, ...field }) {
             wraps && number === (step > 0 ? max : min) ? min + max - number : clamp(wanted, min, max);
         return (
             <IconButton
+                repeats
                 icon={icon}
                 label={`${verb} ${name.toLowerCase()}`}
                 tone="accent"
