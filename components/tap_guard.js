@@ -10,7 +10,7 @@ const DOUBLE_TAP_MS = 300;
 const REACH = 24;
 
 /** The covered part of the window, or null. */
-export const useTapCover = create(() => ({ area: null }));
+const useTapCover = create(() => ({ area: null }));
 
 const cover = (area) => useTapCover.setState({ area });
 

@@ -18,8 +18,9 @@ beforeEach(() => {
             <TapShield />
         </>,
     );
+    // Ends the cover of the last test's tap.
+    pause(1000);
 });
-afterEach(() => pause(1000));
 
 test.each([
     ['a double tap', 1, 'once', 'once', 110, 200],
