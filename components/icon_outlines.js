@@ -24,6 +24,7 @@ const NAMES = [
     'dice-5-outline',
     'dots-vertical',
     'information-outline',
+    'lock',
     'lock-outline',
     'minus',
     'pencil-outline',

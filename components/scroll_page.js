@@ -1,4 +1,4 @@
-import { createContext, useCallback, useRef } from 'react';
+import { createContext, useCallback, useContext, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -7,6 +7,15 @@ import { COLUMN, PAGE_GAP, SMALL_GAP } from '../theme';
 /** A field calls this with its view while it has the focus, and with null after. */
 export const KeepInView = createContext(() => {});
 
+const Reveal = createContext(() => {});
+
+/** Gives `[ref, reveal]`: `reveal()` scrolls the page just enough to show the view that has the ref. */
+export function useReveal() {
+    const target = useRef(null);
+    const reveal = useContext(Reveal);
+    return [target, useCallback(() => reveal(target.current), [reveal])];
+}
+
 /** A scrolling column of cards that keeps the field in use on screen when the keyboard takes its room. */
 export function ScrollPage({ children, reachesBottom = true }) {
     const { bottom } = useSafeAreaInsets();
@@ -14,11 +23,11 @@ export function ScrollPage({ children, reachesBottom = true }) {
     const content = useRef(null);
     const view = useRef({ top: 0, height: 0, field: null });
 
-    const reveal = useCallback(() => {
-        view.current.field?.measureLayout(content.current, (_x, fieldTop, _width, fieldHeight) => {
+    const reveal = useCallback((target) => {
+        target?.measureLayout(content.current, (_x, targetTop, _width, targetHeight) => {
             const { top, height } = view.current;
-            const showingBottom = Math.max(top, fieldTop + fieldHeight + SMALL_GAP - height);
-            const y = Math.max(0, Math.min(showingBottom, fieldTop - SMALL_GAP));
+            const showingBottom = Math.max(top, targetTop + targetHeight + SMALL_GAP - height);
+            const y = Math.max(0, Math.min(showingBottom, targetTop - SMALL_GAP));
             if (y !== top) scroller.current?.scrollTo({ y });
         });
     }, []);
@@ -26,14 +35,14 @@ export function ScrollPage({ children, reachesBottom = true }) {
     const keepInView = useCallback(
         (field) => {
             view.current.field = field;
-            reveal();
+            reveal(field);
         },
         [reveal],
     );
 
     function handleLayout({ nativeEvent }) {
         view.current.height = nativeEvent.layout.height;
-        reveal();
+        reveal(view.current.field);
     }
 
     return (
@@ -49,7 +58,9 @@ export function ScrollPage({ children, reachesBottom = true }) {
                 collapsable={false}
                 style={[styles.column, reachesBottom && { marginBottom: bottom }]}
             >
-                <KeepInView value={keepInView}>{children}</KeepInView>
+                <KeepInView value={keepInView}>
+                    <Reveal value={reveal}>{children}</Reveal>
+                </KeepInView>
             </View>
         </ScrollView>
     );

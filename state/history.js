@@ -48,6 +48,7 @@ export function createWithHistory(initial) {
 
         /** As `commit`, for a `field` whose text was typed from `before` to `after`. A run of keys is one step. */
         type(changes, { field, before, after }) {
+            if (before === after) return;
             const kind = kindOfTyping(before, after);
             if (run?.field === field && continuesRun(run.kind, kind)) pause();
             isTyping = true;

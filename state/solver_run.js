@@ -52,3 +52,5 @@ export async function solveWithoutKey() {
     if (run.state === 'done') takeKey(run.bestKey, run);
     else endRun(run);
 }
+
+export const useDoubtfulLetters = () => useSolverRun((run) => run.doubtfulLetters ?? '');

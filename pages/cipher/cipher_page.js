@@ -9,6 +9,7 @@ import { useDraft } from '../../state/draft';
 import { useIsCramped } from '../../state/room';
 import { useTabs } from '../../state/tabs';
 import { COLUMN, PAGE_GAP } from '../../theme';
+import { ByHandCard } from './by_hand/by_hand_card';
 import { CipherBar } from './cipher_bar';
 import { InputCard } from './input_card';
 import { KeyCard } from './key_card';
@@ -32,7 +33,7 @@ export function CipherPage() {
     const layout = useLayout();
     const isUpright = layout === 'upright';
 
-    const workings = null;
+    const workings = mode === 'decrypt' && cipher === 'substitution' && <ByHandCard />;
     return (
         <View style={styles.page} onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
             <View style={styles.column}>

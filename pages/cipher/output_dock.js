@@ -10,7 +10,7 @@ import { useOutput } from '../../state/output';
 import { BAR_TEXT_SCALE, CARD_RADIUS, GAP, SMALL_GAP, themedStyles, TYPE, usePalette } from '../../theme';
 import { OutputActions } from './output_actions';
 
-const SHARE_OF_PAGE = { resting: 0.14, expanded: 0.6 };
+const SHARE_OF_PAGE = { resting: 0.125, expanded: 0.6 };
 
 const Title = (props) => (
     <AppText kind="heading" maxFontSizeMultiplier={BAR_TEXT_SCALE} {...props}>

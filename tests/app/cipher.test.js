@@ -1,9 +1,10 @@
-import { fireEvent } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { getRandomValues } from 'expo-crypto';
 
 import { CIPHERS } from '../../core/ciphers';
 import {
+    changeSetting,
     chooseCipher,
     control,
     expectText,
@@ -101,9 +102,7 @@ test('a 200,000-character paste is refused whole', async () => {
 });
 
 test('Swap drops block spaces only where they would pass the limit', async () => {
-    await press('button', 'Settings');
-    await press('switch', 'Group into blocks of 5');
-    await press('button', 'Back');
+    await changeSetting('switch', 'Group into blocks of 5');
     await type('Input', 'aaaaaa');
     await press('button', 'Swap');
     expect(field('Input')).toHaveDisplayValue('ddddd d');
@@ -120,10 +119,93 @@ test('Clear can be undone', async () => {
     expect(output()).toBe('Привет zruog');
 });
 
+test('retyping Rails leaves Offset alone, and only the stepper pulls it into range', async () => {
+    await chooseCipher('Rail Fence');
+    await type('Rails', '20');
+    await type('Offset', '15');
+    await type('Rails', '2');
+    await type('Rails', '25');
+    expect(field('Offset')).toHaveDisplayValue('15');
+    await type('Rails', '9');
+    await press('button', 'Decrease rails');
+    expect(field('Offset')).toHaveDisplayValue('13');
+});
+
+test.each([
+    ['Rail Fence', 'adb ec'],
+    ['Scytale', 'adbec '],
+])('%s can move every character', async (name, moved) => {
+    await chooseCipher(name);
+    await type('Input', 'abc de');
+    expect(control('radio', 'Letters only')).toBeChecked();
+    await press('radio', 'Every character');
+    expect(output()).toBe(moved);
+    expectText(/Remove and blocks in Settings do not apply/);
+});
+
+test('a keystroke refused at the limit leaves the caret where it was', async () => {
+    const full = 'a'.repeat(20000);
+    await type('Input', full);
+    fireEvent(field('Input'), 'change', { nativeEvent: { selection: { start: 6, end: 6 } } });
+    fireEvent.changeText(field('Input'), `a${full}`);
+    expect(field('Input')).toHaveProp('selection', { start: 5, end: 5 });
+    await wait();
+    expect(field('Input').props.selection).toBeUndefined();
+});
+
+test('a refusal ends at the next good paste', async () => {
+    await type('Input', 'x'.repeat(20001));
+    expectText(/nothing was changed/);
+    await type('Input', 'short');
+    expect(screen.queryByText(/nothing was changed/)).toBeNull();
+});
+
+test('no notice is drawn over the save sheet', async () => {
+    await type('Input', 'Hello');
+    await type('Input', 'x'.repeat(20001));
+    await press('button', 'Save');
+    expect(screen.queryByText(/nothing was changed/, { includeHiddenElements: true })).toBeNull();
+});
+
+test('a blank output gives its reason, in the dock and in Analysis', async () => {
+    await type('Input', '10 30');
+    await changeSetting('radio', 'Remove');
+    expectText(/^No output\. The input has no letters/);
+    await type('Shift', '99');
+    expectText('No output. Shift must be a whole number from 0 to 25.');
+    await press('tab', 'Analysis');
+    await press('button', 'Use cipher output');
+    expectText('No output. Shift must be a whole number from 0 to 25.');
+});
+
+test('the app takes its own copied output in blocks, past the limit', async () => {
+    await changeSetting('switch', 'Group into blocks of 5');
+    await type('Input', 'a'.repeat(20000));
+    await press('button', 'Copy');
+    const [copied] = setStringAsync.mock.lastCall;
+    expect(copied).toHaveLength(23999);
+    await type('Input', copied);
+    expect(field('Input')).toHaveDisplayValue('d'.repeat(20000));
+});
+
+test('a copy that fails does not say Copied', async () => {
+    await type('Input', 'Hello');
+    setStringAsync.mockResolvedValueOnce(false);
+    await press('button', 'Copy');
+    expectText(/^Could not copy/);
+    expect(screen.queryByText('Copied')).toBeNull();
+});
+
+test('no field is centred, and none lets iOS add spaces around a paste', async () => {
+    await chooseCipher('Rail Fence');
+    for (const label of ['Input', 'Rails', 'Offset']) {
+        expect(field(label)).toHaveProp('smartInsertDelete', false);
+        expect(field(label)).not.toHaveStyle({ textAlign: 'center' });
+    }
+});
+
 test('a relaunch restores the settings, the text and each key as typed', async () => {
-    await press('button', 'Settings');
-    await press('radio', 'Upper');
-    await press('button', 'Back');
+    await changeSetting('radio', 'Upper');
     await chooseCipher('Rail Fence');
     await type('Rails', '1');
     await chooseCipher('Caesar');

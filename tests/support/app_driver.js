@@ -75,6 +75,12 @@ export async function chooseCipher(name) {
     await press('radio', name);
 }
 
+export async function changeSetting(role, name) {
+    await press('button', 'Settings');
+    await press(role, name);
+    await press('button', 'Back');
+}
+
 export async function type(label, text) {
     fireEvent.changeText(field(label), text);
     await wait();

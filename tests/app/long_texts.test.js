@@ -1,0 +1,75 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { setStringAsync } from 'expo-clipboard';
+import fc from 'fast-check';
+
+import { wrapLines } from '../../core/text/lines';
+import {
+    expectText,
+    field,
+    freshInstallForEachTest,
+    launch,
+    output,
+    press,
+    type,
+} from '../support/app_driver';
+import { ENGLISH } from '../support/samples';
+import '../support/seeded_properties';
+
+freshInstallForEachTest();
+
+const textOf = (node) => (typeof node === 'string' ? node : node.children.map(textOf).join(''));
+const countLines = (text) => wrapLines(text, 30).length;
+
+test('wrapped lines fit their width, and join to the text', () => {
+    const text = fc.string({ unit: fc.constantFrom('a', 'b', ' ', '\n', '😀'), size: 'medium' });
+    fc.assert(
+        fc.property(text, fc.integer({ min: 1, max: 12 }), (whole, columns) => {
+            const lines = wrapLines(whole, columns);
+            expect(lines.join('')).toBe(whole);
+            expect(lines.filter((line) => line === '' || [...line.trimEnd()].length > columns)).toEqual([]);
+        }),
+    );
+    expect(wrapLines('one two three\n\nfour', 7)).toEqual(['one two ', 'three\n', '\n', 'four']);
+});
+
+describe.each([
+    ['words', 'word '.repeat(3990)],
+    ['one word', 'w'.repeat(19950)],
+    ['line breaks', '\n'.repeat(19950)],
+])('a text of 20,000 characters in %s', (_, middle) => {
+    const text = `start ${middle} end`;
+    beforeEach(() => launch());
+
+    test('is drawn only near the view, and copied whole', async () => {
+        await type('Shift', '0');
+        await type('Input', text);
+        const layout = { width: 358, height: 72 };
+        fireEvent(field('Output'), 'layout', { nativeEvent: { layout } });
+        expect(output()).toMatch(/^start/);
+        expect(countLines(output())).toBeLessThan(100);
+        fireEvent.scroll(field('Output'), { nativeEvent: { contentOffset: { y: 1e6 } } });
+        expect(output()).toMatch(/end$/);
+        expect(countLines(output())).toBeLessThan(100);
+        await press('button', 'Copy');
+        expect(setStringAsync).toHaveBeenLastCalledWith(text);
+    });
+
+    test('is shaded a short page at a time', async () => {
+        await press('tab', 'Analysis');
+        await type('Text to analyse', text);
+        await press('radio', 'Fitness');
+        expect(countLines(textOf(screen.getByTestId('shaded-text')))).toBeLessThan(100);
+    });
+});
+
+test('Fitness keeps its page for a correction, and returns to the first for a new text', async () => {
+    await launch();
+    await press('tab', 'Analysis');
+    await type('Text to analyse', ENGLISH.repeat(3));
+    await press('radio', 'Fitness');
+    await press('button', 'Later letters');
+    await type('Text to analyse', `${ENGLISH.repeat(3)} More.`);
+    expectText(/^Letters 501–1,000 of/);
+    await type('Text to analyse', 'Quite another text. '.repeat(100));
+    expectText(/^Letters 1–500 of/);
+});
