@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { wrapLines } from '../../core/text/lines';
 import {
