@@ -1,5 +1,6 @@
+export { coincidence } from './analysis/coincidence';
 export { applyCipher } from './ciphers';
+export { splitWords } from './english/word_breaks';
 export { loadScorer } from './fitness/load_scorer';
 export { createScorer } from './fitness/scorer';
-export { solveCaesar } from './solvers/caesar';
-export { solveSubstitution } from './solvers/substitution';
+export { solve } from './solvers/runner';

@@ -1,10 +1,13 @@
-/** Shares one run of an async loader among all callers. A failure is forgotten, so the next call tries again. */
+/** The bundled English could not be loaded. */
+export class ReferenceDataError extends Error {}
+
+/** Shares one run of a loader of reference data among all callers. A failure is forgotten, so the next call tries again. */
 export function loadOnce(load) {
     let loading = null;
     return () => {
-        loading ??= load().catch((error) => {
+        loading ??= load().catch((cause) => {
             loading = null;
-            throw error;
+            throw new ReferenceDataError(cause.message, { cause });
         });
         return loading;
     };

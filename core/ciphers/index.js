@@ -30,20 +30,23 @@ export function isEditableKey(cipher, key) {
     return hasShape && !pickedFields.includes(readKey(cipher, key).field);
 }
 
-function runOnLetters({ run, layoutOf }, { mode, key, text, settings }) {
-    const { letters, cases, gaps } = splitMessage(text);
-    const message = {
-        letters: run(letters, key, mode),
-        cases: layoutOf ? run(cases, key, mode) : cases,
-        gaps,
-    };
-    return joinMessage(message, settings);
+/** Runs a clean key on the parts from `splitMessage`. A letter that moves takes its case along. */
+export function runOnLetters({ cipher, mode, key }, { letters, cases, gaps }) {
+    const { run, layoutOf } = CIPHERS[cipher];
+    return { letters: run(letters, key, mode), cases: layoutOf ? run(cases, key, mode) : cases, gaps };
 }
 
-/** Folding can change a text's length, so it is done on the plain side only. Remove and blocks do not apply. */
-function runOnEveryCharacter({ run }, { mode, key, text, settings }) {
-    const move = (source) => rearrangeCharacters(source, (characters) => run(characters, key, mode));
-    const output = mode === 'encrypt' ? move(fold(text)) : fold(move(text));
+/** Runs a clean key that moves every character. Folding can change a text's length, so it is done on the plain side. */
+export function runOnCharacters({ cipher, mode, key }, text) {
+    const move = (source) =>
+        rearrangeCharacters(source, (characters) => CIPHERS[cipher].run(characters, key, mode));
+    return mode === 'encrypt' ? move(fold(text)) : fold(move(text));
+}
+
+function outputOf(job, text, settings) {
+    if (job.key.moves !== 'all') return joinMessage(runOnLetters(job, splitMessage(text)), settings);
+    // Remove and blocks would destroy such a ciphertext.
+    const output = runOnCharacters(job, text);
     return settings?.outputCase === 'upper'
         ? output.replace(/[a-z]+/g, (word) => word.toUpperCase())
         : output;
@@ -56,8 +59,7 @@ export function applyCipher({ cipher, mode, key: typedKey, text, settings }) {
     const { key, error } = readKey(cipher, typedKey);
     if (error) return { output: '', error };
     if (!fitsLimit(text)) return { output: '', error: TOO_LONG };
-    const runCipher = key.moves === 'all' ? runOnEveryCharacter : runOnLetters;
-    return { output: runCipher(CIPHERS[cipher], { mode, key, text, settings }), error: null };
+    return { output: outputOf({ cipher, mode, key }, text, settings), error: null };
 }
 
 // A few texts, such as AB on a scytale, are changed by no key at all.

@@ -1,5 +1,4 @@
-import { solveCaesar } from './caesar';
-import { solveSubstitution } from './substitution';
-
-/** The keyless solver of each cipher that has one. */
-export const SOLVERS = { caesar: solveCaesar, substitution: solveSubstitution };
+import { SEARCHES } from './searches';
+export { solve } from './runner';
+export const canSolve = (cipher) => cipher in SEARCHES;
+export const SOLVERS = {};

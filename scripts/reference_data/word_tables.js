@@ -1,6 +1,6 @@
 import { packDigits, packNumber, toCost } from '../../core/fitness/packing';
 import { BREAK, SYMBOLS, TRIGRAM_SLOTS } from '../../core/fitness/quadgram_index';
-import { MOST_WORDS, UNKNOWN } from '../../core/solvers/word_model';
+import { MOST_WORDS, UNKNOWN } from '../../core/english/word_model';
 import { toLetters } from '../../core/text/alphabet';
 
 const FEWEST_PAIR_USES = 3;

@@ -1,5 +1,5 @@
-import { BREAK, quadgramAt, SYMBOLS } from '../fitness/quadgram_index';
-import { countLetters } from '../text/alphabet';
+import { BREAK, quadgramAt, SYMBOLS } from '../../fitness/quadgram_index';
+import { countLetters } from '../../text/alphabet';
 
 // A term packs a weight above a quadgram's place, and a cell packs a table index above its cost:
 // on Hermes a shift is much cheaper than a second array read.
@@ -29,16 +29,16 @@ function termsOfSwap(a, b, { weights, places }) {
 
 /**
  * A key on a text of up to 4,096 symbols, set up so that trying a swap re-scores only the quadgrams that it touches.
- * `key` maps cipher letters to plain ones. `swaps` lists every swap that changes the text.
+ * `key` maps cipher letters to plain ones. `swaps` lists every swap of `freeLetters` that changes the text.
  */
-export function* createSwapBoard(symbols, table) {
+export function* createSwapBoard(symbols, table, freeLetters) {
     const key = new Uint8Array(SYMBOLS).fill(BREAK);
     const cells = new Int32Array(symbols.length - 3);
     const counts = countLetters(symbols);
     const letterWeights = weighLetters(symbols, cells.length);
     const swaps = [];
-    for (let a = 0; a < 26; a++) {
-        for (let b = a + 1; b < 26; b++) {
+    for (const [rank, a] of freeLetters.entries()) {
+        for (const b of freeLetters.slice(rank + 1)) {
             if (counts[a] + counts[b] === 0) continue;
             swaps.push({ a, b, terms: termsOfSwap(a, b, letterWeights) });
             yield;

@@ -1,0 +1,20 @@
+// A cost is −10 log10 of a probability, so costs add up and the lowest is best. English costs about 6 a letter.
+import LETTER_FREQUENCIES from '../../assets/english/letter_frequencies.json';
+import { ALPHABET } from '../text/alphabet';
+
+export const costOf = (probability) => -10 * Math.log10(probability);
+
+export const probabilityOf = (cost) => 10 ** (-cost / 10);
+
+export const RANDOM_LETTER_COST = costOf(1 / 26);
+
+/** What each letter costs in English, whatever stands around it. */
+export const LETTER_COSTS = Float64Array.from(ALPHABET, (letter) => costOf(LETTER_FREQUENCIES[letter] / 100));
+
+/** The cost that any one of several things happens. */
+export function costOfAny(costs) {
+    const lowest = Math.min(...costs);
+    let sum = 0;
+    for (let i = 0; i < costs.length; i++) sum += probabilityOf(costs[i] - lowest);
+    return lowest + costOf(sum);
+}

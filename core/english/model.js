@@ -1,0 +1,32 @@
+import { loadOnce } from '../load_once';
+import { runInSlices } from '../slices';
+import { spacedLetterModel, unspacedLetterModel } from './letter_model';
+import { unpackWordModel } from './word_model';
+import { createWordReader } from './word_reader';
+import { spacedSearchTable, unspacedSearchTable } from '../solvers/search_tables';
+
+const importPacked = async () => (await import('../../assets/english/word_model.json')).default;
+
+/** The word model, as its reader. */
+export const loadWords = loadOnce(async () => ({
+    read: createWordReader(await runInSlices(unpackWordModel(await importPacked()))),
+}));
+
+const loadSpaced = loadOnce(async () =>
+    runInSlices(spacedLetterModel((await importPacked()).spacedQuadgrams)),
+);
+
+const unspacedModels = new WeakMap();
+let old;
+
+/** All that the solvers know of English: the words, and the letter models with word breaks and without. */
+export async function loadEnglish({ lookup }) {
+    const words = await loadWords();
+    const spaced = await loadSpaced();
+    if (!unspacedModels.has(lookup)) unspacedModels.set(lookup, runInSlices(unspacedLetterModel(lookup)));
+    old ??= {
+        oldSpaced: await runInSlices(spacedSearchTable((await importPacked()).spacedQuadgrams)),
+        oldUnspaced: await runInSlices(unspacedSearchTable(lookup)),
+    };
+    return { ...words, ...old, spaced, unspaced: await unspacedModels.get(lookup) };
+}

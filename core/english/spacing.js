@@ -1,0 +1,40 @@
+import { isInsideWord } from '../text/message';
+import { costOf } from './costs';
+import { JOINED, WORD_END } from './word_reader';
+
+const LONGEST_MEAN_WORD = 12;
+
+/** Blocks, such as groups of five, nearly all have the same length. Words never do. */
+function areBlocks(gaps) {
+    const counts = new Int32Array(gaps.length);
+    let [groups, commonest] = [0, 0];
+    for (let i = 1, start = 0; i < gaps.length - 1; i++) {
+        if (gaps[i] === '' || (gaps[i] !== ' ' && !/\s/.test(gaps[i]))) continue;
+        commonest = Math.max(commonest, ++counts[i - start]);
+        groups++;
+        start = i;
+    }
+    return groups >= 2 && commonest >= 0.8 * groups;
+}
+
+/**
+ * What a text's gaps say about its words: a mark after each letter, whether those `mayBeWords`, and the
+ * `chanceCost` of the breaks if they fell at random, which a reading that ignores them has still to pay.
+ */
+export function readSpacing(gaps) {
+    const length = gaps.length - 1;
+    const marks = new Uint8Array(length).fill(JOINED);
+    let words = 0;
+    for (let i = 1; i <= length; i++) {
+        const gap = gaps[i];
+        if (i < length && (gap === '' || (gap !== ' ' && isInsideWord(gap)))) continue;
+        marks[i - 1] = WORD_END;
+        words++;
+    }
+    const rate = words / (length + 1);
+    return {
+        marks,
+        mayBeWords: length <= LONGEST_MEAN_WORD * words && !areBlocks(gaps),
+        chanceCost: words === 0 ? 0 : length * (rate * costOf(rate) + (1 - rate) * costOf(1 - rate)),
+    };
+}

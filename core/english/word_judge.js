@@ -1,0 +1,77 @@
+// What letters cost as a run of English words. Slower than quadgrams, and much harder to fool.
+import { UNKNOWN } from './word_model';
+import { beginReading, LAST_LENGTH, LAST_WORD, OUTLOOK, STATE_SIZE, WORD_END } from './word_reader';
+
+// A changed letter seldom moves the split further on than this.
+const REACH = 10;
+// Later changes seldom win back more than this.
+const COMEBACK = 40;
+const LETTERS_PER_STEP = 400;
+
+/** Marks for a text whose word breaks are unknown, but for its end. */
+export const noBreaks = (length) => new Uint8Array(length).fill(WORD_END, length - 1);
+
+/** A judge for texts that have these `marks`, one after each letter. It remembers the last text that it read. */
+export function createWordJudge({ read }, marks) {
+    const { length } = marks;
+    const states = new Int32Array((length + 3) * STATE_SIZE);
+    const spare = (length + 1) * STATE_SIZE;
+    beginReading(states, 0, false);
+
+    const costTo = (place) => states[place * STATE_SIZE + OUTLOOK];
+
+    /** Reads a text, or one more stretch of it, and gives the cost so far. */
+    function costOf(letters, from = 0, to = length) {
+        for (let i = from, at = from * STATE_SIZE; i < to; i++, at += STATE_SIZE)
+            read(states, at, at + STATE_SIZE, letters[i], marks[i]);
+        return costTo(to);
+    }
+
+    /** The same with pauses. It gives up once the mean cost of a letter passes `ceiling`, and says how far it got. */
+    function* readInSteps(letters, ceiling = Infinity) {
+        let done = 0;
+        while (done < length && !(costTo(done) > ceiling * done)) {
+            costOf(letters, done, (done = Math.min(length, done + LETTERS_PER_STEP)));
+            yield;
+        }
+        return done;
+    }
+
+    /**
+     * About how much dearer the remembered text would be as `letters`, which differ from it at the sorted `places`.
+     * It reads only near them, and stops once the rise is far past `limit`.
+     */
+    function riseOf(letters, places, limit) {
+        let rise = 0;
+        for (let next = 0; next < places.length;) {
+            let i = places[next];
+            let from = i * STATE_SIZE;
+            let stretchRise = 0;
+            for (let end = i + 1, to = spare; i < end && i < length; i++) {
+                if (i === places[next]) {
+                    if (rise + stretchRise > limit + COMEBACK) return rise + stretchRise;
+                    end = i + REACH;
+                    next++;
+                }
+                stretchRise =
+                    read(states, from, to, letters[i], marks[i]) - states[(i + 1) * STATE_SIZE + OUTLOOK];
+                from = to;
+                to = to === spare ? spare + STATE_SIZE : spare;
+            }
+            rise += stretchRise;
+        }
+        return rise;
+    }
+
+    /** The remembered text's cheapest split, as `{ start, end, isKnown }` for each word. */
+    function words() {
+        const found = [];
+        for (let end = length, start; end > 0; end = start) {
+            start = end - states[end * STATE_SIZE + LAST_LENGTH];
+            found.push({ start, end, isKnown: states[end * STATE_SIZE + LAST_WORD] !== UNKNOWN });
+        }
+        return found.reverse();
+    }
+
+    return { costOf, costTo, readInSteps, riseOf, words };
+}

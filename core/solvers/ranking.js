@@ -1,0 +1,72 @@
+// Judges every search's proposals on one scale: the cost of the plaintext, plus that of naming the key.
+import { runOnCharacters, runOnLetters } from '../ciphers';
+import { createPlaintextJudge, oddityCost } from '../english/plaintext_cost';
+import { chanceOfRival } from '../english/verdict';
+import { splitMessage } from '../text/message';
+
+// Readings that differ in fewer of their letters than this are the same one, with a slip.
+const CLEARLY_DIFFERENT = 0.1;
+const COMPARED_LETTERS = 2000;
+
+function differingShare({ letters: a }, { letters: b }) {
+    const count = Math.min(a.length, COMPARED_LETTERS);
+    let differing = 0;
+    for (let i = 0; i < count; i++) if (a[i] !== b[i]) differing++;
+    return differing / count;
+}
+
+const areSame = (a, b) => a === b || a.every((item, i) => item === b[i]);
+
+function* decipher(job, ciphertext) {
+    if (job.key.moves !== 'all') return runOnLetters(job, ciphertext);
+    const plain = runOnCharacters(job, ciphertext.text);
+    yield;
+    return splitMessage(plain);
+}
+
+export function createRanking(ciphertext, model) {
+    const judge = createPlaintextJudge(model, ciphertext.isNew);
+    const seen = new Set();
+    /** Cheapest first. */
+    const readings = [];
+
+    function* weigh(message, keyCost) {
+        const { cost, mean } = yield* judge(message.letters, message.gaps, readings[0]?.mean);
+        const margin = ciphertext.chanceCost - cost - keyCost;
+        return {
+            message,
+            mean,
+            margin,
+            letters: ciphertext.newLetters,
+            total: cost + keyCost + oddityCost(message),
+        };
+    }
+
+    function* add(cipher, { key, keyCost, error = 0, findDoubts }) {
+        const name = cipher + JSON.stringify(key);
+        if (seen.has(name)) return;
+        seen.add(name);
+        const message = yield* decipher({ cipher, key, mode: 'decrypt' }, ciphertext);
+        yield;
+        const reading = { cipher, key, error, findDoubts, ...(yield* weigh(message, keyCost)) };
+        const twin = readings.findIndex(
+            ({ message: other }) =>
+                areSame(other.letters, message.letters) && areSame(other.gaps, message.gaps),
+        );
+        if (readings[twin]?.total <= reading.total) return;
+        if (twin >= 0) readings.splice(twin, 1);
+        readings.push(reading);
+        readings.sort((a, b) => a.total - b.total);
+    }
+
+    /** The chance that some clearly different reading is the true one. */
+    function riskOf(reading, others = readings) {
+        const rivals = others.filter(
+            ({ message, total }) =>
+                total < reading.total + 60 && differingShare(message, reading.message) > CLEARLY_DIFFERENT,
+        );
+        return Math.max(0, ...rivals.map(({ total }) => chanceOfRival(total - reading.total)));
+    }
+
+    return { readings, add, weigh, riskOf };
+}

@@ -1,0 +1,12 @@
+import { caesarSearch, railFenceSearch, scytaleSearch } from './every_key';
+import { substitutionSearch } from './substitution';
+import { vigenereSearch } from './vigenere';
+
+/** The search of each cipher that has one, simplest first. docs/architecture.md says what a search does. */
+export const SEARCHES = {
+    caesar: caesarSearch,
+    scytale: scytaleSearch,
+    railFence: railFenceSearch,
+    vigenere: vigenereSearch,
+    substitution: substitutionSearch,
+};

@@ -1,0 +1,126 @@
+import { createWordJudge } from '../../english/word_judge';
+import { WORD_END } from '../../english/word_reader';
+import { BREAK } from '../../fitness/quadgram_index';
+import { createSwapBoard } from './swap_board';
+
+// Letters scored between two chances to pause: about a millisecond on Hermes.
+const WORK_PER_STEP = 15000;
+// The word judge is asked only about swaps that raise the quadgram cost by less than this.
+const WORTH_JUDGING = 60;
+
+/** How far uphill a swap may go at temperature 1, for each of 1,024 equally likely draws. */
+const ALLOWANCES = Float64Array.from({ length: 1024 }, (_, draw) => -Math.log((draw + 0.5) / 1024));
+
+/** Letters of like frequency are more often each other's true meaning, so their swaps get more tickets. */
+function ticketsFor({ swaps, counts }) {
+    return swaps.flatMap((swap) => {
+        const [a, b] = [counts[swap.a] + 1.5, counts[swap.b] + 1.5];
+        return new Array(Math.ceil((8 * Math.min(a, b)) / Math.max(a, b))).fill(swap);
+    });
+}
+
+function withBreaks(letters, marks) {
+    const symbols = [BREAK];
+    letters.forEach((letter, i) =>
+        marks[i] === WORD_END ? symbols.push(letter, BREAK) : symbols.push(letter),
+    );
+    return Uint8Array.from(symbols);
+}
+
+/** The ways to improve a key on one reading of a text. Each is a generator, so that it can be paused. */
+export function* createClimber({ letters, marks, isSpaced }, { model, draw, freeLetters }) {
+    const tables = [model.oldSpaced, model.oldUnspaced];
+    const board = yield* createSwapBoard(
+        isSpaced ? withBreaks(letters, marks) : letters,
+        tables[isSpaced ? 0 : 1],
+        freeLetters,
+    );
+    const { key, swaps, setKey, riseOf, makeSwap } = board;
+    const judge = createWordJudge(model, marks);
+    const plain = new Uint8Array(letters.length);
+    const tickets = ticketsFor(board);
+    const swapsPerStep = Math.ceil(WORK_PER_STEP / letters.length);
+
+    function judgeKey() {
+        for (let i = 0; i < plain.length; i++) plain[i] = key[letters[i]];
+        return judge.costOf(plain);
+    }
+
+    /** About how much the swap would raise the word cost of the key last judged. */
+    function wordRiseOf(swap, limit) {
+        const { a, b } = swap;
+        swap.places ??= [...letters.keys()].filter((i) => letters[i] === a || letters[i] === b);
+        const { places } = swap;
+        const sum = key[a] + key[b];
+        for (let i = 0; i < places.length; i++) plain[places[i]] = sum - plain[places[i]];
+        const rise = judge.riseOf(plain, places, limit);
+        for (let i = 0; i < places.length; i++) plain[places[i]] = sum - plain[places[i]];
+        return rise;
+    }
+
+    function wander(count, temperature) {
+        for (let i = 0; i < count; i++) {
+            const drawn = draw();
+            const swap = tickets[(drawn >> 10) % tickets.length];
+            if (riseOf(swap) < temperature * ALLOWANCES[drawn & 1023]) makeSwap(swap);
+        }
+    }
+
+    /** Random swaps on quadgram costs: every better one is kept, and fewer worse ones as it cools. */
+    function* anneal(count, hot, cold) {
+        for (let done = 0; done < count; done += swapsPerStep) {
+            wander(swapsPerStep, hot + ((cold - hot) * done) / count);
+            yield;
+        }
+    }
+
+    /** Takes swaps that give better words until none is left. */
+    function* polish() {
+        let cost = judgeKey();
+        for (let i = 0, sinceGain = 0; sinceGain < swaps.length; i++, sinceGain++) {
+            const swap = swaps[i % swaps.length];
+            const isPromising = riseOf(swap) < WORTH_JUDGING;
+            if (isPromising && wordRiseOf(swap, 0) < 0) {
+                makeSwap(swap);
+                const newCost = judgeKey();
+                if (newCost < cost) [cost, sinceGain] = [newCost, 0];
+                else (makeSwap(swap), judgeKey());
+            }
+            if (isPromising || i % 16 === 0) yield;
+        }
+        return { key: key.slice(0, 26), cost };
+    }
+
+    /** Anneals on the word judge, to get past wrong words that no single swap mends. Ends on its best key. */
+    function* refine(count, hot, cold) {
+        let best = { key: key.slice(0, 26), cost: judgeKey() };
+        for (let i = 0; i < count; i++) {
+            const drawn = draw();
+            const swap = tickets[(drawn >> 10) % tickets.length];
+            const allowance = (hot + ((cold - hot) * i) / count) * ALLOWANCES[drawn & 1023];
+            const isPromising = riseOf(swap) < WORTH_JUDGING / 2 + 2 * allowance;
+            if (isPromising && wordRiseOf(swap, allowance) < allowance) {
+                makeSwap(swap);
+                const cost = judgeKey();
+                if (cost < best.cost) best = { key: key.slice(0, 26), cost };
+            }
+            if (isPromising || i % 16 === 0) yield;
+        }
+        setKey(best.key);
+    }
+
+    /** For each cipher letter, how much dearer the words get under its best other meaning, up to `limit`. */
+    function* rivalLags(limit) {
+        const lags = new Array(26).fill(limit);
+        judgeKey();
+        for (const swap of swaps) {
+            if (riseOf(swap) > WORTH_JUDGING + 2 * limit) continue;
+            const lag = wordRiseOf(swap, limit);
+            for (const letter of [swap.a, swap.b]) lags[letter] = Math.min(lags[letter], lag);
+            yield;
+        }
+        return lags;
+    }
+
+    return { setKey, anneal, polish, refine, rivalLags };
+}

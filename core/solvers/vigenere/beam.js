@@ -1,0 +1,105 @@
+// Written in rows of the key's length, a text has one shift for each column. The beam goes along the key, and keeps
+// the beginnings under which all the rows read best together.
+import { beginReading, JOINED, OUTLOOK, STATE_SIZE, WORD_END } from '../../english/word_reader';
+import { BREAK } from '../../fitness/quadgram_index';
+
+// Beginnings that agree on this many last shifts have the same future, so only the best goes on.
+const TAIL = 26 ** 6;
+const WORST_LAG = 150;
+const WORK_PER_STEP = 200;
+
+/** The indexes of about the `count` lowest of the first `size` costs. */
+function lowest(costs, size, count) {
+    let best = Infinity;
+    for (let i = 0; i < size; i++) if (costs[i] < best) best = costs[i];
+    const byLag = new Int32Array(WORST_LAG);
+    for (let i = 0; i < size; i++) if (costs[i] - best < WORST_LAG) byLag[costs[i] - best]++;
+    let [limit, taken] = [best, 0];
+    while (limit - best < WORST_LAG && taken + byLag[limit - best] <= count) taken += byLag[limit++ - best];
+    const chosen = [];
+    for (let i = 0; i < size; i++)
+        if (costs[i] < limit || (costs[i] === limit && taken++ < count)) chosen.push(i);
+    return chosen;
+}
+
+/**
+ * The likeliest runs of `steps` shifts, best first. Past the key's length each row runs on into the next, and the
+ * columns that began without context are chosen again.
+ */
+export function* searchShifts({ letters, marks, tables }, { read }, { length, steps, width }) {
+    const rows = [];
+    for (let start = steps > length ? -length : 0; start < letters.length; start += length)
+        rows.push({ start, contextSize: 0 });
+    const rowCount = rows.length;
+    const half = width * rowCount;
+    // A path's rows have their states in one half, and its children get theirs in the other.
+    const states = new Int32Array(2 * half * STATE_SIZE);
+    const contexts = new Int32Array(2 * half);
+    const guesses = new Int32Array(26 * width);
+    let paths = [{ slot: 0, cost: 0, tail: 0, shift: 0, parent: null }];
+
+    function* guessNextShifts(active) {
+        for (let p = 0; p < paths.length; p++) {
+            const { slot, cost } = paths[p];
+            guesses.fill(cost, 26 * p, 26 * p + 26);
+            for (let a = 0; a < active.length; a++) {
+                const { row, letter, table } = active[a];
+                const context = 27 * contexts[slot + row];
+                for (let plain = 0, at = 26 * p + letter; plain < 26; plain++, at--) {
+                    if (plain === letter + 1) at += 26;
+                    guesses[at] += table[context + plain];
+                }
+            }
+            if ((p * rowCount) % WORK_PER_STEP < rowCount) yield;
+        }
+    }
+
+    function extend(parent, shift, slot, active) {
+        let { cost } = parent;
+        for (let a = 0; a < active.length; a++) {
+            const { row, letter, mark } = active[a];
+            const plain = letter < shift ? letter + 26 - shift : letter - shift;
+            const from = (parent.slot + row) * STATE_SIZE;
+            cost += read(states, from, (slot + row) * STATE_SIZE, plain, mark) - states[from + OUTLOOK];
+            const context = (contexts[parent.slot + row] % 729) * 27 + plain;
+            contexts[slot + row] = mark === WORD_END ? (context % 729) * 27 + BREAK : context;
+        }
+        return { slot, cost, tail: (parent.tail * 26 + shift) % TAIL, shift, parent };
+    }
+
+    for (let step = 0; step < steps; step++) {
+        const active = [];
+        rows.forEach((each, row) => {
+            const place = each.start + step;
+            if (place < 0 || place >= letters.length) return;
+            if (step === 0 || place === 0) {
+                const mayBeInside = place > 0 && marks[place - 1] !== WORD_END;
+                for (const { slot } of paths) {
+                    beginReading(states, (slot + row) * STATE_SIZE, mayBeInside);
+                    contexts[slot + row] = 0;
+                }
+            }
+            active.push({ row, letter: letters[place], mark: marks[place], table: tables[each.contextSize] });
+            each.contextSize = Math.min(3, each.contextSize + (marks[place] === WORD_END ? 2 : 1));
+        });
+
+        yield* guessNextShifts(active);
+        const byTail = new Map();
+        let slot = step % 2 === 0 ? half : 0;
+        for (const index of lowest(guesses, 26 * paths.length, width)) {
+            const path = extend(paths[Math.floor(index / 26)], index % 26, slot, active);
+            if (!(byTail.get(path.tail)?.cost <= path.cost)) byTail.set(path.tail, path);
+            slot += rowCount;
+            if (slot % WORK_PER_STEP < rowCount) yield;
+        }
+        paths = [...byTail.values()];
+    }
+    return paths.sort((a, b) => a.cost - b.cost);
+}
+
+/** A path's shifts from step `first` on, each in its column of the key. */
+export function keyAlong(path, { length, steps }, first) {
+    const shifts = new Uint8Array(length);
+    for (let step = steps - 1; step >= first; step--, path = path.parent) shifts[step % length] = path.shift;
+    return shifts;
+}

@@ -1,0 +1,97 @@
+import { shiftCosts } from '../../analysis/period_evidence';
+import { vigenere } from '../../ciphers/vigenere';
+import { costOf, RANDOM_LETTER_COST } from '../../english/costs';
+import { chanceOfRival } from '../../english/verdict';
+import { createWordJudge, noBreaks } from '../../english/word_judge';
+import { toCapitals } from '../../text/alphabet';
+
+// A shift is tried if its column's letters, taken singly, cost at most this much more than under the best one.
+const WORTH_TRYING = 28;
+// A rival shift that costs this much more is out of the question.
+const FAR_BEHIND = 30;
+// A key that trails the best by more than this for each letter is past mending.
+const WORTH_POLISHING = 1.5;
+const RIVALS = 4;
+
+/** Short keys are the commoner ones. */
+export const lengthCost = (length) => costOf(1 / (4 * (length + 2)));
+
+const shortestForm = (keyword) => keyword.slice(0, (keyword + keyword).indexOf(keyword, 1));
+
+/** Judges and mends keys, given as shifts, on one reading of a text. */
+export function createKeyJudge({ letters, marks, surcharge }, model) {
+    const judge = createWordJudge(model, marks);
+
+    /** A key costs what random letters do, or what it costs as words if that is less. */
+    function keyCostOf(shifts) {
+        const asWords = createWordJudge(model, noBreaks(shifts.length)).costOf(shifts);
+        return lengthCost(shifts.length) + Math.min(asWords, RANDOM_LETTER_COST * shifts.length);
+    }
+
+    function weigh(shifts) {
+        const key = { keyword: shortestForm(toCapitals(shifts)) };
+        const plain = vigenere.run(letters, key, 'decrypt');
+        const cost = judge.costOf(plain);
+        const keyCost = keyCostOf(shifts.subarray(0, key.keyword.length));
+        return {
+            key,
+            keyCost,
+            shifts,
+            plain,
+            mean: cost / letters.length,
+            total: cost + keyCost + surcharge,
+        };
+    }
+
+    /** The best other shift for a column of the key last weighed, and about how much more it costs. */
+    function* rivalIn({ shifts, plain }, column) {
+        const places = [];
+        for (let i = column; i < letters.length; i += shifts.length) places.push(i);
+        const singly = shiftCosts(letters, column, shifts.length);
+        const limit = Math.min(...singly) + WORTH_TRYING;
+        const shiftTo = (shift) => places.forEach((i) => (plain[i] = (letters[i] + 26 - shift) % 26));
+        let rival = { rise: FAR_BEHIND };
+        for (let shift = 0; shift < 26; shift++) {
+            if (shift === shifts[column] || singly[shift] > limit) continue;
+            shiftTo(shift);
+            const rise = judge.riseOf(plain, places, rival.rise);
+            if (rise < rival.rise) rival = { rise, shifts: shifts.slice().fill(shift, column, column + 1) };
+            yield;
+        }
+        shiftTo(shifts[column]);
+        return rival;
+    }
+
+    /** Changes one shift at a time while that helps. Gives the key, and then its closest rivals. */
+    function* polish(start) {
+        let best = weigh(start);
+        const rivals = [];
+        for (let column = 0, left = start.length; left > 0; left--, column = (column + 1) % start.length) {
+            const rival = (rivals[column] = yield* rivalIn(best, column));
+            if (rival.rise >= 8) continue;
+            const changed = weigh(rival.shifts);
+            rival.rise = changed.total - best.total;
+            if (rival.rise < 0) [best, left] = [changed, start.length + 1];
+            else judge.costOf(best.plain);
+        }
+        const error = rivals.reduce((sum, { rise }) => sum + chanceOfRival(rise), 0) / start.length;
+        const closest = rivals.filter(({ shifts }) => shifts).sort((a, b) => a.rise - b.rise);
+        const results = [{ ...best, error }];
+        for (const { shifts } of closest.slice(0, RIVALS)) yield results.push(weigh(shifts)) && undefined;
+        return results;
+    }
+
+    /** The best few of some keys of one length, the first polished if it may beat `totalToBeat`. */
+    function* bestOf(keys, totalToBeat) {
+        const weighed = [];
+        for (const shifts of keys) {
+            weighed.push(weigh(shifts));
+            yield;
+        }
+        const [first, ...others] = weighed.sort((a, b) => a.total - b.total).slice(0, RIVALS + 1);
+        const isHopeful = first.total < totalToBeat + WORTH_POLISHING * letters.length && first.mean < 11;
+        return [...(isHopeful ? yield* polish(first.shifts) : [first]), ...others];
+    }
+
+    return { bestOf };
+}
