@@ -1,74 +1,100 @@
 import { randomUUID } from 'expo-crypto';
+import { useEffect } from 'react';
 import { create } from 'zustand';
 
 import { readKey } from '../core/ciphers';
-import { tryStorage } from './database';
+import { copyText } from './clipboard';
+import { tryStorage, useDatabase } from './database';
 import { restoreMessage, useDraft } from './draft';
-import { notify, notifyError } from './notices';
+import { notify, refuse } from './notices';
 import { presentOutput } from './output';
 import { readSavedRow, readSummaryRow } from './stored_rows';
 import { showTab } from './tabs';
 
-/** Summaries only, newest first; null until first read. The full texts stay in the database. */
-export const useSavedItems = create(() => ({ items: null, error: null }));
+/**
+ * `items` are summaries only, newest first, and null until first read: the full texts stay in the database.
+ * `deletedShare` is how far Delete all has come, while it runs.
+ */
+export const useSavedItems = create(() => ({
+    items: null,
+    error: null,
+    lastSavedId: null,
+    deletedShare: null,
+}));
 
 export async function refreshSavedItems() {
     const { result, error = null } = await tryStorage((storage) => storage.list());
     useSavedItems.setState(error ? { error } : { error, items: result.map(readSummaryRow) });
 }
 
+/** The store above, read from the database at first use, and again if that opens late. */
+export function useSavedList() {
+    const storage = useDatabase((database) => database.storage);
+    useEffect(() => {
+        if (!useSavedItems.getState().items) refreshSavedItems();
+    }, [storage]);
+    return useSavedItems();
+}
+
 /** Makes one change and shows it in the list. Gives the reason if it failed. */
-async function change(call, failure) {
+async function change(call) {
     const { error } = await tryStorage(call);
-    if (error) return `${error} ${failure}`;
     await refreshSavedItems();
+    return error;
 }
 
 export async function saveDraftAs(title) {
     const { cipher, mode, keys, inputText } = useDraft.getState();
     const { output: outputText } = presentOutput();
     if (outputText === '') return 'There is no output to save.';
+    const id = randomUUID();
     const now = Date.now();
     const keyJson = JSON.stringify(readKey(cipher, keys[cipher]).key);
-    const item = {
-        id: randomUUID(),
-        title,
-        cipher,
-        mode,
-        inputText,
-        outputText,
-        keyJson,
-        createdAt: now,
-        updatedAt: now,
-    };
-    const error = await change(
-        (storage) => storage.save(item),
-        'Nothing was saved, and your text is still in Cipher.',
-    );
-    if (!error) showTab('saved');
-    return error;
+    const item = { id, title, cipher, mode, inputText, outputText, keyJson, createdAt: now, updatedAt: now };
+    const error = await change((storage) => storage.save(item));
+    if (error) return `${error} Nothing was saved, and your text is still in Cipher.`;
+    useSavedItems.setState({ lastSavedId: id });
+    showTab('saved');
 }
 
-export const renameItem = (id, title) =>
-    change((storage) => storage.rename(id, title, Date.now()), 'The item keeps its old title.');
-
-async function deleteWith(call, success) {
-    const error = await change(call, 'Nothing was deleted.');
-    if (error) notifyError(error);
-    else notify(success);
+export async function renameItem(id, title) {
+    const error = await change((storage) => storage.rename(id, title, Date.now()));
+    return error && `${error} The item keeps its old title.`;
 }
 
-export const deleteItem = (id) => deleteWith((storage) => storage.remove(id), 'Deleted');
-
-export const deleteAllItems = () => deleteWith((storage) => storage.clear(), 'All saved items deleted');
-
-export async function restoreItem({ id, title }) {
-    const { result: row } = await tryStorage((storage) => storage.load(id));
-    if (!row) return notifyError(`“${title}” could not be read.`);
-    const { value, isDamaged } = readSavedRow(row);
-    restoreMessage(
-        value,
-        isDamaged ? `“${title}” is damaged. Check its cipher and key.` : `Opened “${title}”`,
-    );
-    showTab('cipher');
+export async function deleteItem(id) {
+    const error = await change((storage) => storage.remove(id));
+    if (error) refuse(`${error} Nothing was deleted.`);
+    else notify('Deleted');
 }
+
+export async function deleteAllItems() {
+    const showShare = (deletedShare) => useSavedItems.setState({ deletedShare });
+    showShare(0);
+    const error = await change((storage) => storage.clear(showShare));
+    const hasBegun = useSavedItems.getState().deletedShare > 0;
+    showShare(null);
+    if (error) refuse(`${error} ${hasBegun ? 'Only some items were' : 'Nothing was'} deleted.`);
+    else notify('All saved items deleted');
+}
+
+/** Calls `handle` with an item's whole row, or says that it cannot be read. */
+async function withRow({ id, title }, handle) {
+    const { result: row, error } = await tryStorage((storage) => storage.load(id));
+    if (row) handle(row);
+    else refuse([error, `“${title}” could not be read.`].filter(Boolean).join(' '));
+}
+
+export const copyStoredOutput = (item) => withRow(item, ({ outputText }) => copyText(String(outputText)));
+
+export const restoreItem = (item) =>
+    withRow(item, (row) => {
+        const { value, isDamaged } = readSavedRow(row);
+        const name = `“${item.title}”`;
+        restoreMessage(value, isDamaged ? `${name} is damaged. Check its cipher and key.` : `Opened ${name}`);
+        if (!isDamaged && presentOutput().output !== row.outputText) {
+            notify(
+                `Opened ${name}. Today’s settings give another output than the stored one, which its menu in Saved copies.`,
+            );
+        }
+    });

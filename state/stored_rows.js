@@ -2,7 +2,8 @@
 import attempt from 'lodash/attempt';
 import mapValues from 'lodash/mapValues';
 
-import { CIPHERS, isCipher, isEditableKey, MODES } from '../core/ciphers';
+import { CIPHERS, isCipher, isEditableKey, MODES, readKey } from '../core/ciphers';
+import { areLocks, locksKeptBy } from '../core/letter_locks';
 import { DEFAULT_DRAFT } from './draft';
 import { DEFAULT_SETTINGS, SETTING_VALUES } from './settings';
 
@@ -29,12 +30,12 @@ function readMessage(row) {
 export const readSettingsRow = (row) =>
     salvage(row ?? DEFAULT_SETTINGS, DEFAULT_SETTINGS, (value, name) => SETTING_VALUES[name].includes(value));
 
-/** The draft's `keyJson` holds every cipher's key, by cipher. */
-export const toDraftRow = ({ cipher, mode, inputText, keys }) => ({
+/** The draft's `keyJson` holds every cipher's key, by cipher, and beside them the locks. */
+export const toDraftRow = ({ cipher, mode, inputText, keys, locks }) => ({
     cipher,
     mode,
     inputText,
-    keyJson: JSON.stringify(keys),
+    keyJson: JSON.stringify({ ...keys, locks }),
 });
 
 export function readDraftRow(row) {
@@ -46,9 +47,14 @@ export function readDraftRow(row) {
     const keys = salvage({ ...DEFAULT_DRAFT.keys, ...stored }, DEFAULT_DRAFT.keys, (key, cipher) =>
         isEditableKey(cipher, key),
     );
+    const locks = salvage({ locks: {}, ...stored }, { locks: {} }, areLocks);
     return {
-        value: { ...message.value, keys: keys.value },
-        isDamaged: message.isDamaged || keys.isDamaged || !hasOwnKey,
+        value: {
+            ...message.value,
+            keys: keys.value,
+            locks: locksKeptBy(keys.value.substitution, locks.value.locks),
+        },
+        isDamaged: message.isDamaged || keys.isDamaged || locks.isDamaged || !hasOwnKey,
     };
 }
 
@@ -63,11 +69,19 @@ export function readSavedRow(row) {
     };
 }
 
+function describeStoredKey(cipher, keyJson) {
+    const typedKey = parse(keyJson);
+    if (!isCipher(cipher) || !isEditableKey(cipher, typedKey)) return null;
+    const { key } = readKey(cipher, typedKey);
+    return key ? CIPHERS[cipher].describeKey(key) : null;
+}
+
 /** A row of the saved list, as text that is safe to draw. */
-export const readSummaryRow = ({ id, title, cipher, mode, preview }) => ({
+export const readSummaryRow = ({ id, title, cipher, mode, keyJson, preview }) => ({
     id,
     title: typeof title === 'string' && title.trim() ? title : 'Untitled',
     cipher: isCipher(cipher) ? cipher : null,
     mode: MODES.includes(mode) ? mode : null,
+    keyLine: describeStoredKey(cipher, keyJson),
     preview: typeof preview === 'string' ? preview.replace(/\s+/g, ' ') : '',
 });

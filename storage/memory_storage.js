@@ -1,10 +1,11 @@
 import { PREVIEW_LENGTH } from './schema';
 
-const summaryOf = ({ id, title, cipher, mode, createdAt, outputText }) => ({
+const summaryOf = ({ id, title, cipher, mode, keyJson, createdAt, outputText }) => ({
     id,
     title,
     cipher,
     mode,
+    keyJson,
     createdAt,
     preview: [...outputText].slice(0, PREVIEW_LENGTH).join(''),
 });
@@ -28,8 +29,9 @@ export function createMemoryStorage() {
         async remove(id) {
             items = items.filter((item) => item.id !== id);
         },
-        async clear() {
+        async clear(onProgress) {
             items = [];
+            onProgress(1);
         },
         loadDraft: async () => draft,
         async saveDraft(row) {

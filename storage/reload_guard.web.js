@@ -2,7 +2,7 @@
 // tab's session storage, which is synchronous.
 const KEY = 'unwrittenDraft';
 
-/** `readUnwritten` gives the draft row that the database lacks, or null. Returns a function that ends the guard. */
+/** `readUnwritten` gives the draft that the database lacks, or null. Returns a function that ends the guard. */
 export function guardAgainstReload(readUnwritten) {
     const stash = () => sessionStorage.setItem(KEY, JSON.stringify(readUnwritten()));
     addEventListener('pagehide', stash);

@@ -3,6 +3,8 @@ export const PREVIEW_LENGTH = 120;
 /** The index below holds this very expression, so listing reads the index and never the long texts. */
 export const PREVIEW = `substr(outputText, 1, ${PREVIEW_LENGTH})`;
 
+export const SHRINKABLE = 'PRAGMA auto_vacuum = INCREMENTAL';
+
 // Entry n takes a database from version n to n + 1. Released entries never change: add a new one.
 const MIGRATIONS = [
     `CREATE TABLE savedItems (
@@ -34,12 +36,12 @@ const MIGRATIONS = [
 ];
 
 /** Brings the database up to date, a whole step at a time. One from a later release is left untouched. */
-export async function migrate(database) {
-    const { user_version: found } = await database.getFirstAsync('PRAGMA user_version');
+export async function migrate({ run, transact }) {
+    const [{ user_version: found }] = await run('PRAGMA user_version');
     if (found > MIGRATIONS.length) throw new Error(`The database has version ${found}, from a later release`);
+    // So that deleting gives room back. This must come before the first table, or else takes a VACUUM.
+    if (found === 0) await run(SHRINKABLE);
     for (let version = found; version < MIGRATIONS.length; version++) {
-        await database.withTransactionAsync(() =>
-            database.execAsync(`${MIGRATIONS[version]} PRAGMA user_version = ${version + 1};`),
-        );
+        await transact(`${MIGRATIONS[version]} PRAGMA user_version = ${version + 1}`);
     }
 }

@@ -1,65 +1,96 @@
-import { openDatabaseAsync } from 'expo-sqlite';
+import mapValues from 'lodash/mapValues';
 
-import { migrate, PREVIEW } from './schema';
+import { openConnection } from './connection';
+import { unlessDamaged } from './faults';
+import { migrate, PREVIEW, SHRINKABLE } from './schema';
+import { singleRow } from './single_row';
 
 const DATABASE_NAME = 'ciphers.db';
 
-// The driver ends a text at its first NUL, which would lose all that follows.
-const withoutNul = (value) => (typeof value === 'string' ? value.replace(/\0/g, '\ufffd') : value);
+// Few enough that their journal, under 1 MB for the longest English texts, fits a nearly full disk.
+const DELETED_AT_ONCE = 20;
 
-/** Opens the app's database. Every call of the storage that it gives is async, and rejects if SQLite fails. */
-export async function openSqliteStorage() {
-    const database = await openDatabaseAsync(DATABASE_NAME);
-    await migrate(database);
-    // Deleted messages should not linger in the file.
-    await database.execAsync('PRAGMA secure_delete = ON');
+function storageOn(connection) {
+    const { exec, run, evenIfFull } = connection;
+    const draft = singleRow(connection, 'draft', ['cipher', 'mode', 'keyJson', 'inputText']);
+    const settings = singleRow(connection, 'settings', ['theme', 'nonLetters', 'outputCase', 'groupFive']);
 
-    async function write(sql, ...values) {
-        await database.runAsync(sql, values.map(withoutNul));
-    }
+    const listWith = (keyJson) =>
+        run(`SELECT id, title, cipher, mode, ${keyJson} AS keyJson, createdAt, ${PREVIEW} AS preview
+             FROM savedItems ORDER BY createdAt DESC, rowid DESC`);
+
+    // The items are gone by then, and a file that cannot shrink still uses its free pages again.
+    const shrinkWith = (script) => evenIfFull(() => exec(script)).catch(() => {});
 
     return {
-        list: () =>
-            database.getAllAsync(
-                `SELECT id, title, cipher, mode, createdAt, ${PREVIEW} AS preview
-                 FROM savedItems ORDER BY createdAt DESC, rowid DESC`,
-            ),
+        // The index holds all but the key, so a damaged item does not hide the others.
+        list: () => unlessDamaged(listWith('keyJson'), () => listWith('NULL')),
 
-        load: (id) => database.getFirstAsync('SELECT * FROM savedItems WHERE id = ?', [id]),
+        load: async (id) => (await run('SELECT * FROM savedItems WHERE id = ?', id))[0] ?? null,
 
         save: ({ id, title, cipher, mode, keyJson, createdAt, updatedAt, inputText, outputText }) =>
-            write(
+            run(
                 `INSERT INTO savedItems (id, title, cipher, mode, keyJson, createdAt, updatedAt, inputText, outputText)
                  VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?)`,
                 ...[id, title, cipher, mode, keyJson, createdAt, updatedAt, inputText, outputText],
             ),
 
         rename: (id, title, updatedAt) =>
-            write('UPDATE savedItems SET title = ?, updatedAt = ? WHERE id = ?', title, updatedAt, id),
+            run('UPDATE savedItems SET title = ?, updatedAt = ? WHERE id = ?', title, updatedAt, id),
 
-        remove: (id) => write('DELETE FROM savedItems WHERE id = ?', id),
+        async remove(id) {
+            await evenIfFull(() => run('DELETE FROM savedItems WHERE id = ?', id));
+            await shrinkWith('PRAGMA incremental_vacuum');
+        },
 
-        clear: () => write('DELETE FROM savedItems'),
+        async clear(onProgress) {
+            const [{ total }] = await run('SELECT count(*) AS total FROM savedItems');
+            for (let deleted = 0; deleted < total; deleted += DELETED_AT_ONCE) {
+                await evenIfFull(() =>
+                    run(
+                        'DELETE FROM savedItems WHERE rowid IN (SELECT rowid FROM savedItems LIMIT ?)',
+                        DELETED_AT_ONCE,
+                    ),
+                );
+                onProgress(Math.min(1, (deleted + DELETED_AT_ONCE) / total));
+            }
+            await shrinkWith(`${SHRINKABLE}; VACUUM`);
+        },
 
-        loadDraft: () => database.getFirstAsync('SELECT cipher, mode, keyJson, inputText FROM draft'),
+        loadDraft: draft.load,
 
-        saveDraft: ({ cipher, mode, keyJson, inputText }) =>
-            write(
-                'REPLACE INTO draft (id, cipher, mode, keyJson, inputText) VALUES (1, ?, ?, ?, ?)',
-                ...[cipher, mode, keyJson, inputText],
-            ),
+        saveDraft: draft.save,
 
         async loadSettings() {
-            const row = await database.getFirstAsync(
-                'SELECT theme, nonLetters, outputCase, groupFive FROM settings',
-            );
+            const row = await settings.load();
             return row && { ...row, groupFive: [false, true][row.groupFive] };
         },
 
-        saveSettings: ({ theme, nonLetters, outputCase, groupFive }) =>
-            write(
-                'REPLACE INTO settings (id, theme, nonLetters, outputCase, groupFive) VALUES (1, ?, ?, ?, ?)',
-                ...[theme, nonLetters, outputCase, Number(groupFive)],
-            ),
+        saveSettings: (row) => settings.save({ ...row, groupFive: Number(row.groupFive) }),
     };
+}
+
+/** Makes the calls take turns, since one may be several statements under a journal of its own. */
+function oneAtATime(calls) {
+    let last = Promise.resolve();
+    return mapValues(calls, (call) => (...values) => {
+        const result = last.then(() => call(...values));
+        last = result.catch(() => {});
+        return result;
+    });
+}
+
+/** Opens the app's database. Every call of the storage that it gives is async, and rejects if SQLite fails. */
+export async function openSqliteStorage() {
+    const connection = await openConnection(DATABASE_NAME);
+    try {
+        await migrate(connection);
+        // Deleted messages should not linger in the file.
+        await connection.exec('PRAGMA secure_delete = ON');
+    } catch (error) {
+        // Or the next try would get this connection again.
+        await connection.close();
+        throw error;
+    }
+    return oneAtATime(storageOn(connection));
 }

@@ -5,9 +5,8 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { IconButton } from '../../components/buttons';
 import { CrashGuard } from '../../components/crash_guard';
-import { Message } from '../../components/message';
 import { NoticeBar } from '../../components/notice_bar';
-import { useDatabase } from '../../state/database';
+import { StorageBanner } from '../../components/storage_banner';
 import { noteHeight, useIsCramped } from '../../state/room';
 import { showTab, useTabs } from '../../state/tabs';
 import { COLUMN, SMALL_GAP } from '../../theme';
@@ -23,12 +22,6 @@ const TABS = [
     { id: 'tools', label: 'Tools', icon: 'calculator-variant-outline', Page: memo(ToolsPage) },
     { id: 'saved', label: 'Saved', icon: 'bookmark-outline', Page: memo(SavedPage) },
 ];
-
-const NOT_SAVING = Platform.select({
-    web: 'Nothing is being saved: storage could not be opened. If the app is open in another tab, close that one and reload.',
-    default:
-        'Nothing is being saved: storage could not be opened. What it holds is untouched. Try restarting the app.',
-});
 
 function useBackToCipher(isElsewhere) {
     useFocusEffect(
@@ -50,7 +43,6 @@ function chooseTab(tab) {
 
 export function HomePage({ navigation }) {
     const { current, visited } = useTabs();
-    const isSaving = useDatabase(({ status }) => status === 'open');
     const isCramped = useIsCramped();
     useBackToCipher(current !== 'cipher');
 
@@ -69,7 +61,7 @@ export function HomePage({ navigation }) {
                         onPress={() => navigation.navigate('Settings')}
                     />
                 </View>
-                {!isSaving && <Message text={NOT_SAVING} />}
+                <StorageBanner />
             </View>
             <View role="main" style={styles.fill}>
                 {TABS.filter(({ id }) => visited.includes(id)).map(({ id, Page }) => (

@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import { createMemoryStorage } from '../../storage/memory_storage';
 import { openSqliteStorage } from '../../storage/sqlite_storage';
 import RELEASE_1 from '../fixtures/release_1.json';
-import { disk, fillDisk, insertDisk, query } from '../support/sqlite_on_sql_js';
+import { damagePageWith, disk, diskBytes, fillDisk, insertDisk, query } from '../support/sqlite_on_sql_js';
 
 const item = (id, createdAt, changes) => ({
     id,
@@ -58,6 +58,7 @@ describe.each([
                 title: saved.title,
                 cipher: 'caesar',
                 mode: 'encrypt',
+                keyJson: saved.keyJson,
                 createdAt: 1,
                 preview: '😀'.repeat(120),
             },
@@ -71,7 +72,7 @@ describe.each([
         await storage.remove('b');
         expect(await storage.load('a')).toEqual(item('a', 1, { title: 'New', updatedAt: 9 }));
         expect(await ids()).toEqual(['a']);
-        await storage.clear();
+        await storage.clear(() => {});
         expect(await ids()).toEqual([]);
     });
 
@@ -81,7 +82,7 @@ describe.each([
         await storage.saveDraft(draft);
         await storage.saveSettings({ ...settings, groupFive: false });
         await storage.saveSettings(settings);
-        await storage.clear();
+        await storage.clear(() => {});
         expect([await storage.loadDraft(), await storage.loadSettings()]).toEqual([draft, settings]);
     });
 });
@@ -119,6 +120,59 @@ describe('SQLite alone', () => {
             'disk is full',
         );
         expect(await storage.list()).toHaveLength(1);
+    });
+
+    const longItem = (id) =>
+        item(id, 1, { inputText: `secret ${id} `.repeat(2000), outputText: `hidden ${id}` });
+
+    test.each([
+        ['a new database', undefined],
+        ['the database of release 1', readFileSync('tests/fixtures/release_1.db')],
+    ])('in %s, deleted text does not linger, and Delete all gives its room back', async (_, bytes) => {
+        await insertDisk(bytes);
+        await openSqliteStorage();
+        const emptySize = diskBytes().length;
+        const storage = await openSqliteStorage();
+        for (let id = 10; id < 40; id++) await storage.save(longItem(String(id)));
+        await storage.remove('17');
+        const found = new Set(
+            diskBytes()
+                .toString()
+                .match(/(secret|hidden) 1[78]/g),
+        );
+        expect(found).toEqual(new Set(['secret 18', 'hidden 18']));
+
+        const shares = [];
+        await (await openSqliteStorage()).clear((share) => shares.push(share));
+        expect(shares).toEqual([expect.closeTo(0.6, 0), 1]);
+        expect(diskBytes().toString()).not.toMatch(/secret|hidden/);
+        expect(diskBytes().length).toBeLessThanOrEqual(emptySize + 4096);
+    });
+
+    test('deleting one item gives its room back', async () => {
+        const storage = await openSqliteStorage();
+        const pages = () => query('PRAGMA page_count');
+        const before = pages();
+        await storage.save(longItem('a'));
+        await storage.remove('a');
+        expect(pages()).toEqual(before);
+    });
+
+    test('lists every item when the page of one is damaged', async () => {
+        const storage = await openSqliteStorage();
+        await storage.save(item('a', 1, { inputText: 'on a bad page' }));
+        await damagePageWith('on a bad page');
+        expect(await storage.list()).toMatchObject([{ title: 'Item a', keyJson: null }]);
+    });
+
+    test('keeps the keys of a draft whose text is damaged, and stores the next draft', async () => {
+        const storage = await openSqliteStorage();
+        const { inputText, ...rest } = RELEASE_1.draft;
+        await storage.saveDraft({ ...rest, inputText: `${'a'.repeat(9000)}bad page${'a'.repeat(9000)}` });
+        await damagePageWith('bad page');
+        expect(await storage.loadDraft()).toEqual(rest);
+        await storage.saveDraft(RELEASE_1.draft);
+        expect(await storage.loadDraft()).toEqual({ ...rest, inputText });
     });
 
     test('leaves a database from a later release untouched', async () => {

@@ -29,19 +29,35 @@ export function query(sql, values) {
     return rows.map((row) => Object.fromEntries(columns.map((column, i) => [column, row[i]])));
 }
 
+/** The file as it stands. Reading it starts a new connection, as a relaunch would. */
+export const diskBytes = () => Buffer.from(disk.database.export());
+
+/** Overwrites the page of the file that holds `text`. */
+export async function damagePageWith(text) {
+    const PAGE = 4096;
+    const bytes = diskBytes();
+    const start = PAGE * Math.floor(bytes.indexOf(text) / PAGE);
+    await insertDisk(bytes.fill(0xff, start, start + PAGE));
+}
+
+async function prepareAsync(sql) {
+    let hasFailed = false;
+    return {
+        async executeAsync(values) {
+            hasFailed = true;
+            const rows = query(sql, values);
+            hasFailed = false;
+            return { getAllAsync: async () => rows };
+        },
+        // As in the browser's driver.
+        async finalizeAsync() {
+            if (hasFailed) throw new Error('Error finalizing statement');
+        },
+    };
+}
+
 export const openDatabaseAsync = async () => ({
     execAsync: async (sql) => void disk.database.exec(sql),
-    runAsync: async (sql, values) => void disk.database.run(sql, values),
-    getAllAsync: async (sql, values) => query(sql, values),
-    getFirstAsync: async (sql, values) => query(sql, values)[0] ?? null,
-    async withTransactionAsync(task) {
-        try {
-            disk.database.exec('BEGIN');
-            await task();
-            disk.database.exec('COMMIT');
-        } catch (error) {
-            disk.database.exec('ROLLBACK');
-            throw error;
-        }
-    },
+    prepareAsync,
+    closeAsync: async () => {},
 });

@@ -1,0 +1,53 @@
+import { openDatabaseAsync } from 'expo-sqlite';
+
+import { causeOf } from './faults';
+import { claimStorage } from './tab_lock';
+
+// The driver ends a text at its first NUL, which would lose all that follows.
+const withoutNul = (value) => (typeof value === 'string' ? value.replace(/\0/g, '\ufffd') : value);
+
+export async function openConnection(name) {
+    await claimStorage();
+    const database = await openDatabaseAsync(name);
+    const exec = (script) => database.execAsync(script);
+
+    /** Runs one statement, and gives its rows. */
+    async function run(sql, ...values) {
+        const statement = await database.prepareAsync(sql);
+        try {
+            return await (await statement.executeAsync(values.map(withoutNul))).getAllAsync();
+        } finally {
+            // This fails again after a failure, and in the driver's shorthands its error hides the cause.
+            await statement.finalizeAsync().catch(() => {});
+        }
+    }
+
+    async function transact(script) {
+        try {
+            await exec(`BEGIN; ${script}; COMMIT`);
+        } catch (error) {
+            // On a full disk SQLite may have rolled back by itself.
+            await exec('ROLLBACK').catch(() => {});
+            throw error;
+        }
+    }
+
+    /** A journal in memory needs no room on the disk, but would not outlast a power cut in mid-write. */
+    async function withJournalInMemory(task) {
+        await exec('PRAGMA journal_mode = MEMORY');
+        try {
+            return await task();
+        } finally {
+            await exec('PRAGMA journal_mode = DELETE');
+        }
+    }
+
+    /** For work that frees room. SQLite first copies every page that it changes, which a full disk refuses. */
+    const evenIfFull = (task) =>
+        task().catch((error) => {
+            if (causeOf(error) === 'damaged') throw error;
+            return withJournalInMemory(task);
+        });
+
+    return { exec, run, transact, evenIfFull, close: () => database.closeAsync() };
+}
