@@ -7,7 +7,7 @@ import { hideAsync as hideSplash } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect } from 'react';
-import { KeyboardAvoidingView, StyleSheet, useColorScheme } from 'react-native';
+import { Appearance, KeyboardAvoidingView, Platform, StyleSheet, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -61,6 +61,10 @@ function ThemedApp() {
     useEffect(() => {
         setBackgroundColorAsync(paper.palette.page).finally(hideSplash);
     }, [paper]);
+    // For what the platform draws itself, such as its menus.
+    useEffect(() => {
+        if (Platform.OS !== 'web') Appearance.setColorScheme(choice === 'system' ? 'unspecified' : choice);
+    }, [choice]);
 
     return (
         // Android draws edge to edge, so it no longer shrinks the window for the keyboard either.

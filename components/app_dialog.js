@@ -7,6 +7,9 @@ import { ActionButton } from './buttons';
 import { Row } from './row';
 import { guardTap, TapShield } from './tap_guard';
 
+// Without these, an iPhone turns to portrait for a dialog.
+const ORIENTATIONS = ['portrait', 'portrait-upside-down', 'landscape'];
+
 /** A centred dialog, open while it is mounted. `action` is a button beside Cancel. */
 export function AppDialog({ title, onCancel, action, children }) {
     return (
@@ -15,6 +18,7 @@ export function AppDialog({ title, onCancel, action, children }) {
             transparent
             statusBarTranslucent
             navigationBarTranslucent
+            supportedOrientations={ORIENTATIONS}
             aria-label={title}
             onRequestClose={onCancel}
         >

@@ -1,7 +1,7 @@
 import { MenuView } from '@react-native-menu/menu';
-import { useState } from 'react';
-import { Platform, StyleSheet, UIManager, View } from 'react-native';
-import { Menu, useTheme } from 'react-native-paper';
+import { useEffect, useState } from 'react';
+import { BackHandler, Platform, StyleSheet, UIManager, View } from 'react-native';
+import { Menu } from 'react-native-paper';
 
 import { IconButton } from '../../components/buttons';
 import { coverWindow, guardTap } from '../../components/tap_guard';
@@ -17,11 +17,20 @@ const leaveToNativeMenu = () => {};
  * `children` draws the row, given its `onLongPress`.
  */
 export function RowMenu({ label, actions, children }) {
-    const { dark } = useTheme();
     const [isOpen, setOpen] = useState(false);
     const open = () => setOpen(true);
     const close = () => setOpen(false);
     const button = <IconButton icon="dots-vertical" tone="muted" label={label} onPress={open} />;
+
+    // Paper's menu closes on Android's Back, but passes it on.
+    useEffect(() => {
+        if (!isOpen || Platform.OS !== 'android') return;
+        const listener = BackHandler.addEventListener('hardwareBackPress', () => {
+            setOpen(false);
+            return true;
+        });
+        return () => listener.remove();
+    }, [isOpen]);
 
     return (
         <>
@@ -29,7 +38,6 @@ export function RowMenu({ label, actions, children }) {
                 <MenuView
                     testID="native-menu"
                     shouldOpenOnLongPress
-                    themeVariant={dark ? 'dark' : 'light'}
                     actions={actions.map(({ title, destructive }) => ({
                         id: title,
                         title,

@@ -1,29 +1,34 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ConfirmDialog } from '../../components/app_dialog';
 import { EmptyState } from '../../components/empty_state';
 import { Spinner } from '../../components/spinner';
-import { deleteItem, refreshSavedItems, useSavedItems } from '../../state/saved_items';
+import { useDatabase } from '../../state/database';
+import { deleteItem, refreshSavedItems, useSavedList } from '../../state/saved_items';
 import { showTab } from '../../state/tabs';
-import { COLUMN, GAP, SMALL_GAP } from '../../theme';
+import { COLUMN, PAGE_GAP } from '../../theme';
 import { SavedRow } from './saved_row';
 
 export function SavedPage() {
     const navigation = useNavigation();
     const { bottom } = useSafeAreaInsets();
-    const { items, error } = useSavedItems();
+    const { items, error, lastSavedId } = useSavedList();
+    const isOpen = useDatabase(({ status }) => status === 'open');
     const [doomed, setDoomed] = useState(null);
     const rename = useCallback(({ id, title }) => navigation.navigate('Rename', { id, title }), [navigation]);
 
-    useEffect(() => {
-        refreshSavedItems();
+    const closeSwipedRow = useRef(null);
+    const noteSwipe = useCallback((close) => {
+        if (closeSwipedRow.current !== close) closeSwipedRow.current?.();
+        closeSwipedRow.current = close;
     }, []);
 
     if (error) {
-        const action = { label: 'Try again', onPress: refreshSavedItems };
+        // With no storage at all, the banner above says why and what to do.
+        const action = isOpen && { label: 'Try again', onPress: refreshSavedItems };
         return (
             <EmptyState
                 role="alert"
@@ -50,11 +55,15 @@ export function SavedPage() {
     return (
         <>
             <FlatList
+                // A new list starts at its top, where the item just saved is.
+                key={lastSavedId}
                 data={items}
                 windowSize={7}
                 maxToRenderPerBatch={2}
-                renderItem={({ item }) => <SavedRow item={item} onRename={rename} onDelete={setDoomed} />}
-                contentContainerStyle={[styles.list, { paddingBottom: GAP + bottom }]}
+                renderItem={({ item }) => (
+                    <SavedRow item={item} onSwipe={noteSwipe} onRename={rename} onDelete={setDoomed} />
+                )}
+                contentContainerStyle={[styles.list, { paddingBottom: bottom }]}
             />
             {doomed && (
                 <ConfirmDialog
@@ -70,6 +79,6 @@ export function SavedPage() {
 }
 
 const styles = StyleSheet.create({
-    list: { ...COLUMN, paddingHorizontal: GAP, paddingTop: SMALL_GAP },
+    list: { ...COLUMN, paddingHorizontal: PAGE_GAP, paddingTop: 4 },
     loading: { flex: 1 },
 });

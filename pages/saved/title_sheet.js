@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useLayoutEffect, useRef, useState } from 'react';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -15,13 +15,19 @@ import { CARD_RADIUS, COLUMN, GAP, themedStyles } from '../../theme';
 /** Asks for a title. `submit` resolves to the reason if it failed; the sheet then stays, with the title in it. */
 function TitleSheet({ heading, confirmLabel, firstTitle = '', submit, onClose }) {
     const styles = useStyles();
-    const { top, bottom } = useSafeAreaInsets();
+    const { top, bottom, left, right } = useSafeAreaInsets();
     const [typed, setTyped] = useState(firstTitle);
     const [wasTried, setTried] = useState(false);
     const [failure, setFailure] = useState(null);
     // A ref, because a second Enter may come before the next render.
     const isBusy = useRef(false);
     const { title, error } = readTitle(typed);
+
+    // iOS selects the old title on this command only, and not on `autoFocus`.
+    const input = useRef(null);
+    useLayoutEffect(() => {
+        input.current.focus();
+    }, []);
 
     function close() {
         if (isBusy.current) return;
@@ -41,7 +47,7 @@ function TitleSheet({ heading, confirmLabel, firstTitle = '', submit, onClose })
     }
 
     return (
-        <View style={[styles.scrim, { paddingTop: top }]}>
+        <View style={[styles.scrim, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
             {/* A stray tap outside must not throw away a typed title. */}
             <Tappable
                 aria-hidden
@@ -61,6 +67,7 @@ function TitleSheet({ heading, confirmLabel, firstTitle = '', submit, onClose })
                     {heading}
                 </AppText>
                 <TextField
+                    ref={input}
                     autoFocus
                     selectTextOnFocus
                     label="Title"

@@ -1,16 +1,14 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
-import { ConfirmDialog } from '../../components/app_dialog';
 import { AppText } from '../../components/app_text';
-import { ActionButton, IconButton } from '../../components/buttons';
+import { IconButton } from '../../components/buttons';
 import { Card } from '../../components/card';
 import { Choice, optionsFrom } from '../../components/choice';
 import { ScrollPage } from '../../components/scroll_page';
-import { deleteAllItems } from '../../state/saved_items';
 import { changeSettings, useSettings } from '../../state/settings';
 import { COLUMN, SMALL_GAP } from '../../theme';
+import { StorageCard } from './storage_card';
 import { SwitchRow } from './switch_row';
 
 const THEME_OPTIONS = optionsFrom({ system: 'System', light: 'Light', dark: 'Dark' });
@@ -19,7 +17,6 @@ const CASE_OPTIONS = optionsFrom({ preserve: 'Preserve', upper: 'Upper' });
 
 export function SettingsPage({ navigation }) {
     const settings = useSettings();
-    const [isConfirming, setConfirming] = useState(false);
     const bind = (name) => ({
         value: settings[name],
         onChange: (value) => changeSettings({ [name]: value }),
@@ -54,27 +51,8 @@ export function SettingsPage({ navigation }) {
                     />
                     <SwitchRow label="Group into blocks of 5" {...bind('groupFive')} />
                 </Card>
-                <Card title="Storage">
-                    <AppText kind="hint">
-                        Everything stays on this device. These ciphers are for learning and puzzles, and keep
-                        nothing secret.
-                    </AppText>
-                    <ActionButton
-                        kind="danger"
-                        label="Delete all saved items"
-                        onPress={() => setConfirming(true)}
-                    />
-                </Card>
+                <StorageCard />
             </ScrollPage>
-            {isConfirming && (
-                <ConfirmDialog
-                    title="Delete all saved items?"
-                    message="They will be gone for good. The text in Cipher stays."
-                    confirmLabel="Delete all"
-                    onConfirm={deleteAllItems}
-                    onClose={() => setConfirming(false)}
-                />
-            )}
         </SafeAreaView>
     );
 }

@@ -1,5 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { UIManager } from 'react-native';
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { setStringAsync } from 'expo-clipboard';
+import { Appearance, DeviceEventEmitter, Modal, Platform, TextInput, UIManager } from 'react-native';
 
 import { createMemoryStorage } from '../../storage/memory_storage';
 import {
@@ -85,4 +86,101 @@ test('Settings deletes all items only after the confirm step', async () => {
     await press('button', 'Delete all');
     await press('button', 'Back');
     expectText('No saved messages yet');
+});
+
+test('Delete all is disabled with nothing saved, and shows how far it has come', async () => {
+    let finish;
+    const storage = createMemoryStorage();
+    const clear = async (onProgress) => {
+        onProgress(0.4);
+        await new Promise((resolve) => (finish = resolve));
+        await storage.clear(onProgress);
+    };
+    await launchAndSave('Test', { openStorage: () => ({ ...storage, clear }) });
+    await press('button', 'Settings');
+    await press('button', 'Delete all saved items');
+    await press('button', 'Delete all');
+    expectText('Deleting… 40%');
+    await act(async () => finish());
+    expect(control('button', 'Delete all saved items')).toBeDisabled();
+});
+
+test('a row shows its key, and its menu copies the stored output whole, whatever the settings', async () => {
+    await launch();
+    await type('Input', 'Hello '.repeat(100));
+    await saveAs('Long');
+    expectText('Shift 3');
+    await press('button', /^Open Long/);
+    expectText('Opened “Long”');
+
+    await press('button', 'Settings');
+    await press('radio', 'Upper');
+    await press('button', 'Back');
+    await press('tab', 'Saved');
+    await press('button', 'More actions for Long');
+    await press('menuitem', 'Copy output');
+    expect(setStringAsync).toHaveBeenLastCalledWith('Khoor '.repeat(100));
+    await press('button', /^Open Long/);
+    expectText(/Today’s settings give another output/);
+});
+
+describe('on a phone', () => {
+    test('a press long enough to open the native menu does not open the item', async () => {
+        UIManager.hasViewManagerConfig = (name) => name === 'MenuView';
+        await launchAndSave('Test');
+        const user = userEvent.setup({ advanceTimers: jest.advanceTimersByTime });
+        await user.longPress(control('button', /^Open Test/), { duration: 400 });
+        await wait();
+        expect(control('tab', 'Saved')).toBeSelected();
+    });
+
+    if (Platform.OS === 'android') {
+        test('Back closes the menu, and only the next Back goes to Cipher', async () => {
+            await launchAndSave('Test');
+            await press('button', 'More actions for Test');
+            const pressBack = async () => {
+                act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+                await wait(600);
+            };
+            await pressBack();
+            expect(screen.queryByRole('menuitem')).toBeNull();
+            expect(control('tab', 'Saved')).toBeSelected();
+            await pressBack();
+            expect(control('tab', 'Cipher')).toBeSelected();
+        });
+    }
+
+    test('Rename sends the focus command, on which iOS selects the old title', async () => {
+        await launchAndSave('Old');
+        await press('button', 'More actions for Old');
+        TextInput.prototype.focus.mockClear();
+        await press('menuitem', 'Rename');
+        expect(TextInput.prototype.focus.mock.contexts.map(({ props }) => props)).toMatchObject([
+            { value: 'Old', selectTextOnFocus: true },
+        ]);
+    });
+
+    test('a dialog turns with the phone', async () => {
+        await launchAndSave('Test');
+        await press('button', 'More actions for Test');
+        await press('menuitem', 'Delete');
+        expect(screen.UNSAFE_getByType(Modal).props.supportedOrientations).toEqual(
+            expect.arrayContaining(['portrait', 'landscape']),
+        );
+    });
+
+    test('the platform’s own menus get the chosen theme', async () => {
+        const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
+        await launch();
+        await press('button', 'Settings');
+        await press('radio', 'Dark');
+        await press('radio', 'System');
+        expect(setColorScheme.mock.calls.flat()).toEqual(['unspecified', 'dark', 'unspecified']);
+    });
+
+    test('Settings names the device’s own backup where that includes the data', async () => {
+        await launch();
+        await press('button', 'Settings');
+        expect(screen.queryAllByText(/own backup/)).toHaveLength(Platform.OS === 'ios' ? 1 : 0);
+    });
 });
