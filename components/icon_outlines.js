@@ -13,6 +13,8 @@ const NAMES = [
     'calculator-variant-outline',
     'chart-bar',
     'check-circle-outline',
+    'chevron-double-left',
+    'chevron-double-right',
     'chevron-down',
     'chevron-left',
     'chevron-right',

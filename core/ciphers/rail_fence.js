@@ -30,12 +30,12 @@ export const railFence = asTransposition({
     layoutOf({ rails, offset }, count) {
         const period = 2 * rails - 2;
         // With a rail for every item nothing moves, whatever the offset.
-        const start = rails >= count ? 0 : offset;
+        const skipped = rails >= count ? 0 : offset;
         function lineOf(i) {
-            const step = (i + start) % period;
+            const step = (i + skipped) % period;
             return step < rails ? step : period - step;
         }
-        return { lineCount: rails, period, lineOf };
+        return { lineCount: rails, period, lineOf, skipped };
     },
 
     allKeys: () =>

@@ -1,0 +1,30 @@
+import { movingCharacters } from '../text/characters';
+import { fold } from '../text/fold';
+import { capitalsOf } from '../text/message';
+import { enigmaScene } from './enigma';
+import { caesarScene, substitutionScene, vigenereScene } from './lined_up';
+import { railFenceScene, scytaleScene } from './moved';
+
+const SCENES = {
+    railFence: railFenceScene,
+    scytale: scytaleScene,
+    caesar: caesarScene,
+    substitution: substitutionScene,
+    vigenere: vigenereScene,
+    enigma: enigmaScene,
+};
+
+/** A whole band of the alphabet fits this many. */
+export const FEWEST_COLUMNS = 13;
+
+/** What a picture steps through: a text's letters, or all its characters if they move. */
+export function itemsOf(text, { mode, movesAll }) {
+    if (!movesAll) return [...capitalsOf(text)];
+    return movingCharacters(mode === 'encrypt' ? fold(text) : text);
+}
+
+/**
+ * How a cipher treats the item at `place`, as a scene `columns` wide, or null if there is nothing to show.
+ * The view is `{ cipher, mode, key, items, place, columns }`, with a clean key.
+ */
+export const sceneOf = (view) => SCENES[view.cipher](view);

@@ -1,0 +1,93 @@
+import { useMemo, useState } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+import { AppText } from '../../../components/app_text';
+import { ActionButton } from '../../../components/buttons';
+import { Card } from '../../../components/card';
+import { readKey } from '../../../core/ciphers';
+import { FEWEST_COLUMNS, itemsOf, sceneOf } from '../../../core/pictures';
+import { useDraft } from '../../../state/draft';
+import { useOutput } from '../../../state/output';
+import { CONTROL_RADIUS, SMALL_GAP, themedStyles } from '../../../theme';
+import { LetterStepper } from './letter_stepper';
+import { SceneDrawing } from './scene_drawing';
+
+const CELL_WIDTH = 21;
+const PADDING = 6;
+
+function Picture() {
+    const styles = useStyles();
+    const cipher = useDraft((draft) => draft.cipher);
+    const mode = useDraft((draft) => draft.mode);
+    const typedKey = useDraft((draft) => draft.keys[cipher]);
+    // The output's own input, which trails typing as the output does.
+    const text = useOutput((shown) => shown.inputText);
+    const { fontScale } = useWindowDimensions();
+    const [width, setWidth] = useState(FEWEST_COLUMNS * CELL_WIDTH);
+    const [wantedPlace, setPlace] = useState(0);
+
+    const { key, error } = readKey(cipher, typedKey);
+    const movesAll = key?.moves === 'all';
+    const items = useMemo(() => itemsOf(text, { mode, movesAll }), [text, mode, movesAll]);
+    if (error) return <AppText kind="hint">No picture. {error}.</AppText>;
+
+    const place = wantedPlace < items.length ? wantedPlace : 0;
+    const columns = Math.max(FEWEST_COLUMNS, Math.floor(width / CELL_WIDTH / fontScale));
+    const scene = sceneOf({ cipher, mode, key, items, place, columns });
+    if (!scene)
+        return <AppText kind="hint">Type a message to follow its letters through the cipher.</AppText>;
+    return (
+        <>
+            {items.length > 0 && (
+                <LetterStepper
+                    noun={movesAll ? 'character' : 'letter'}
+                    place={place}
+                    count={items.length}
+                    onChange={setPlace}
+                />
+            )}
+            <View
+                aria-hidden
+                testID="picture"
+                style={styles.ground}
+                onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width - 2 * PADDING)}
+            >
+                <SceneDrawing scene={scene} columns={columns} width={width} />
+            </View>
+            <AppText kind="hint" aria-live="polite">
+                {scene.sentence}
+            </AppText>
+        </>
+    );
+}
+
+/** The cipher at work on the user's own text and key. The sentence under the picture is its spoken form too. */
+export function CipherPicture() {
+    const [isOpen, setOpen] = useState(true);
+    const verb = isOpen ? 'Hide' : 'Show';
+    return (
+        <Card
+            title="How it works"
+            action={
+                <ActionButton
+                    kind="quiet"
+                    label={verb}
+                    spoken={`${verb} how it works`}
+                    onPress={() => setOpen(!isOpen)}
+                />
+            }
+        >
+            {isOpen && <Picture />}
+        </Card>
+    );
+}
+
+const useStyles = themedStyles((palette) => ({
+    ground: {
+        backgroundColor: palette.page,
+        borderRadius: CONTROL_RADIUS,
+        paddingHorizontal: PADDING,
+        paddingVertical: SMALL_GAP,
+        overflow: 'hidden',
+    },
+}));
