@@ -65,6 +65,8 @@ export const TYPE = {
     body: sans(FONTS.regular, 15, 22),
     hint: sans(FONTS.regular, 13, 19),
     cipher: { fontFamily: FONTS.mono, fontSize: 16, lineHeight: 24, letterSpacing: 0.8 },
+    // Letter spacing would make each keystroke in a long text a quarter slower in a browser.
+    message: { fontFamily: FONTS.mono, fontSize: 16, lineHeight: 24, letterSpacing: 0 },
     data: { fontFamily: FONTS.mono, fontSize: 14, lineHeight: 20 },
     // Small enough that a whole alphabet, or ten plug pairs, fits one line of the narrowest phone.
     longKey: { fontFamily: FONTS.mono, fontSize: 13.5, lineHeight: 20, letterSpacing: 0 },

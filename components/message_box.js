@@ -36,12 +36,13 @@ export function MessageBox({ title, label = title, placeholder, value, onChange,
     const { height, fontScale } = useWindowDimensions();
     const count = countCharacters(value);
     const isNearLimit = count >= 0.9 * MAX_CHARACTERS;
-    const boxHeight = linesFor(height) * TYPE.cipher.lineHeight * fontScale + 2 * TEXT_PADDING;
+    const boxHeight = linesFor(height) * TYPE.message.lineHeight * fontScale + 2 * TEXT_PADDING;
     return (
         <Card>
             <Header title={title} label={label} Tools={Tools} isEmpty={value === ''} onClear={onClear} />
             <TextField
                 multiline
+                kind="message"
                 label={label}
                 showsLabel={false}
                 placeholder={placeholder}
