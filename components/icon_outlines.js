@@ -26,6 +26,7 @@ const NAMES = [
     'dice-5-outline',
     'dots-vertical',
     'information-outline',
+    'keyboard-space',
     'lock',
     'lock-outline',
     'minus',

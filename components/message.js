@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
-import { usePalette } from '../theme';
+import { TYPE, usePalette } from '../theme';
 import { AppText } from './app_text';
 import { Icon } from './icon';
 
@@ -13,7 +13,7 @@ const ICONS = {
 };
 
 /** An error, caution or result in its place on the page. Screen readers say it when it appears. */
-export function Message({ tone = 'danger', text, detail }) {
+export function Message({ tone = 'danger', kind = 'hint', text, detail }) {
     const palette = usePalette();
     // Phones do not speak on a role alone.
     useEffect(() => {
@@ -21,9 +21,9 @@ export function Message({ tone = 'danger', text, detail }) {
     }, [text]);
     return (
         <View role={tone === 'danger' ? 'alert' : 'status'} style={styles.message}>
-            <Icon name={ICONS[tone]} color={palette[tone]} size={18} />
+            <Icon name={ICONS[tone]} color={palette[tone]} size={TYPE[kind].lineHeight - 1} />
             <View style={styles.words}>
-                <AppText kind="hint" tone={tone}>
+                <AppText kind={kind} tone={tone}>
                     {text}
                 </AppText>
                 {detail ? <AppText kind="hint">{detail}</AppText> : null}

@@ -1,11 +1,13 @@
 import { create } from 'zustand';
 
 import { applyCipher } from '../core/ciphers';
+import { lacksWordSpaces, splitWords } from '../core/english/word_breaks';
 import { changeBetween, isAnotherText } from '../core/text/change';
 import { hasOtherScript } from '../core/text/fold';
 import { copyText } from './clipboard';
 import { changeDraft, draftHistory, useDraft } from './draft';
-import { acceptText } from './notices';
+import { describeFailure } from './failures';
+import { acceptText, refuse } from './notices';
 import { useSettings } from './settings';
 
 /** The output on show and the input that it came from. Both trail typing by the debounce. */
@@ -15,6 +17,10 @@ export const useOutput = create(() => ({
     skipsOtherScript: false,
     inputText: '',
     changedAt: null,
+    // Word breaks are only a view: `spaced` is the output with them, once they are wanted and worked out.
+    suitsWordBreaks: false,
+    wantsWordBreaks: false,
+    spaced: null,
 }));
 
 function explainBlank(error, inputText) {
@@ -41,14 +47,40 @@ function placeOfChange(before, after) {
     return start + added.length === after.length ? 'end' : null;
 }
 
+async function showWordBreaks() {
+    const { output, suitsWordBreaks, wantsWordBreaks, spaced } = useOutput.getState();
+    if (!suitsWordBreaks || !wantsWordBreaks || spaced !== null) return;
+    try {
+        const withBreaks = await splitWords(output);
+        if (useOutput.getState().output === output) useOutput.setState({ spaced: withBreaks });
+    } catch (error) {
+        useOutput.setState({ wantsWordBreaks: false });
+        refuse(describeFailure('Finding the words', error));
+    }
+}
+
+export function toggleWordBreaks() {
+    useOutput.setState(({ wantsWordBreaks }) => ({ wantsWordBreaks: !wantsWordBreaks }));
+    showWordBreaks();
+}
+
+/** The text on show, from the state of `useOutput`. */
+export const shownOutput = ({ output, suitsWordBreaks, wantsWordBreaks, spaced }) =>
+    suitsWordBreaks && wantsWordBreaks ? (spaced ?? output) : output;
+
 function showOutput() {
-    const { inputText } = useDraft.getState();
+    const { inputText, mode } = useDraft.getState();
+    const { output, whyBlank } = presentOutput();
     useOutput.setState((shown) => ({
-        ...presentOutput(),
+        output,
+        whyBlank,
         skipsOtherScript: hasOtherScript(inputText),
         inputText,
         changedAt: placeOfChange(shown.inputText, inputText),
+        suitsWordBreaks: mode === 'decrypt' && lacksWordSpaces(output),
+        spaced: output === shown.output ? shown.spaced : null,
     }));
+    showWordBreaks();
 }
 
 /** Keeps the output in step with the draft and the settings. Returns a function that stops it. */
@@ -58,9 +90,11 @@ export function followDraft() {
     return () => subscriptions.forEach((stop) => stop());
 }
 
+/** Copies what is on show, brought up to date first. */
 export function copyOutput() {
-    const { output } = presentOutput();
-    if (output !== '') copyText(output);
+    showOutput();
+    const shown = shownOutput(useOutput.getState());
+    if (shown !== '') copyText(shown);
 }
 
 export function swapOutput() {

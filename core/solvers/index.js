@@ -1,4 +1,3 @@
 import { SEARCHES } from './searches';
 export { solve } from './runner';
 export const canSolve = (cipher) => cipher in SEARCHES;
-export const SOLVERS = {};

@@ -23,6 +23,7 @@ import {
     useAnalysedText,
     useAnalysisText,
 } from '../../state/analysis_text';
+import { solveInCipher } from '../../state/solver_run';
 import { CoincidenceSection } from './coincidence_section';
 import { FitnessSection } from './fitness_section';
 import { NgramsSection, WordsSection } from './frequency_sections';
@@ -41,7 +42,7 @@ const SECTION_OPTIONS = SECTIONS.map(({ label }, value) => ({ value, label }));
 
 const FEWEST_LETTERS = 2;
 
-const CipherButtons = memo(function CipherButtons() {
+const CipherButtons = memo(function CipherButtons({ hasText }) {
     return (
         <Row>
             <ActionButton
@@ -56,6 +57,14 @@ const CipherButtons = memo(function CipherButtons() {
                 onPress={analyseCipherOutput}
                 style={styles.button}
             />
+            {hasText && (
+                <ActionButton
+                    kind="main"
+                    label="Find the cipher and solve"
+                    onPress={() => solveInCipher(useAnalysisText.getState().text)}
+                    style={styles.button}
+                />
+            )}
         </Row>
     );
 });
@@ -74,7 +83,7 @@ function TextCard() {
             onClear={clearAnalysisText}
             Tools={TextHistory}
         >
-            <CipherButtons />
+            <CipherButtons hasText={text !== ''} />
         </MessageBox>
     );
 }

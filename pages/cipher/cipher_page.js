@@ -4,7 +4,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { NoticeBar } from '../../components/notice_bar';
 import { ScrollPage } from '../../components/scroll_page';
-import { SOLVERS } from '../../core/solvers';
 import { useDraft } from '../../state/draft';
 import { useIsCramped } from '../../state/room';
 import { useTabs } from '../../state/tabs';
@@ -14,7 +13,7 @@ import { CipherBar } from './cipher_bar';
 import { InputCard } from './input_card';
 import { KeyCard } from './key_card';
 import { OutputDock, OutputPane } from './output_dock';
-import { SolveCard } from './solve_card';
+import { SolveSection } from './solving/solve_section';
 
 /** A phone upright has one column. Held sideways it has the output beside it, and a tablet the pictures too. */
 function useLayout() {
@@ -40,7 +39,7 @@ export function CipherPage() {
                 {!isCramped && <CipherBar cipher={cipher} />}
                 <ScrollPage reachesBottom={!isUpright}>
                     <InputCard mode={mode} />
-                    {mode === 'decrypt' && cipher in SOLVERS && <SolveCard />}
+                    {mode === 'decrypt' && <SolveSection cipher={cipher} />}
                     <KeyCard cipher={cipher} />
                     {layout !== 'tablet' && workings}
                 </ScrollPage>

@@ -5,14 +5,20 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/app_text';
 import { Icon } from '../../components/icon';
 import { Tappable } from '../../components/tappable';
-import { copyOutput, presentOutput, swapOutput, useOutput } from '../../state/output';
-import { BAR_TEXT_SCALE, usePalette } from '../../theme';
+import { copyOutput, presentOutput, swapOutput, toggleWordBreaks, useOutput } from '../../state/output';
+import { BAR_TEXT_SCALE, CONTROL_RADIUS, usePalette } from '../../theme';
 
-function Action({ icon, label, ...props }) {
+function Action({ icon, label, isOn, ...props }) {
+    const palette = usePalette();
+    const tone = isOn ? 'onAccent' : 'accent';
     return (
-        <Tappable aria-label={label} style={styles.action} {...props}>
-            <Icon name={icon} color={usePalette().accent} size={20} />
-            <AppText kind="caption" tone="accent" maxFontSizeMultiplier={BAR_TEXT_SCALE}>
+        <Tappable
+            aria-label={label}
+            style={[styles.action, isOn && { backgroundColor: palette.accent }]}
+            {...props}
+        >
+            <Icon name={icon} color={palette[tone]} size={20} />
+            <AppText kind="caption" tone={tone} maxFontSizeMultiplier={BAR_TEXT_SCALE}>
                 {label}
             </AppText>
         </Tappable>
@@ -22,8 +28,20 @@ function Action({ icon, label, ...props }) {
 export const OutputActions = memo(function OutputActions() {
     const navigation = useNavigation();
     const isBlank = useOutput(({ output }) => output === '');
+    const suitsWordBreaks = useOutput((shown) => shown.suitsWordBreaks);
+    const wantsWordBreaks = useOutput((shown) => shown.wantsWordBreaks);
     return (
         <>
+            {suitsWordBreaks && (
+                <Action
+                    icon="keyboard-space"
+                    label="Words"
+                    role="switch"
+                    aria-checked={wantsWordBreaks}
+                    isOn={wantsWordBreaks}
+                    onPress={toggleWordBreaks}
+                />
+            )}
             <Action icon="content-copy" label="Copy" disabled={isBlank} onPress={copyOutput} />
             <Action icon="swap-vertical" label="Swap" disabled={isBlank} onPress={swapOutput} />
             <Action
@@ -37,5 +55,5 @@ export const OutputActions = memo(function OutputActions() {
 });
 
 const styles = StyleSheet.create({
-    action: { alignItems: 'center', minWidth: 50, paddingHorizontal: 2 },
+    action: { alignItems: 'center', minWidth: 50, paddingHorizontal: 2, borderRadius: CONTROL_RADIUS },
 });

@@ -6,7 +6,7 @@ import { AppText } from '../../components/app_text';
 import { Icon } from '../../components/icon';
 import { LongText } from '../../components/long_text';
 import { Tappable } from '../../components/tappable';
-import { useOutput } from '../../state/output';
+import { shownOutput, useOutput } from '../../state/output';
 import { BAR_TEXT_SCALE, CARD_RADIUS, GAP, SMALL_GAP, themedStyles, TYPE, usePalette } from '../../theme';
 import { OutputActions } from './output_actions';
 
@@ -20,14 +20,15 @@ const Title = (props) => (
 
 function OutputText({ style }) {
     const styles = useStyles();
-    const { output, whyBlank, changedAt } = useOutput();
+    const state = useOutput();
+    const { output, whyBlank, changedAt } = state;
     if (output !== '') {
         return (
             <LongText
                 role="region"
                 aria-label="Output"
                 testID="output"
-                text={output}
+                text={shownOutput(state)}
                 scrollsTo={changedAt}
                 style={style}
             />

@@ -1,6 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { setStringAsync } from 'expo-clipboard';
 
+import { CIPHERS } from '../../core/ciphers';
 import { loadScorer } from '../../core/fitness/load_scorer';
+import { ReferenceDataError } from '../../core/load_once';
+import { solve } from '../../core/solvers';
 import { useSolverRun } from '../../state/solver_run';
 import {
     chooseCipher,
@@ -11,14 +15,22 @@ import {
     launch,
     output,
     press,
+    saveAs,
     type,
     wait,
 } from '../support/app_driver';
+import { ANSWER, PUZZLES } from '../support/puzzles';
 import { ALPHABET_KEY, encrypt, ENGLISH, firstLetters, shareRight } from '../support/samples';
+import { query } from '../support/sqlite_on_sql_js';
 
 jest.mock('../../core/fitness/load_scorer', () => ({
     loadScorer: jest.fn(jest.requireActual('../../core/fitness/load_scorer').loadScorer),
 }));
+
+jest.mock('../../core/solvers', () => {
+    const solvers = jest.requireActual('../../core/solvers');
+    return { ...solvers, solve: jest.fn(solvers.solve) };
+});
 
 const PLAIN = firstLetters(ENGLISH, 400);
 const FIRST_KEY = 'QWERTYUIOPASDFGHJKLZXCVBNM';
@@ -36,7 +48,7 @@ async function startSlowSolve() {
     let now = Date.now();
     jest.spyOn(Date, 'now').mockImplementation(() => (now += 0.05));
     fireEvent.press(control('button', 'Solve without key'));
-    while (!useSolverRun.getState().mostRestarts) await act(() => jest.advanceTimersToNextTimerAsync());
+    while (!useSolverRun.getState().trying) await act(() => jest.advanceTimersToNextTimerAsync());
     expect(control('button', 'Cancel')).toBeOnTheScreen();
 }
 
@@ -53,17 +65,161 @@ test('check 6: keyless Caesar, with alternates one tap away', async () => {
     expect(field('Shift')).not.toHaveDisplayValue('11');
 });
 
+test('the verdict belongs to the key in use', async () => {
+    await type('Input', encrypt('caesar', { shift: 11 }, ANSWER));
+    await press('button', 'Solve without key');
+    expectText('Reads as English');
+    fireEvent.press(screen.getAllByRole('radio', { name: /^Shift \d+/ })[1]);
+    expectText('Does not read as English');
+    await type('Shift', '');
+    expectText('The key has changed');
+    await type('Shift', '11');
+    expectText('Reads as English');
+    await type('Input', 'another text');
+    expect(screen.queryByText('Reads as English')).toBeNull();
+});
+
+test.each(PUZZLES)('keyless $name', async ({ name, ciphertext, keyInWords }) => {
+    await chooseCipher(name);
+    await type('Input', ciphertext);
+    await press('button', 'Solve without key');
+    expect(output()).toBe(ANSWER);
+    expectText('Reads as English');
+    expectText(keyInWords);
+});
+
+test('a solve puts Every character back to Letters only', async () => {
+    await chooseCipher('Scytale');
+    await press('radio', 'Every character');
+    await type('Input', encrypt('scytale', { diameter: 7 }, ANSWER));
+    await press('button', 'Solve without key');
+    expect(output()).toBe(ANSWER);
+});
+
+test('a failed solve leads to the unknown cipher, and Undo brings back each cipher and key', async () => {
+    await type('Shift', '20');
+    await type('Input', encrypt('vigenere', { keyword: 'SECRET' }, ANSWER));
+    await press('button', 'Solve without key');
+    expectText('Does not read as English');
+    expectText(/try Find the cipher/);
+    await press('button', 'Find the cipher');
+    expect(control('button', 'Cipher: Vigenère')).toBeOnTheScreen();
+    expect(output()).toBe(ANSWER);
+    await press('button', 'Undo');
+    expect(screen.queryByText('Reads as English')).toBeNull();
+    await press('button', 'Undo');
+    expect(field('Shift')).toHaveDisplayValue('20');
+});
+
+test("Analysis solves its own text in Cipher, and Cipher's text can be had back", async () => {
+    await type('Input', 'my draft');
+    await press('tab', 'Analysis');
+    await type('Text to analyse', encrypt('railFence', { rails: 4, offset: 0 }, ANSWER));
+    await press('button', 'Find the cipher and solve');
+    expect(control('button', 'Cipher: Rail Fence')).toBeOnTheScreen();
+    expect(output()).toBe(ANSWER);
+    await press('button', 'Undo');
+    await press('button', 'Undo');
+    expect(field('Input')).toHaveDisplayValue('my draft');
+});
+
+test('a text that nothing reads keeps its cipher, and gets the likely causes', async () => {
+    await chooseCipher('Enigma');
+    expect(screen.queryByRole('button', { name: 'Solve without key' })).toBeNull();
+    await type('Input', encrypt('enigma', CIPHERS.enigma.defaultKey, firstLetters(ENGLISH, 40)));
+    await press('button', 'Find the cipher');
+    expectText('No cipher here reads this text');
+    expectText(/too short, in another language, or in Enigma/);
+    expect(control('button', 'Cipher: Enigma')).toBeOnTheScreen();
+});
+
+test('a text that is already English is called so', async () => {
+    await type('Input', ANSWER);
+    await press('button', 'Find the cipher');
+    expectText('The input is already English');
+    expect(output()).toBe(ANSWER);
+});
+
+test('a title line is noticed, and no claim is made for the output until it is dropped', async () => {
+    await chooseCipher('Vigenère');
+    await type('Input', `Puzzle of the week\n\n${encrypt('vigenere', { keyword: 'SECRET' }, ANSWER)}`);
+    await press('button', 'Solve without key');
+    expectText(/^“Puzzle of the week” is not ciphertext/);
+    expect(screen.queryByText('Reads as English')).toBeNull();
+    await press('button', 'Drop the title line');
+    expectText('Reads as English');
+    expect(output()).toBe(ANSWER);
+    await press('button', 'Undo');
+    expect(control('button', 'Drop the title line')).toBeOnTheScreen();
+});
+
+test('word breaks are shown and copied, but Swap and Save keep the true output', async () => {
+    await type('Shift', '0');
+    await type('Input', 'ANYSU FFICI ENTLY');
+    await press('switch', 'Words');
+    expect(output()).toBe('ANY SUFFICIENTLY');
+    await press('button', 'Copy');
+    expect(setStringAsync).toHaveBeenLastCalledWith('ANY SUFFICIENTLY');
+    await saveAs('Blocks');
+    expect(query('SELECT outputText FROM savedItems')).toEqual([{ outputText: 'ANYSU FFICI ENTLY' }]);
+    await press('tab', 'Cipher');
+    await press('button', 'Swap');
+    expect(field('Input')).toHaveDisplayValue('ANYSU FFICI ENTLY');
+    expect(output()).toBe('ANYSU FFICI ENTLY');
+    expect(screen.queryByRole('switch', { name: 'Words' })).toBeNull();
+});
+
+test('a solve keeps a locked letter, even a wrong one', async () => {
+    await chooseCipher('Substitution');
+    await type('Input', encrypt('substitution', ALPHABET_KEY, ANSWER));
+    await press('button', 'Lock as Z');
+    await press('button', 'Solve without key');
+    expect(output()).toMatch(/^Z/);
+    expectText('Cipher C stands for Z, locked');
+});
+
+/** Makes the next run end as the real one does, but for these changes. */
+function alterNextRun(alter) {
+    const { solve: realSolve } = jest.requireActual('../../core/solvers');
+    solve.mockImplementationOnce((job) => realSolve(job).then(alter));
+}
+
+test('doubtful letters are named, and stay marked while the key is mended', async () => {
+    await chooseCipher('Substitution');
+    await type('Input', encrypt('substitution', ALPHABET_KEY, ANSWER));
+    alterNextRun((run) => ({ ...run, candidates: [{ ...run.candidates[0], doubtfulLetters: 'CE' }] }));
+    await press('button', 'Solve without key');
+    expectText('Doubtful cipher letters, marked below: C E');
+    expectText('Cipher C stands for T, doubtful');
+    await press('button', 'Lock as Z');
+    await press('button', 'Next cipher letter');
+    expectText('Cipher E stands for H, doubtful');
+});
+
+test('a result says when time ran out', async () => {
+    await type('Input', encrypt('caesar', { shift: 11 }, ANSWER));
+    alterNextRun((run) => ({ ...run, ranOutOfTime: true }));
+    await press('button', 'Solve without key');
+    expectText('Time ran out before the search ended.');
+});
+
+test("a solver's own error is not blamed on the reference data", async () => {
+    solve.mockRejectedValueOnce(new TypeError('a slip'));
+    await press('button', 'Solve without key');
+    expectText('The solver stopped on an error of its own: a slip');
+});
+
 test('check 7: keyless Substitution, with the fitness that Analysis gives', async () => {
     await chooseCipher('Substitution');
     await type('Input', encrypt('substitution', ALPHABET_KEY, PLAIN));
     await press('button', 'Solve without key');
     expect(shareRight(output(), PLAIN)).toBeGreaterThanOrEqual(0.9);
-    expectText(/no evidence for plain J Z/);
-    const total = field(/^Total: /).props['aria-label'];
+    expectText('Reads as English');
+    const [, total] = screen.getByText(/^Fitness .* in all$/).props.children.match(/(\S+) in all/);
     await press('tab', 'Analysis');
     await press('button', 'Use cipher output');
     await press('radio', 'Fitness');
-    expect(field(total)).toBeOnTheScreen();
+    expect(field(`Total: ${total}`)).toBeOnTheScreen();
     expect(field('Fitness: English-like')).toBeOnTheScreen();
 });
 
@@ -106,7 +262,9 @@ test('quick tab and cipher changes during a solve touch no key', async () => {
 });
 
 test('without the reference data, Solve and Fitness say so and the ciphers work', async () => {
-    loadScorer.mockRejectedValueOnce(new Error('unreadable')).mockRejectedValueOnce(new Error('unreadable'));
+    loadScorer
+        .mockRejectedValueOnce(new ReferenceDataError())
+        .mockRejectedValueOnce(new ReferenceDataError());
     await type('Input', 'Khoor');
     await press('button', 'Solve without key');
     expectText(/reference data could not be loaded/);

@@ -54,7 +54,7 @@ test('check 7: keyless Substitution', async ({ app }) => {
     await app.press('radio', 'Decrypt');
     await app.type('Input', encrypt('substitution', ALPHABET_KEY, plain));
     await app.press('button', 'Solve without key');
-    await app.sees('Key found. The output reads as English.');
+    await app.sees('Reads as English');
     await expect
         .poll(async () => shareRight(await app.output.textContent(), plain))
         .toBeGreaterThanOrEqual(0.9);

@@ -1,5 +1,6 @@
 import { AxeBuilder } from '@axe-core/playwright';
 
+import { PUZZLES } from '../support/puzzles';
 import { ENGLISH } from '../support/samples';
 import { expect, test } from './app';
 
@@ -31,18 +32,26 @@ for (const colorScheme of ['light', 'dark']) {
 
         test('Cipher', async ({ app, page }) => {
             await audit(page, 'empty');
-            await app.type('Input', ENGLISH);
+            await app.press('button', 'Cipher: Caesar');
+            await audit(page, 'cipher picker');
+            await app.press('button', 'Cancel');
             await app.press('radio', 'Decrypt');
-            for (const cipher of ['Caesar', 'Substitution', 'Rail Fence', 'Scytale', 'Vigenère', 'Enigma']) {
-                await app.chooseCipher(cipher);
-                if (['Caesar', 'Substitution'].includes(cipher)) {
-                    await app.press('button', 'Solve without key');
-                    await app.sees('Key found. The output reads as English.');
-                }
-                await audit(page, cipher);
+            for (const { name, ciphertext } of PUZZLES) {
+                await app.chooseCipher(name);
+                await app.type('Input', ciphertext);
+                await app.press('button', 'Solve without key');
+                await app.sees('Reads as English');
+                await audit(page, name);
             }
+            await app.chooseCipher('Substitution');
+            await app.type('Input', 'ITSSGVGKSR');
+            await app.press('button', 'Lock as H');
+            await app.press('switch', 'Words');
+            await audit(page, 'a lock, and word breaks');
+            await app.chooseCipher('Enigma');
+            await audit(page, 'Enigma');
             await app.type('Plugboard pairs', 'AB AC');
-            await app.press('button', 'Clear Input');
+            await app.type('Input', 'x'.repeat(20001));
             await audit(page, 'an error and a notice');
             await app.press('button', 'Left ring: A · 01');
             await audit(page, 'ring picker');

@@ -1,0 +1,77 @@
+import { memo } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+
+import { AppText } from '../../../components/app_text';
+import { formatDecimal } from '../../../components/format';
+import { Tappable } from '../../../components/tappable';
+import { applyCipher, CIPHERS } from '../../../core/ciphers';
+import { takeCandidate } from '../../../state/solver_run';
+import { CARD_PADDING, CONTROL_RADIUS, SMALL_GAP, themedStyles } from '../../../theme';
+
+const WIDTH = 204;
+const PREVIEW_LENGTH = 40;
+
+// A transposition's opening depends on the whole text, so this is kept from one drawing to the next.
+const Opening = memo(function Opening({ candidate: { cipher, key }, text }) {
+    const { output } = applyCipher({ cipher, mode: 'decrypt', key, text });
+    return (
+        <AppText kind="data" numberOfLines={1}>
+            {output.trimStart().slice(0, PREVIEW_LENGTH).replace(/\s+/g, ' ')}
+        </AppText>
+    );
+});
+
+/** The keys found, best first, each with its fitness per quadgram and how its output begins. A tap takes one. */
+export function Candidates({ candidates, inUse, text, namesCipher }) {
+    const styles = useStyles();
+    const { fontScale } = useWindowDimensions();
+    return (
+        <ScrollView horizontal keyboardShouldPersistTaps="handled" style={styles.strip}>
+            <View role="radiogroup" aria-label="Keys found, best first" style={styles.list}>
+                {candidates.map((candidate, rank) => {
+                    const { name, describeKey } = CIPHERS[candidate.cipher];
+                    return (
+                        <Tappable
+                            key={rank}
+                            role="radio"
+                            aria-checked={candidate === inUse}
+                            onPress={() => takeCandidate(candidate)}
+                            style={[
+                                styles.candidate,
+                                { width: WIDTH * fontScale },
+                                candidate === inUse && styles.inUse,
+                            ]}
+                        >
+                            <View style={styles.header}>
+                                <AppText kind="caption" numberOfLines={1} style={styles.key}>
+                                    {`${namesCipher ? `${name} · ` : ''}${describeKey(candidate.key)}`}
+                                </AppText>
+                                <AppText kind="caption" tone="muted">
+                                    {formatDecimal(candidate.fitness.perQuadgram, 2)}
+                                </AppText>
+                            </View>
+                            <Opening candidate={candidate} text={text} />
+                        </Tappable>
+                    );
+                })}
+            </View>
+        </ScrollView>
+    );
+}
+
+const useStyles = themedStyles((palette) => ({
+    // To the card's edges, so that the next key shows there.
+    strip: { marginHorizontal: -CARD_PADDING },
+    list: { flexDirection: 'row', gap: SMALL_GAP, paddingHorizontal: CARD_PADDING },
+    candidate: {
+        backgroundColor: palette.page,
+        borderRadius: CONTROL_RADIUS,
+        borderWidth: 2,
+        borderColor: palette.page,
+        paddingVertical: 6,
+        paddingHorizontal: 10,
+    },
+    inUse: { borderColor: palette.accent },
+    header: { flexDirection: 'row', gap: SMALL_GAP },
+    key: { flex: 1 },
+}));
