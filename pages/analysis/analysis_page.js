@@ -59,7 +59,7 @@ const CipherButtons = memo(function CipherButtons({ hasText }) {
             />
             {hasText && (
                 <ActionButton
-                    kind="main"
+                    compact
                     label="Find the cipher and solve"
                     onPress={() => solveInCipher(useAnalysisText.getState().text)}
                     style={styles.button}

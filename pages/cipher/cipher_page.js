@@ -13,6 +13,7 @@ import { CipherBar } from './cipher_bar';
 import { InputCard } from './input_card';
 import { KeyCard } from './key_card';
 import { OutputDock, OutputPane } from './output_dock';
+import { CipherPicture } from './pictures/cipher_picture';
 import { SolveSection } from './solving/solve_section';
 
 /** A phone upright has one column. Held sideways it has the output beside it, and a tablet the pictures too. */
@@ -32,7 +33,12 @@ export function CipherPage() {
     const layout = useLayout();
     const isUpright = layout === 'upright';
 
-    const workings = mode === 'decrypt' && cipher === 'substitution' && <ByHandCard />;
+    const workings = (
+        <>
+            {mode === 'decrypt' && cipher === 'substitution' && <ByHandCard />}
+            <CipherPicture />
+        </>
+    );
     return (
         <View style={styles.page} onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
             <View style={styles.column}>

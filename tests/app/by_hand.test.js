@@ -69,11 +69,11 @@ test('locks outlast a correction, and end with their text or with a key that con
 
 test('as few letters are drawn at 20,000 characters as at 1,000, and a new text starts at its first page', async () => {
     const drawn = () => screen.getAllByTestId(/^letter-/).length;
-    await type('Input', 'abcd '.repeat(200));
+    await type('Input', 'a bc def '.repeat(100));
     const few = drawn();
     await press('button', 'Later text');
     expectText(/^Page 2 of/);
-    await type('Input', 'wxyz '.repeat(4000));
+    await type('Input', 'u vw xyz '.repeat(2200));
     await wait();
     expect(drawn()).toBe(few);
     expectText(/^Page 1 of/);

@@ -9,6 +9,7 @@ import { Pager, usePage } from '../../../components/pager';
 import { Row } from '../../../components/row';
 import { useReveal } from '../../../components/scroll_page';
 import { readKey } from '../../../core/ciphers';
+import { lacksWordSpaces } from '../../../core/english/word_breaks';
 import { plainLetterOf } from '../../../core/letter_locks';
 import { ALPHABET } from '../../../core/text/alphabet';
 import { fold } from '../../../core/text/fold';
@@ -23,6 +24,13 @@ import { CELL_WIDTH, LetterRows, PlainLetter, ROWS_PADDING } from './letter_rows
 
 // Few enough that the rows and the pad are in view together.
 const rowsFor = (windowHeight) => (windowHeight >= 800 ? 5 : 3);
+
+/** In capitals on one line. Spaces that only make blocks would take a third of the room, and mislead. */
+const asWorksheet = (text) =>
+    fold(text)
+        .toUpperCase()
+        .replace(/\s+/g, lacksWordSpaces(text) ? '' : ' ')
+        .trim();
 
 function Legend({ hasDoubts }) {
     const kinds = [
@@ -122,7 +130,7 @@ export function ByHandCard() {
         useDraft((draft) => draft.keys.substitution),
     );
     const locks = useDraft((draft) => draft.locks);
-    const text = useMemo(() => fold(inputText).toUpperCase().replace(/\s+/g, ' ').trim(), [inputText]);
+    const text = useMemo(() => asWorksheet(inputText), [inputText]);
     if (!key || !/[A-Z]/.test(text)) return null;
 
     const hasLocks = Object.keys(locks).length > 0;

@@ -22,7 +22,7 @@ const Opening = memo(function Opening({ candidate: { cipher, key }, text }) {
 });
 
 /** The keys found, best first, each with its fitness per quadgram and how its output begins. A tap takes one. */
-export function Candidates({ candidates, inUse, text, namesCipher }) {
+export function Candidates({ candidates, inUse, text }) {
     const styles = useStyles();
     const { fontScale } = useWindowDimensions();
     return (
@@ -44,7 +44,7 @@ export function Candidates({ candidates, inUse, text, namesCipher }) {
                         >
                             <View style={styles.header}>
                                 <AppText kind="caption" numberOfLines={1} style={styles.key}>
-                                    {`${namesCipher ? `${name} · ` : ''}${describeKey(candidate.key)}`}
+                                    {`${candidate.cipher === candidates[0].cipher ? '' : `${name} · `}${describeKey(candidate.key)}`}
                                 </AppText>
                                 <AppText kind="caption" tone="muted">
                                     {formatDecimal(candidate.fitness.perQuadgram, 2)}
