@@ -6,6 +6,9 @@ import { claimStorage } from './tab_lock';
 // The driver ends a text at its first NUL, which would lose all that follows.
 const withoutNul = (value) => (typeof value === 'string' ? value.replace(/\0/g, '\ufffd') : value);
 
+// One file, emptied after each write. Chromium sets a megabyte aside for every file that is written.
+export const JOURNAL_ON_DISK = 'PRAGMA journal_mode = TRUNCATE';
+
 export async function openConnection(name) {
     await claimStorage();
     const database = await openDatabaseAsync(name);
@@ -38,7 +41,7 @@ export async function openConnection(name) {
         try {
             return await task();
         } finally {
-            await exec('PRAGMA journal_mode = DELETE');
+            await exec(JOURNAL_ON_DISK);
         }
     }
 

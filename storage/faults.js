@@ -4,7 +4,7 @@ const SIGNS = {
     noSiteData: /no storage|SecurityError/i,
     laterRelease: /later release/i,
     damaged: /malformed|not a database/i,
-    full: /\bfull\b|quota/i,
+    full: /\bfull\b|QuotaExceeded/i,
 };
 
 /** Why a call on the storage failed: one of the names above, or 'unknown'. */

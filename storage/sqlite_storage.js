@@ -1,6 +1,6 @@
 import mapValues from 'lodash/mapValues';
 
-import { openConnection } from './connection';
+import { JOURNAL_ON_DISK, openConnection } from './connection';
 import { unlessDamaged } from './faults';
 import { migrate, PREVIEW, SHRINKABLE } from './schema';
 import { singleRow } from './single_row';
@@ -84,9 +84,9 @@ function oneAtATime(calls) {
 export async function openSqliteStorage() {
     const connection = await openConnection(DATABASE_NAME);
     try {
-        await migrate(connection);
         // Deleted messages should not linger in the file.
-        await connection.exec('PRAGMA secure_delete = ON');
+        await connection.exec(`PRAGMA secure_delete = ON; ${JOURNAL_ON_DISK}`);
+        await migrate(connection);
     } catch (error) {
         // Or the next try would get this connection again.
         await connection.close();

@@ -1,5 +1,14 @@
 import { databaseWithItems, replaceDatabase } from '../../scripts/browser_database';
-import { drive, expect, test } from './app';
+import { drive, expect, test as inPrivateWindow } from './app';
+
+// A profile on disk, as most people have: a private window reports a full disk in another way.
+const test = inPrivateWindow.extend({
+    context: async ({ playwright, launchOptions, baseURL, viewport }, run) => {
+        const context = await playwright.chromium.launchPersistentContext('', { ...launchOptions, baseURL, viewport });
+        await run(context);
+        await context.close();
+    },
+});
 
 const LONG_TEXT = 'top secret'.repeat(2000);
 
@@ -96,7 +105,8 @@ test.describe('with 4 MB of items', () => {
             expect(holdsText).toBe(false);
             expect(length).toBeLessThan(100000);
 
-            await app.open();
+            await app.press('button', 'Back');
+            await app.press('tab', 'Cipher');
             await app.type('Input', LONG_TEXT);
             await app.saveAs('After');
             await page.reload();
@@ -105,14 +115,17 @@ test.describe('with 4 MB of items', () => {
         });
     }
 
-    test('and 8192 bytes free, a save is refused', async ({ app, page }) => {
+    test('and 8192 bytes free, a save is refused whole, with the true cause', async ({ app, page }) => {
         await openWithRoom(app, 8192);
         await app.press('tab', 'Cipher');
         await app.type('Input', LONG_TEXT);
         await app.press('button', 'Save');
         await app.type('Title', 'Too much');
         await page.keyboard.press('Enter');
-        await expect(page.getByRole('dialog')).toContainText('full. Nothing was saved');
+        await expect(page.getByRole('dialog')).toContainText('Storage is full. Nothing was saved');
+        await page.reload();
+        await app.press('tab', 'Saved');
+        await expect(page.getByRole('button', { name: /^Open / }).first()).toContainText('Item 99');
     });
 });
 
