@@ -35,11 +35,13 @@ export async function openConnection(name) {
         }
     }
 
+    let hasFreedFullDisk = false;
+
     /** A journal in memory needs no room on the disk, but would not outlast a power cut in mid-write. */
     async function withJournalInMemory(task) {
         await exec('PRAGMA journal_mode = MEMORY');
         try {
-            return await task();
+            await task();
         } finally {
             await exec(JOURNAL_ON_DISK);
         }
@@ -47,10 +49,15 @@ export async function openConnection(name) {
 
     /** For work that frees room. SQLite first copies every page that it changes, which a full disk refuses. */
     const evenIfFull = (task) =>
-        task().catch((error) => {
+        task().catch(async (error) => {
             if (causeOf(error) === 'damaged') throw error;
-            return withJournalInMemory(task);
+            await withJournalInMemory(task);
+            hasFreedFullDisk = true;
         });
 
-    return { exec, run, transact, evenIfFull, close: () => database.closeAsync() };
+    /** As `run`. Room freed on a full disk may lie inside the file, where a journal cannot use it. */
+    const write = (...statement) =>
+        hasFreedFullDisk ? evenIfFull(() => run(...statement)) : run(...statement);
+
+    return { exec, run, write, transact, evenIfFull, close: () => database.closeAsync() };
 }

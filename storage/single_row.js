@@ -1,7 +1,7 @@
 import { unlessDamaged } from './faults';
 
 /** A table of one row. If its pages are damaged, `load` gives the columns that can be read. */
-export function singleRow({ run, transact }, table, columns) {
+export function singleRow({ run, write, transact }, table, columns) {
     const select = async (names) => (await run(`SELECT ${names} FROM ${table}`))[0] ?? null;
     let isDamaged = false;
 
@@ -26,7 +26,7 @@ export function singleRow({ run, transact }, table, columns) {
         load: () => unlessDamaged(select(columns.join()), salvage),
         async save(row) {
             if (isDamaged) await setAside();
-            await run(
+            await write(
                 `REPLACE INTO ${table} (id, ${columns.join()}) VALUES (1${', ?'.repeat(columns.length)})`,
                 ...columns.map((column) => row[column]),
             );

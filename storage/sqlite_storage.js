@@ -11,7 +11,7 @@ const DATABASE_NAME = 'ciphers.db';
 const DELETED_AT_ONCE = 20;
 
 function storageOn(connection) {
-    const { exec, run, evenIfFull } = connection;
+    const { exec, run, write, evenIfFull } = connection;
     const draft = singleRow(connection, 'draft', ['cipher', 'mode', 'keyJson', 'inputText']);
     const settings = singleRow(connection, 'settings', ['theme', 'nonLetters', 'outputCase', 'groupFive']);
 
@@ -29,14 +29,14 @@ function storageOn(connection) {
         load: async (id) => (await run('SELECT * FROM savedItems WHERE id = ?', id))[0] ?? null,
 
         save: ({ id, title, cipher, mode, keyJson, createdAt, updatedAt, inputText, outputText }) =>
-            run(
+            write(
                 `INSERT INTO savedItems (id, title, cipher, mode, keyJson, createdAt, updatedAt, inputText, outputText)
                  VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?)`,
                 ...[id, title, cipher, mode, keyJson, createdAt, updatedAt, inputText, outputText],
             ),
 
         rename: (id, title, updatedAt) =>
-            run('UPDATE savedItems SET title = ?, updatedAt = ? WHERE id = ?', title, updatedAt, id),
+            write('UPDATE savedItems SET title = ?, updatedAt = ? WHERE id = ?', title, updatedAt, id),
 
         async remove(id) {
             await evenIfFull(() => run('DELETE FROM savedItems WHERE id = ?', id));
