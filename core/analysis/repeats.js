@@ -57,7 +57,7 @@ function tallyFactors(distanceCounts) {
  * Sequences of three or more letters that occur twice or more, leaving out those that always go on in the same way
  * to the left or right. `rows` are the longest, with positions from 1; `total` and `factorTally` cover them all.
  */
-export function findRepeats(text) {
+export function findRepeats(text, rowCount) {
     const capitals = capitalsOf(text);
     const automaton = buildAutomaton(toLetters(capitals));
     const tree = describeTree(automaton);
@@ -76,6 +76,7 @@ export function findRepeats(text) {
     const longest = topItems(
         repeats,
         (a, b) => length[b] - length[a] || alphabetically(sequenceOf(a), sequenceOf(b)),
+        rowCount,
     );
     const rows = longest.map((repeat) => {
         const positions = tree

@@ -38,6 +38,7 @@ export function DataTable({ label, headers, rows }) {
 const useStyles = themedStyles((palette) => ({
     row: { flexDirection: 'row', paddingVertical: 4, gap: 4 },
     ruled: { borderTopWidth: 1, borderTopColor: palette.rule },
-    name: { flex: 1.3 },
+    // A browser would let a long word widen its cell.
+    name: { flex: 1.3, minWidth: 0 },
     figure: { flex: 1, textAlign: 'right' },
 }));

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { create } from 'zustand';
 
 import { AppText } from '../../components/app_text';
 import { Choice } from '../../components/choice';
@@ -8,6 +8,9 @@ import { NGRAM_SIZES, ngramFrequencies, wordFrequencies } from '../../core/analy
 import { DataTable } from './data_table';
 
 const SIZE_OPTIONS = NGRAM_SIZES.map((size) => ({ value: size, label: String(size) }));
+
+// Outside the section, so that it outlasts a visit to another.
+const useNgramSize = create(() => NGRAM_SIZES[0]);
 
 function FrequencyTable({ name, table: { rows, total, distinct } }) {
     return (
@@ -30,7 +33,7 @@ function FrequencyTable({ name, table: { rows, total, distinct } }) {
 }
 
 export function NgramsSection({ text }) {
-    const [size, setSize] = useState(NGRAM_SIZES[0]);
+    const size = useNgramSize();
     const table = ngramFrequencies(text, size);
     return (
         <>
@@ -40,7 +43,7 @@ export function NgramsSection({ text }) {
                 label="Letters in each"
                 options={SIZE_OPTIONS}
                 value={size}
-                onChange={setSize}
+                onChange={useNgramSize.setState}
             />
             {table.total > 0 ? (
                 <FrequencyTable name="N-gram" table={table} />

@@ -1,44 +1,72 @@
+import { useState } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '../../components/app_text';
+import { ActionButton } from '../../components/buttons';
 import { formatCount } from '../../components/format';
 import { factorsOf, findRepeats } from '../../core/analysis/repeats';
 import { SMALL_GAP, themedStyles } from '../../theme';
-import { BarChart } from './bar_chart';
+import { BarRows } from './bar_rows';
 
-const LISTED_NUMBERS = 8;
 const SHOWN_LETTERS = 40;
-
-function shortList(numbers, describe, separator) {
-    const rest = numbers.length - LISTED_NUMBERS;
-    const listed = numbers.slice(0, LISTED_NUMBERS).map(describe).join(separator);
-    return rest > 0 ? `${listed} +${formatCount(rest)} more` : listed;
-}
+const FIRST_NUMBERS = 8;
+const FIRST_REPEATS = 10;
+const MORE_NUMBERS = 100;
+const MORE_REPEATS = 30;
 
 const withFactors = (distance) => `${distance} (${factorsOf(distance).join(', ') || 'none'})`;
 
+function MoreButton({ count, what, ...props }) {
+    const styles = useStyles();
+    if (count <= 0) return null;
+    const label = `+${formatCount(count)} more`;
+    return (
+        <ActionButton
+            compact
+            kind="quiet"
+            label={label}
+            spoken={`${label} ${what}`}
+            style={styles.more}
+            {...props}
+        />
+    );
+}
+
 function Repeat({ sequence, positions, distances }) {
     const styles = useStyles();
-    const isLong = sequence.length > SHOWN_LETTERS;
+    const [listed, setListed] = useState(FIRST_NUMBERS);
+    const name =
+        sequence.length > SHOWN_LETTERS
+            ? `${sequence.slice(0, SHOWN_LETTERS)}… (${formatCount(sequence.length)} letters)`
+            : sequence;
     return (
-        <View accessible style={styles.repeat}>
-            <AppText kind="cipher">
-                {isLong
-                    ? `${sequence.slice(0, SHOWN_LETTERS)}… (${formatCount(sequence.length)} letters)`
-                    : sequence}
-            </AppText>
-            <AppText kind="hint">Positions: {shortList(positions, String, ', ')}</AppText>
-            <AppText kind="hint">Distances (factors): {shortList(distances, withFactors, '; ')}</AppText>
+        <View style={styles.repeat}>
+            <View accessible>
+                <AppText kind="cipher">{name}</AppText>
+                <AppText kind="hint">{`Positions: ${positions.slice(0, listed).join(', ')}`}</AppText>
+                <AppText kind="hint">
+                    {`Distances (factors): ${distances
+                        .slice(0, listed - 1)
+                        .map(withFactors)
+                        .join('; ')}`}
+                </AppText>
+            </View>
+            <MoreButton
+                count={positions.length - listed}
+                what={`positions of ${name}`}
+                onPress={() => setListed(listed + MORE_NUMBERS)}
+            />
         </View>
     );
 }
 
-export function RepeatsSection({ text }) {
-    const { total, rows, factorTally } = findRepeats(text);
+function Repeats({ text }) {
+    const [listed, setListed] = useState(FIRST_REPEATS);
+    const { total, rows, factorTally } = findRepeats(text, listed);
     if (total === 0) return <AppText>No sequence of three or more letters occurs twice.</AppText>;
     return (
         <>
-            <BarChart
+            <BarRows
                 bars={factorTally.map(({ factor, count }) => ({ label: String(factor), value: count }))}
                 formatValue={formatCount}
                 description={`Distances divided by each factor: ${factorTally.map(({ factor, count }) => `${factor} divides ${count}`).join(', ')}`}
@@ -47,14 +75,22 @@ export function RepeatsSection({ text }) {
                 How many distances each factor from 2 to 20 divides. A Vigenère key’s length stands out, along
                 with its own factors.
             </AppText>
-            {rows.map((row, place) => (
-                <Repeat key={place} {...row} />
+            {rows.map((row) => (
+                <Repeat key={row.sequence} {...row} />
             ))}
-            {total > rows.length && <AppText kind="label">+{formatCount(total - rows.length)} more</AppText>}
+            <MoreButton
+                count={total - listed}
+                what="sequences"
+                onPress={() => setListed(listed + MORE_REPEATS)}
+            />
         </>
     );
 }
 
+// A new text starts from the short lists again.
+export const RepeatsSection = ({ text }) => <Repeats key={text} text={text} />;
+
 const useStyles = themedStyles((palette) => ({
     repeat: { borderTopWidth: 1, borderTopColor: palette.rule, paddingTop: SMALL_GAP },
+    more: { alignSelf: 'flex-start', marginLeft: -SMALL_GAP },
 }));

@@ -2,16 +2,25 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Row } from '../../components/row';
 import { TextField } from '../../components/text_field';
+import { MONO_ADVANCE, TYPE } from '../../theme';
 
-/** Number fields side by side. Each of `fields` is a TextField's props. */
+const FEWEST_DIGITS = 9;
+// With room for the caret.
+const BOX_PADDING = 30;
+
+/** Number fields side by side. Each of `fields` is a TextField's props. A long number widens its field. */
 export function FieldRow({ fields }) {
-    const width = { flexBasis: 120 * useWindowDimensions().fontScale };
+    const { fontScale } = useWindowDimensions();
+    const digitWidth = MONO_ADVANCE * TYPE.cipher.fontSize * fontScale;
+    const widthOf = ({ value }) => ({
+        flexBasis: Math.max(FEWEST_DIGITS, value.length) * digitWidth + BOX_PADDING,
+    });
     return (
         <Row style={styles.row}>
             {fields.map((field) => (
                 <TextField
                     key={field.label}
-                    style={[styles.field, width]}
+                    style={[styles.field, widthOf(field)]}
                     textStyle={styles.number}
                     {...field}
                 />

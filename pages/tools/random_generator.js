@@ -1,16 +1,17 @@
-import { useState } from 'react';
-import { View } from 'react-native';
+import { useEffect, useState } from 'react';
+import { Keyboard, View } from 'react-native';
 
 import { AppText } from '../../components/app_text';
 import { ActionButton } from '../../components/buttons';
 import { Card } from '../../components/card';
 import { Choice, optionsFrom } from '../../components/choice';
 import { Row } from '../../components/row';
+import { useReveal } from '../../components/scroll_page';
 import { generate, GENERATOR_FIELDS, GENERATOR_TYPES, readRequest } from '../../core/generator';
 import { copyText } from '../../state/clipboard';
 import { sendKeyToCipher } from '../../state/draft';
 import { secureRandom } from '../../state/secure_random';
-import { CONTROL_RADIUS, themedStyles } from '../../theme';
+import { CONTROL_RADIUS, SMALL_GAP, themedStyles } from '../../theme';
 import { FieldRow } from './field_row';
 
 const TYPE_OPTIONS = optionsFrom({
@@ -50,9 +51,22 @@ function Result({ text, uses }) {
     );
 }
 
+function Results({ results }) {
+    const styles = useStyles();
+    const [list, reveal] = useReveal();
+    useEffect(reveal, [reveal, results]);
+    return (
+        <View ref={list} collapsable={false} style={styles.results}>
+            {results.map((result, place) => (
+                <Result key={place} {...result} />
+            ))}
+        </View>
+    );
+}
+
 export function RandomGenerator() {
     const [request, setRequest] = useState({ type: 'letters', length: '8', min: '1', max: '25', count: '3' });
-    const [results, setResults] = useState([]);
+    const [results, setResults] = useState(null);
     const { errors } = readRequest(request);
     const change = (name) => (value) => setRequest((before) => ({ ...before, [name]: value }));
     const fields = GENERATOR_TYPES[request.type].fields.map((name) => ({
@@ -63,6 +77,16 @@ export function RandomGenerator() {
         error: errors[name],
     }));
 
+    function chooseType(type) {
+        if (type !== request.type) setResults(null);
+        change('type')(type);
+    }
+
+    function draw() {
+        Keyboard.dismiss();
+        setResults(generate(request, secureRandom));
+    }
+
     return (
         <Card title="Random Generator">
             <Choice
@@ -70,7 +94,7 @@ export function RandomGenerator() {
                 options={TYPE_OPTIONS}
                 perRow={2}
                 value={request.type}
-                onChange={change('type')}
+                onChange={chooseType}
             />
             <FieldRow fields={fields} />
             <ActionButton
@@ -78,16 +102,15 @@ export function RandomGenerator() {
                 icon="dice-5-outline"
                 label="Generate"
                 disabled={Object.keys(errors).length > 0}
-                onPress={() => setResults(generate(request, secureRandom))}
+                onPress={draw}
             />
-            {results.map((result, place) => (
-                <Result key={place} {...result} />
-            ))}
+            {results && <Results results={results} />}
         </Card>
     );
 }
 
 const useStyles = themedStyles((palette) => ({
+    results: { gap: SMALL_GAP },
     result: { backgroundColor: palette.page, borderRadius: CONTROL_RADIUS },
     value: { paddingHorizontal: 12, paddingTop: 12 },
     actions: { gap: 0, paddingHorizontal: 4 },

@@ -41,11 +41,14 @@ test('empty text asks for some, and one letter gives dashes', async () => {
     }
 });
 
-test('a screen reader gets the letter chart, and n-grams follow their size', async () => {
+test('a screen reader gets the letter chart, and n-grams follow their size, which outlasts another section', async () => {
     await analyse('aab aab', 'Letters');
     expect(field(/A 66.7%, B 33.3%, C 0.0%/)).toBeOnTheScreen();
     await press('radio', 'N-grams');
     await press('radio', '5');
+    expectText('AABAA');
+    await press('radio', 'Words');
+    await press('radio', 'N-grams');
     expectText('AABAA');
 });
 
@@ -80,4 +83,27 @@ test('min above max is named at the field', async () => {
     await type('Min', '99');
     expectText('Min must not be above max');
     expect(control('button', 'Generate')).toBeDisabled();
+});
+
+test('Repeats opens what it leaves out, and writes each factor’s count', async () => {
+    await analyse('A'.repeat(60), 'Repeats');
+    const sequences = () => screen.getAllByText(/^Positions: /).length;
+    while (screen.queryByRole('button', { name: /more sequences$/ }))
+        await press('button', /more sequences$/);
+    expect(sequences()).toBe(57);
+    await press('button', '+50 more positions of AAA');
+    expectText(/^Positions: 1, 2, .* 57, 58$/);
+
+    await analyse('ABCDXY'.repeat(30), 'Repeats');
+    expect(sequences()).toBeLessThan(29);
+    expect(screen.getAllByText('435')).toHaveLength(3);
+});
+
+test('generated values go when the type changes', async () => {
+    await press('tab', 'Tools');
+    await press('button', 'Generate');
+    await press('radio', 'Letters');
+    expect(screen.getAllByTestId('generated')).toHaveLength(3);
+    await press('radio', 'Number range');
+    expect(screen.queryByTestId('generated')).toBeNull();
 });

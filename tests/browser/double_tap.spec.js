@@ -92,6 +92,20 @@ for (const [pointer, pause] of [
             await expect(app.output).toHaveText('whaw 6');
         });
 
+        test('every quick tap counts on a stepper, on Undo and in the picture', async ({ app, page }) => {
+            async function tapThrice(name) {
+                const place = await placeOf(app.control('button', name));
+                await tapAt(page, place, place, place);
+            }
+            await app.type('Input', 'abcdefg');
+            await tapThrice('Increase shift');
+            await expect(app.output).toHaveText('ghijklm');
+            await tapThrice('Undo');
+            await expect(app.output).toHaveText('defghij');
+            await tapThrice('Next letter');
+            await expect(page.getByText(/4 of 7/)).toBeVisible();
+        });
+
         test('quick taps on different controls all count', async ({ app, page }) => {
             await app.press('button', 'Settings');
             const choices = ['Dark', 'Remove', 'Upper'].map((name) => app.control('radio', name));

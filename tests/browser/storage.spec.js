@@ -4,7 +4,11 @@ import { drive, expect, test as inPrivateWindow } from './app';
 // A profile on disk, as most people have: a private window reports a full disk in another way.
 const test = inPrivateWindow.extend({
     context: async ({ playwright, launchOptions, baseURL, viewport }, run) => {
-        const context = await playwright.chromium.launchPersistentContext('', { ...launchOptions, baseURL, viewport });
+        const context = await playwright.chromium.launchPersistentContext('', {
+            ...launchOptions,
+            baseURL,
+            viewport,
+        });
         await run(context);
         await context.close();
     },
