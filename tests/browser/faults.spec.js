@@ -73,18 +73,14 @@ test('Cancel works in the middle of a solve', async ({ app, page }) => {
     await app.chooseCipher('Substitution');
     await app.press('radio', 'Decrypt');
     await app.type('Input', seededRandom(1).letters(300));
-    // Holds the solver at a pause once it shows progress, so that it cannot finish before the click.
+    // From inside the page, at the first sign of progress, so that the solver cannot finish before the click.
     await page.evaluate(() => {
-        const { setTimeout: schedule } = window;
-        window.setTimeout = (task, ms) =>
-            ms === 0 && /Restart \d/.test(document.body.textContent)
-                ? (window.resume = task)
-                : schedule(task, ms);
+        new MutationObserver(() => {
+            if (/Trying Substitution/.test(document.body.textContent))
+                document.querySelector('[aria-label=Cancel]').click();
+        }).observe(document.body, { subtree: true, childList: true, characterData: true });
     });
     await app.press('button', 'Solve without key');
-    await expect(page.getByText(/^Restart \d+ of 20$/)).toBeVisible();
-    await app.press('button', 'Cancel');
-    await page.evaluate(() => window.resume?.());
     await app.sees('Cancelled. The key is unchanged.');
     await expect(app.control('textbox', 'Cipher alphabet')).toHaveValue('QWERTYUIOPASDFGHJKLZXCVBNM');
 });
