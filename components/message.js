@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { TYPE, usePalette } from '../theme';
 import { AppText } from './app_text';
@@ -15,13 +15,14 @@ const ICONS = {
 /** An error, caution or result in its place on the page. Screen readers say it when it appears. */
 export function Message({ tone = 'danger', kind = 'hint', text, detail }) {
     const palette = usePalette();
+    const { fontScale } = useWindowDimensions();
     // Phones do not speak on a role alone.
     useEffect(() => {
         AccessibilityInfo.announceForAccessibility(text);
     }, [text]);
     return (
         <View role={tone === 'danger' ? 'alert' : 'status'} style={styles.message}>
-            <Icon name={ICONS[tone]} color={palette[tone]} size={TYPE[kind].lineHeight - 1} />
+            <Icon name={ICONS[tone]} color={palette[tone]} size={TYPE[kind].lineHeight * fontScale} />
             <View style={styles.words}>
                 <AppText kind={kind} tone={tone}>
                     {text}

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/app_text';
 import { Icon } from '../../components/icon';
@@ -31,7 +31,7 @@ export const OutputActions = memo(function OutputActions() {
     const suitsWordBreaks = useOutput((shown) => shown.suitsWordBreaks);
     const wantsWordBreaks = useOutput((shown) => shown.wantsWordBreaks);
     return (
-        <>
+        <View style={styles.actions}>
             {suitsWordBreaks && (
                 <Action
                     icon="keyboard-space"
@@ -50,10 +50,11 @@ export const OutputActions = memo(function OutputActions() {
                 disabled={isBlank}
                 onPress={() => presentOutput().output !== '' && navigation.navigate('Save')}
             />
-        </>
+        </View>
     );
 });
 
 const styles = StyleSheet.create({
+    actions: { flexDirection: 'row' },
     action: { alignItems: 'center', minWidth: 50, paddingHorizontal: 2, borderRadius: CONTROL_RADIUS },
 });

@@ -91,7 +91,7 @@ const useStyles = themedStyles((palette) => ({
     ground: { backgroundColor: palette.accentWash, paddingTop: 4 },
     dock: { borderTopLeftRadius: CARD_RADIUS, borderTopRightRadius: CARD_RADIUS },
     pane: { borderRadius: CARD_RADIUS, paddingBottom: SMALL_GAP },
-    header: { flexDirection: 'row', paddingLeft: GAP, paddingRight: 4, marginBottom: 2 },
-    title: { flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-start' },
+    header: { flexDirection: 'row', flexWrap: 'wrap', paddingLeft: GAP, paddingRight: 4, marginBottom: 2 },
+    title: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-start' },
     blank: { paddingHorizontal: GAP },
 }));

@@ -1,5 +1,5 @@
 import uniq from 'lodash/uniq';
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../../../components/app_text';
@@ -60,6 +60,13 @@ function Worksheet({ text, alphabet, locks }) {
     const [width, setWidth] = useState(window.width - 2 * (PAGE_GAP + CARD_PADDING));
     const [wanted, select] = useState(null);
     const [pad, revealPad] = useReveal();
+    const selectInText = useCallback(
+        (tapped) => {
+            select(tapped);
+            revealPad();
+        },
+        [revealPad],
+    );
     const doubts = useDoubtfulLetters();
 
     const cellWidth = CELL_WIDTH * window.fontScale;
@@ -99,10 +106,7 @@ function Worksheet({ text, alphabet, locks }) {
                 readings={readings}
                 selected={letter}
                 cellWidth={cellWidth}
-                onSelect={(tapped) => {
-                    select(tapped);
-                    revealPad();
-                }}
+                onSelect={selectInText}
             />
             {letter && (
                 <View ref={pad} collapsable={false}>

@@ -1,4 +1,5 @@
 import invert from 'lodash/invert';
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '../../../components/app_text';
@@ -11,7 +12,7 @@ import { BAR_TEXT_SCALE, themedStyles, TOUCH_SIZE, usePalette } from '../../../t
 const MOST_KEYS_IN_ROW = 14;
 
 /** A–Z, to say what `letter` stands for. The key of a plain letter that is locked wears a lock. */
-export function LetterPad({ letter, plain, locks, width }) {
+export const LetterPad = memo(function LetterPad({ letter, plain, locks, width }) {
     const styles = useStyles();
     const palette = usePalette();
     const lockedTo = invert(locks);
@@ -58,7 +59,7 @@ export function LetterPad({ letter, plain, locks, width }) {
             </Tappable>
         </View>
     );
-}
+});
 
 const useStyles = themedStyles((palette) => ({
     pad: { flexDirection: 'row', flexWrap: 'wrap' },

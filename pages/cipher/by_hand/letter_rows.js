@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { AppText } from '../../../components/app_text';
@@ -21,9 +22,9 @@ export function PlainLetter({ plain, isLocked, isDoubtful }) {
     );
 }
 
-function Cell({ character, reading, isSelected, width, onSelect }) {
+const Cell = memo(function Cell({ character, isSelected, width, onSelect, ...reading }) {
     const styles = useStyles();
-    if (!reading) {
+    if (!reading.plain) {
         return (
             <View style={[styles.cell, { width }]}>
                 <AppText kind="data">{character}</AppText>
@@ -41,7 +42,7 @@ function Cell({ character, reading, isSelected, width, onSelect }) {
             <PlainLetter {...reading} />
         </Pressable>
     );
-}
+});
 
 /**
  * Lines of ciphertext with each letter's reading under it. A letter is tapped as in any text, so it is narrower
@@ -59,7 +60,7 @@ export function LetterRows({ lines, readings, selected, cellWidth, onSelect }) {
                         <Cell
                             key={column}
                             character={character}
-                            reading={readings[character]}
+                            {...readings[character]}
                             isSelected={character === selected}
                             width={cellWidth}
                             onSelect={onSelect}

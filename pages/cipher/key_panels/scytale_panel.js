@@ -7,7 +7,7 @@ export function ScytalePanel({ bindTyped, bindPicked }) {
         <>
             <Stepper
                 limits={DIAMETER}
-                meaning="Letters per turn (the length of a row, not the number of rows)"
+                meaning="Letters per turn, or the length of a row"
                 {...bindTyped('diameter')}
                 onStep={bindPicked('diameter').onChange}
             />

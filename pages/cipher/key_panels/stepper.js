@@ -4,7 +4,7 @@ import { AppText } from '../../../components/app_text';
 import { IconButton } from '../../../components/buttons';
 import { TextField } from '../../../components/text_field';
 import { readInteger } from '../../../core/typed_values';
-import { themedStyles } from '../../../theme';
+import { BAR_TEXT_SCALE, themedStyles } from '../../../theme';
 
 /** A number within `limits`, typed or stepped. With `wraps`, a step past one end comes round to the other. */
 export function Stepper({ limits, meaning, wraps, onStep, ...field }) {
@@ -38,7 +38,7 @@ export function Stepper({ limits, meaning, wraps, onStep, ...field }) {
             showsLabel={false}
             hint={meaning && `${meaning}, ${min} to ${max}.`}
             before={
-                <AppText kind="label" style={styles.name}>
+                <AppText kind="label" maxFontSizeMultiplier={BAR_TEXT_SCALE} style={styles.name}>
                     {name}
                 </AppText>
             }

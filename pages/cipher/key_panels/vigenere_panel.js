@@ -6,7 +6,7 @@ export function VigenerePanel({ bindTyped }) {
         <TextField
             label="Keyword"
             keypad="letters"
-            hint={`Up to ${MAX_KEYWORD_LENGTH} letters. A shifts by 0, B by 1, and so on.`}
+            hint={`Up to ${MAX_KEYWORD_LENGTH} letters. A shifts by 0, B by 1.`}
             {...bindTyped('keyword')}
         />
     );
