@@ -1,10 +1,11 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { hideAsync } from 'expo-splash-screen';
 import { setBackgroundColorAsync } from 'expo-system-ui';
-import { BackHandler, Platform, useColorScheme } from 'react-native';
+import { BackHandler, KeyboardAvoidingView, Platform, useColorScheme } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { PALETTES } from '../../theme';
-import { control, freshInstallForEachTest, launch, press, relaunch } from '../support/app_driver';
+import { control, field, freshInstallForEachTest, launch, press, relaunch } from '../support/app_driver';
 
 freshInstallForEachTest();
 
@@ -62,6 +63,26 @@ test('the default theme follows the system', async () => {
     await launch();
     expect(screen.getByText('Input')).toHaveStyle({ color: PALETTES.dark.text });
     useColorScheme.mockReturnValue('light');
+});
+
+test('the safe area is measured above the keyboard, so that no bottom inset is left there', async () => {
+    await launch();
+    const avoiding = screen.UNSAFE_getByType(KeyboardAvoidingView);
+    expect(avoiding.findAllByType(SafeAreaProvider)).toEqual(screen.UNSAFE_getAllByType(SafeAreaProvider));
+});
+
+test('where the keyboard leaves little room, the bars give theirs to the field', async () => {
+    await launch();
+    const leaveRoom = (height) =>
+        fireEvent(control('button', 'Settings'), 'layout', { nativeEvent: { layout: { height } } });
+    leaveRoom(180);
+    expect(control('tab', 'Cipher')).toBeOnTheScreen();
+    fireEvent(field('Input'), 'focus');
+    expect(screen.queryByRole('tab')).toBeNull();
+    expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+    fireEvent(field('Input'), 'blur');
+    expect(control('button', 'Undo')).toBeOnTheScreen();
+    leaveRoom(800);
 });
 
 if (Platform.OS === 'android') {

@@ -25,6 +25,19 @@ test("Analysis's text is solved in Cipher, and the verdict is scrolled into view
     await expect(page.getByText('Reads as English')).toBeInViewport();
 });
 
+test('stepping the key after a solve does not move the stepper', async ({ app }) => {
+    await app.press('radio', 'Decrypt');
+    await app.type('Input', ciphertextOf('Caesar'));
+    await app.press('button', 'Solve without key');
+    await app.sees('Reads as English');
+    const stepper = app.control('button', 'Increase shift');
+    await stepper.scrollIntoViewIfNeeded();
+    const place = await stepper.boundingBox();
+    await stepper.click();
+    await app.sees('The key has changed');
+    expect(await stepper.boundingBox()).toEqual(place);
+});
+
 test('word breaks are shown and copied', async ({ app, page, context }) => {
     await context.grantPermissions(['clipboard-read', 'clipboard-write']);
     await app.press('radio', 'Decrypt');

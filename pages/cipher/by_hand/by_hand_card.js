@@ -144,7 +144,7 @@ export function ByHandCard() {
             action={hasLocks && <ActionButton kind="quiet" label="Unlock all" onPress={unlockAllLetters} />}
         >
             <AppText kind="hint">
-                Tap a letter, then what it stands for. Solving keeps the locked letters.
+                Tap a letter, then what it stands for. Solve without key keeps the locks.
             </AppText>
             <Worksheet text={text} alphabet={key.alphabet} locks={locks} />
         </Card>

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/app_text';
@@ -27,7 +28,6 @@ function KeyFound({ candidate: { cipher, key, fitness, verdict, doubtfulLetters 
     );
 }
 
-// As tall as a key found, so that the key's own controls do not move under the finger that changes it.
 const NotJudged = () => (
     <>
         <AppText kind="label">The key in use was not judged</AppText>
@@ -38,11 +38,16 @@ const NotJudged = () => (
 /** The result of any solver: the verdict on the key in use, that key, and the others found. */
 export function ResultCard({ result }) {
     const { candidates, inUse, title, solvedText, isAlreadyEnglish } = result;
+    const [height, setHeight] = useState(0);
     const advice = adviceOn(result);
     const showsKeys = candidates.length > 0 && !isAlreadyEnglish;
     return (
         <Card>
-            <View style={styles.words}>
+            {/* It keeps its height, so that the controls below do not move under the finger that changes the key. */}
+            <View
+                style={[styles.words, !inUse && { minHeight: height }]}
+                onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+            >
                 <Message kind="heading" {...headlineOf(result)} />
                 {showsKeys && (inUse ? <KeyFound candidate={inUse} /> : <NotJudged />)}
                 {advice !== '' && <AppText kind="hint">{advice.trim()}</AppText>}

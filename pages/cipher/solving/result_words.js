@@ -12,7 +12,7 @@ export function headlineOf({ candidates, inUse, title, isAlreadyEnglish }) {
         const reading = inUse ? ` The rest ${VERDICTS[inUse.verdict].clause}.` : '';
         return {
             tone: 'caution',
-            text: 'The first line is a title',
+            text: 'The first line looks like a title',
             detail: `“${title.line}” is not ciphertext.${reading}`,
         };
     }
