@@ -11,6 +11,10 @@ export const RANDOM_LETTER_COST = costOf(1 / 26);
 /** What each letter costs in English, whatever stands around it. */
 export const LETTER_COSTS = Float64Array.from(ALPHABET, (letter) => costOf(LETTER_FREQUENCIES[letter] / 100));
 
+export const LETTERS_BY_FREQUENCY = [...LETTER_COSTS.keys()].sort(
+    (a, b) => LETTER_COSTS[a] - LETTER_COSTS[b] || a - b,
+);
+
 /** The cost that any one of several things happens. */
 export function costOfAny(costs) {
     const lowest = Math.min(...costs);

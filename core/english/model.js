@@ -3,7 +3,6 @@ import { runInSlices } from '../slices';
 import { spacedLetterModel, unspacedLetterModel } from './letter_model';
 import { unpackWordModel } from './word_model';
 import { createWordReader } from './word_reader';
-import { spacedSearchTable, unspacedSearchTable } from '../solvers/search_tables';
 
 const importPacked = async () => (await import('../../assets/english/word_model.json')).default;
 
@@ -17,16 +16,11 @@ const loadSpaced = loadOnce(async () =>
 );
 
 const unspacedModels = new WeakMap();
-let old;
 
 /** All that the solvers know of English: the words, and the letter models with word breaks and without. */
 export async function loadEnglish({ lookup }) {
     const words = await loadWords();
     const spaced = await loadSpaced();
     if (!unspacedModels.has(lookup)) unspacedModels.set(lookup, runInSlices(unspacedLetterModel(lookup)));
-    old ??= {
-        oldSpaced: await runInSlices(spacedSearchTable((await importPacked()).spacedQuadgrams)),
-        oldUnspaced: await runInSlices(unspacedSearchTable(lookup)),
-    };
-    return { ...words, ...old, spaced, unspaced: await unspacedModels.get(lookup) };
+    return { ...words, spaced, unspaced: await unspacedModels.get(lookup) };
 }

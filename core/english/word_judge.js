@@ -3,9 +3,9 @@ import { UNKNOWN } from './word_model';
 import { beginReading, LAST_LENGTH, LAST_WORD, OUTLOOK, STATE_SIZE, WORD_END } from './word_reader';
 
 // A changed letter seldom moves the split further on than this.
-const REACH = 10;
+const REACH = 8;
 // Later changes seldom win back more than this.
-const COMEBACK = 40;
+const COMEBACK = 25;
 const LETTERS_PER_STEP = 400;
 
 /** Marks for a text whose word breaks are unknown, but for its end. */

@@ -26,12 +26,14 @@ export const STATE_SIZE = OPEN + 3 * 8;
 const UNREACHED = 1e8;
 const WORD_START = (BREAK * 27 + BREAK) * 27;
 // A split that is dearer than the best by this much is dropped.
-const SLACK = 40;
+const SLACK = 30;
 
 /** Sets the state at `at` to the start of a text, or to a place that may be inside a word. */
 export function beginReading(states, at, mayBeInside) {
     states.fill(0, at, at + OPEN);
     states[at + SPELLED] = mayBeInside ? 0 : UNREACHED;
+    // No word has two breaks before a letter but at its start, so this context also serves when none is known.
+    states[at + SPELLING] = BREAK * 27 + BREAK;
     states[at + OPEN_END] = OPEN;
 }
 

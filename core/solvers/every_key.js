@@ -5,14 +5,18 @@ import { railFence } from '../ciphers/rail_fence';
 import { scytale } from '../ciphers/scytale';
 import { placesOf } from '../ciphers/transposition';
 import { costOf, RANDOM_LETTER_COST } from '../english/costs';
+import { isConvincing } from '../english/verdict';
 import { BREAK } from '../fitness/quadgram_index';
 import { movingCharacters } from '../text/characters';
 import { fold } from '../text/fold';
+import { END_OF_TURN } from './turns';
 
+const FEW_LINES = 12;
 const OPENING = 24;
 const SHORTLIST = 60;
 const SAMPLE = 120;
-const PROPOSALS = 10;
+// The words tell near misses apart better than the letters do, and on a short text they can judge more of them.
+const PROPOSALS = { ofShortText: 14, ofLongText: 5 };
 const KEYS_PER_STEP = 50;
 
 /** What the symbols at these places cost in turn. A run of breaks counts as one. */
@@ -64,20 +68,31 @@ function* likeliest({ layoutOf }, keys, symbols, tables) {
         each.cost = starts.reduce((sum, from) => sum + costFrom(each.layout, from, SAMPLE), each.keyCost);
         yield;
     }
-    return topItems(shortlist, byCost, PROPOSALS);
+    return topItems(shortlist, byCost, count > 3 * SAMPLE ? PROPOSALS.ofLongText : PROPOSALS.ofShortText);
 }
 
 function transpositionSearch(cipher, keyCostOf) {
-    function* search({ letters, text }, { model }) {
-        const keys = cipher.allKeys().map((key) => ({ key, keyCost: keyCostOf(key) }));
-        const proposals = yield* likeliest(cipher, keys, letters, model.unspaced);
-        yield;
+    // Most keys in use have few lines, and most possible keys have many.
+    const turns = [[], []];
+
+    function* search({ letters, text }, { model, propose }) {
+        if (turns[0].length === 0)
+            for (const key of cipher.allKeys())
+                turns[Number(cipher.layoutOf(key, Infinity).lineCount > FEW_LINES)].push({
+                    key,
+                    keyCost: keyCostOf(key),
+                });
         const symbols = symbolsOf(text);
-        if (symbols.length > letters.length) {
-            const moved = yield* likeliest(cipher, keys, symbols, model.spaced);
-            proposals.push(...moved.map(({ key, keyCost }) => ({ key: { ...key, moves: 'all' }, keyCost })));
+        for (const keys of turns) {
+            yield;
+            const proposals = yield* likeliest(cipher, keys, letters, model.unspaced);
+            if (symbols.length > letters.length) {
+                const moved = yield* likeliest(cipher, keys, symbols, model.spaced);
+                proposals.push(...moved.map((each) => ({ ...each, key: { ...each.key, moves: 'all' } })));
+            }
+            if (isConvincing(yield* propose(proposals.sort(byCost)))) return;
+            yield END_OF_TURN;
         }
-        yield proposals;
     }
     return { fewestLetters: 8, search };
 }
@@ -95,13 +110,13 @@ export const scytaleSearch = transpositionSearch(scytale, ({ diameter }) => line
 
 export const caesarSearch = {
     fewestLetters: 4,
-    *search({ letters }, { scorer }) {
+    *search({ letters }, { scorer, propose }) {
         const sample = letters.subarray(0, 3 * SAMPLE);
         const proposals = caesar.allKeys().map((key) => ({
             key,
             keyCost: RANDOM_LETTER_COST,
             cost: -scorer.scoreLetters(caesar.run(sample, key, 'decrypt')).total,
         }));
-        yield proposals.sort(byCost).slice(0, letters.length > OPENING ? 6 : 26);
+        yield* propose(proposals.sort(byCost).slice(0, letters.length > OPENING ? 6 : 26));
     },
 };

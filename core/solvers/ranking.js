@@ -8,6 +8,8 @@ import { splitMessage } from '../text/message';
 const CLEARLY_DIFFERENT = 0.1;
 const COMPARED_LETTERS = 2000;
 
+const NO_READING = { margin: -Infinity, mean: Infinity };
+
 function differingShare({ letters: a }, { letters: b }) {
     const count = Math.min(a.length, COMPARED_LETTERS);
     let differing = 0;
@@ -42,7 +44,7 @@ export function createRanking(ciphertext, model) {
         };
     }
 
-    function* add(cipher, { key, keyCost, error = 0, findDoubts }) {
+    function* addOne(cipher, { key, keyCost, error = 0, findDoubts }) {
         const name = cipher + JSON.stringify(key);
         if (seen.has(name)) return;
         seen.add(name);
@@ -57,6 +59,12 @@ export function createRanking(ciphertext, model) {
         if (twin >= 0) readings.splice(twin, 1);
         readings.push(reading);
         readings.sort((a, b) => a.total - b.total);
+    }
+
+    /** Judges a search's proposals, and gives that search's best reading so far. */
+    function* add(cipher, proposals) {
+        for (const proposal of proposals) yield* addOne(cipher, proposal);
+        return readings.find((reading) => reading.cipher === cipher) ?? NO_READING;
     }
 
     /** The chance that some clearly different reading is the true one. */

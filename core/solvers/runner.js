@@ -1,5 +1,5 @@
 import { loadEnglish } from '../english/model';
-import { isConvincing, verdictOn } from '../english/verdict';
+import { verdictOn } from '../english/verdict';
 import { createRandom, createSearchStream } from '../random';
 import { runInSlices } from '../slices';
 import { fitsLimit, TOO_LONG } from '../text/message';
@@ -7,44 +7,22 @@ import { readCiphertext } from './ciphertext';
 import { createRanking } from './ranking';
 import { SEARCHES } from './searches';
 import { findTitle } from './title_line';
+import { takeTurns } from './turns';
 
 const TIME_LIMIT_MS = 10000;
 // Judging the last keys also falls within the limit.
 const CLOSING_MS = 600;
 const MOST_CANDIDATES = 5;
 
-const NO_READING = { margin: -Infinity, mean: Infinity };
-
 const withoutResult = (state, error) => ({ state, error, candidates: [], title: null });
-
-/** Gives the searches a turn each, simplest cipher first, until they end or another's reading convinces. */
-function* takeTurns(ciphers, ciphertext, context, { ranking, clock }) {
-    let searches = ciphers.map((cipher) => {
-        const standing = () => ranking.readings.find((reading) => reading.cipher === cipher) ?? NO_READING;
-        return { cipher, steps: SEARCHES[cipher].search(ciphertext, { ...context, standing }) };
-    });
-    while (searches.length > 0) {
-        for (const search of searches) {
-            clock.cipher = search.cipher;
-            let step;
-            while (!(step = search.steps.next()).done && !step.value) {
-                yield;
-                if (clock.isOut && ranking.readings.length > 0) return true;
-            }
-            search.isDone = step.done;
-            for (const proposal of step.value ?? []) yield* ranking.add(search.cipher, proposal);
-        }
-        const [leader = NO_READING] = ranking.readings;
-        searches = searches.filter(
-            ({ cipher, isDone }) => !isDone && (!isConvincing(leader) || cipher === leader.cipher),
-        );
-    }
-    return false;
-}
 
 function* run(ciphers, ciphertext, context, clock) {
     const ranking = createRanking(ciphertext, context.model);
-    const ranOutOfTime = yield* takeTurns(ciphers, ciphertext, context, { ranking, clock });
+    const searches = ciphers.map((cipher) => {
+        const propose = (proposals) => ranking.add(cipher, proposals);
+        return { cipher, steps: SEARCHES[cipher].search(ciphertext, { ...context, propose }) };
+    });
+    const ranOutOfTime = yield* takeTurns(searches, ranking.readings, clock);
 
     const asTyped = yield* ranking.weigh(ciphertext, 0);
     const isAlreadyEnglish = asTyped.total <= ranking.readings[0].total && verdictOn(asTyped) === 'english';

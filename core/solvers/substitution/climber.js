@@ -1,12 +1,14 @@
 import { createWordJudge } from '../../english/word_judge';
-import { WORD_END } from '../../english/word_reader';
-import { BREAK } from '../../fitness/quadgram_index';
+import { searchTableOf } from './search_table';
 import { createSwapBoard } from './swap_board';
 
 // Letters scored between two chances to pause: about a millisecond on Hermes.
 const WORK_PER_STEP = 15000;
 // The word judge is asked only about swaps that raise the quadgram cost by less than this.
-const WORTH_JUDGING = 60;
+const WORTH_JUDGING = 45;
+// Temperatures are in the unit of costs, for 50 letters. Word breaks make the landscape steeper.
+const WAVE = { swaps: 10000, hot: 23, cold: 15 };
+const SPACED_HEAT = 1.45;
 
 /** How far uphill a swap may go at temperature 1, for each of 1,024 equally likely draws. */
 const ALLOWANCES = Float64Array.from({ length: 1024 }, (_, draw) => -Math.log((draw + 0.5) / 1024));
@@ -19,22 +21,9 @@ function ticketsFor({ swaps, counts }) {
     });
 }
 
-function withBreaks(letters, marks) {
-    const symbols = [BREAK];
-    letters.forEach((letter, i) =>
-        marks[i] === WORD_END ? symbols.push(letter, BREAK) : symbols.push(letter),
-    );
-    return Uint8Array.from(symbols);
-}
-
 /** The ways to improve a key on one reading of a text. Each is a generator, so that it can be paused. */
-export function* createClimber({ letters, marks, isSpaced }, { model, draw, freeLetters }) {
-    const tables = [model.oldSpaced, model.oldUnspaced];
-    const board = yield* createSwapBoard(
-        isSpaced ? withBreaks(letters, marks) : letters,
-        tables[isSpaced ? 0 : 1],
-        freeLetters,
-    );
+export function* createClimber({ letters, marks, symbols, tables, isSpaced }, { model, draw, freeLetters }) {
+    const board = yield* createSwapBoard(symbols, yield* searchTableOf(tables), freeLetters);
     const { key, swaps, setKey, riseOf, makeSwap } = board;
     const judge = createWordJudge(model, marks);
     const plain = new Uint8Array(letters.length);
@@ -67,50 +56,41 @@ export function* createClimber({ letters, marks, isSpaced }, { model, draw, free
     }
 
     /** Random swaps on quadgram costs: every better one is kept, and fewer worse ones as it cools. */
-    function* anneal(count, hot, cold) {
-        for (let done = 0; done < count; done += swapsPerStep) {
-            wander(swapsPerStep, hot + ((cold - hot) * done) / count);
+    function* anneal(startKey) {
+        const heat = (isSpaced ? SPACED_HEAT : 1) * (letters.length / 50) ** 0.6;
+        setKey(startKey);
+        for (let done = 0; done < WAVE.swaps; done += swapsPerStep) {
+            wander(swapsPerStep, heat * (WAVE.hot + ((WAVE.cold - WAVE.hot) * done) / WAVE.swaps));
             yield;
         }
+        return key.slice(0, 26);
     }
 
     /** Takes swaps that give better words until none is left. */
-    function* polish() {
+    function* polish(startKey) {
+        setKey(startKey);
         let cost = judgeKey();
         for (let i = 0, sinceGain = 0; sinceGain < swaps.length; i++, sinceGain++) {
             const swap = swaps[i % swaps.length];
             const isPromising = riseOf(swap) < WORTH_JUDGING;
             if (isPromising && wordRiseOf(swap, 0) < 0) {
                 makeSwap(swap);
-                const newCost = judgeKey();
-                if (newCost < cost) [cost, sinceGain] = [newCost, 0];
-                else (makeSwap(swap), judgeKey());
+                // The rise was an estimate, and only a true gain is sure to lead to an end.
+                const swapped = judgeKey();
+                if (swapped < cost) [cost, sinceGain] = [swapped, 0];
+                else {
+                    makeSwap(swap);
+                    judgeKey();
+                }
             }
             if (isPromising || i % 16 === 0) yield;
         }
         return { key: key.slice(0, 26), cost };
     }
 
-    /** Anneals on the word judge, to get past wrong words that no single swap mends. Ends on its best key. */
-    function* refine(count, hot, cold) {
-        let best = { key: key.slice(0, 26), cost: judgeKey() };
-        for (let i = 0; i < count; i++) {
-            const drawn = draw();
-            const swap = tickets[(drawn >> 10) % tickets.length];
-            const allowance = (hot + ((cold - hot) * i) / count) * ALLOWANCES[drawn & 1023];
-            const isPromising = riseOf(swap) < WORTH_JUDGING / 2 + 2 * allowance;
-            if (isPromising && wordRiseOf(swap, allowance) < allowance) {
-                makeSwap(swap);
-                const cost = judgeKey();
-                if (cost < best.cost) best = { key: key.slice(0, 26), cost };
-            }
-            if (isPromising || i % 16 === 0) yield;
-        }
-        setKey(best.key);
-    }
-
     /** For each cipher letter, how much dearer the words get under its best other meaning, up to `limit`. */
-    function* rivalLags(limit) {
+    function* rivalLags(ofKey, limit) {
+        setKey(ofKey);
         const lags = new Array(26).fill(limit);
         judgeKey();
         for (const swap of swaps) {
@@ -122,5 +102,5 @@ export function* createClimber({ letters, marks, isSpaced }, { model, draw, free
         return lags;
     }
 
-    return { setKey, anneal, polish, refine, rivalLags };
+    return { anneal, polish, rivalLags };
 }

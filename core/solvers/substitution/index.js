@@ -1,10 +1,12 @@
-import { costOf, LETTER_COSTS } from '../../english/costs';
+import { costOf, LETTERS_BY_FREQUENCY } from '../../english/costs';
 import { spacingsOf } from '../../english/plaintext_cost';
 import { chanceOfRival } from '../../english/verdict';
+import { WORD_END } from '../../english/word_reader';
+import { BREAK } from '../../fitness/quadgram_index';
 import { ALPHABET, countLetters, invert, toCapitals, toLetters } from '../../text/alphabet';
-import { createClimber } from './climber';
+import { createClimbs } from './climbs';
 import { excerptOf } from './excerpt';
-import { searchKeys } from './restarts';
+import { climbInRestarts } from './restarts';
 
 const FEWEST_LETTERS = 50;
 const SEARCH_LETTERS = 256;
@@ -22,8 +24,7 @@ export function frequencyOrderedKey(counts, locked = {}) {
         toLetters(part(locked).join('')),
     );
     lockedLetters.forEach((letter, i) => (key[letter] = lockedMeanings[i]));
-    const meanings = ALL_LETTERS.filter((letter) => !lockedMeanings.includes(letter));
-    meanings.sort((a, b) => LETTER_COSTS[a] - LETTER_COSTS[b] || a - b);
+    const meanings = LETTERS_BY_FREQUENCY.filter((letter) => !lockedMeanings.includes(letter));
     ALL_LETTERS.filter((letter) => !lockedLetters.includes(letter))
         .sort((a, b) => counts[b] - counts[a] || a - b)
         .forEach((letter, rank) => (key[letter] = meanings[rank]));
@@ -40,46 +41,56 @@ function settle(key, unused) {
     return settled;
 }
 
-const readingsOf = (excerpt) =>
-    spacingsOf(excerpt).map((spacing) => ({ ...spacing, letters: excerpt.letters }));
+function withBreaks(letters, marks) {
+    const symbols = [BREAK];
+    letters.forEach((letter, i) => symbols.push(...(marks[i] === WORD_END ? [letter, BREAK] : [letter])));
+    return Uint8Array.from(symbols);
+}
 
-function* search(ciphertext, { model, draw, locked }) {
+/** The ways to read an excerpt, each with the `symbols` that its letter model scores. */
+function readingsOf(excerpt, model) {
+    const { letters } = excerpt;
+    return spacingsOf(excerpt).map((spacing) => ({
+        ...spacing,
+        letters,
+        symbols: spacing.isSpaced ? withBreaks(letters, spacing.marks) : letters,
+        tables: spacing.isSpaced ? model.spaced : model.unspaced,
+    }));
+}
+
+function* search(ciphertext, { model, draw, locked, propose }) {
     const counts = countLetters(ciphertext.letters);
     const freeLetters = freeLettersOf(locked);
     const used = freeLetters.filter((letter) => counts[letter] > 0);
     const unused = freeLetters.filter((letter) => counts[letter] === 0);
     const keyCost = used.reduce((sum, _, taken) => sum + costOf(1 / (freeLetters.length - taken)), 0);
-    const context = { model, draw, freeLetters };
+    const context = { model, draw, freeLetters, startKey: frequencyOrderedKey(counts, locked) };
 
-    const excerpt = yield* excerptOf(ciphertext, SEARCH_LETTERS, 0);
-    const wider = yield* excerptOf(ciphertext, POLISH_LETTERS, POLISH_USES_PER_LETTER);
-    const widerClimbers = [];
+    const readings = readingsOf(yield* excerptOf(ciphertext, SEARCH_LETTERS, 0), model);
+    const isWhole = readings[0].letters.length >= ciphertext.newLetters;
+    const widerReadings = isWhole
+        ? readings
+        : readingsOf(yield* excerptOf(ciphertext, POLISH_LETTERS, POLISH_USES_PER_LETTER), model);
 
-    function* proposalFor({ key: found, reading: { isSpaced, climber: searcher } }) {
-        const isWhole = wider.letters.length === excerpt.letters.length;
-        const climber = isWhole
-            ? searcher
-            : (widerClimbers[+isSpaced] ??= yield* createClimber(
-                  readingsOf(wider).find((each) => each.isSpaced === isSpaced),
-                  context,
-              ));
-        climber.setKey(found);
-        const key = settle(isWhole ? found : (yield* climber.polish()).key, unused);
-        function* findDoubts() {
-            climber.setKey(key);
-            const lags = yield* climber.rivalLags(DOUBT_LAG);
-            const doubtful = used.filter((letter) => lags[letter] < DOUBT_LAG);
-            const wrongLetters = doubtful.reduce(
-                (sum, letter) => sum + counts[letter] * chanceOfRival(lags[letter]),
-                0,
-            );
-            return { doubtfulLetters: toCapitals(doubtful), error: wrongLetters / ciphertext.letters.length };
-        }
-        return { key: { alphabet: toCapitals(invert(key)) }, keyCost, findDoubts };
+    function* findDoubts(climbs, key) {
+        const lags = yield* climbs.rivalLags(key, DOUBT_LAG);
+        const doubtful = used.filter((letter) => lags[letter] < DOUBT_LAG);
+        const wrong = doubtful.reduce((sum, letter) => sum + counts[letter] * chanceOfRival(lags[letter]), 0);
+        return { doubtfulLetters: toCapitals(doubtful), error: wrong / ciphertext.letters.length };
     }
 
-    for (const found of searchKeys(readingsOf(excerpt), frequencyOrderedKey(counts, locked), context))
-        yield found && [yield* proposalFor(found)];
+    yield* climbInRestarts(readings, context, function* offer(found) {
+        const wider = widerReadings[readings.indexOf(found.reading)];
+        const climbs = (wider.climbs ??= yield* createClimbs(wider, context));
+        const key = settle((isWhole ? found : yield* climbs.polish(found.key)).key, unused);
+        return yield* propose([
+            {
+                key: { alphabet: toCapitals(invert(key)) },
+                keyCost,
+                findDoubts: () => findDoubts(climbs, key),
+            },
+        ]);
+    });
 }
 
 function refusal({ letters }, locked) {

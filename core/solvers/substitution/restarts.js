@@ -1,48 +1,71 @@
-import { createClimber } from './climber';
+// When to climb, and when to stop. All figures were set by trial on texts that are neither in the reference data
+// nor in the benchmark.
+import { END_OF_TURN } from '../turns';
+import { createClimbs } from './climbs';
 
 export const MOST_RESTARTS = 20;
-const WAVE = { swaps: 10000, hot: 21, cold: 13 };
-const REFINEMENT = { swaps: 10000, hot: 11, cold: 8 };
-const SPACED_HEAT = 1.3;
-const WORTH_REFINING = 80;
+
+// A result within this cost of the best so far may be a few wrong words from beating it.
+const WORTH_MENDING = 40;
+// Dearer letters than this are far from any English.
+const MOST_MEAN_TO_MEND = 10.5;
+const SHAKEN_SHARE = 0.4;
+// A way of reading the breaks that trails by more than this for each letter is given up.
 const HOPELESS_LAG = 1.5;
+const SAME_READING = 0.85;
 
-const isConvincing = (cost, letterCount) => cost < Math.min(9 * letterCount, 10.5 * letterCount - 200);
+/** How many climbs must reach a reading. They can agree on a wrong key, so a poor one needs many, or never settles. */
+function agreementFor({ margin, mean }) {
+    if (margin >= 400 || (margin >= 150 && mean <= 7)) return 2;
+    if (margin >= 130 && mean <= 8) return 3;
+    if (margin >= 90) return 5;
+    return margin >= 40 ? 9 : Infinity;
+}
 
-export function* searchKeys(readings, startKey, context) {
-    const letterCount = readings[0].letters.length;
-    const effort = Math.sqrt(50 / letterCount);
-    let best = { cost: Infinity, total: Infinity };
-    let agreeing = 0;
-    const isSettled = () => isConvincing(best.cost, letterCount);
-    const isAgreed = () => (isSettled() ? agreeing >= 3 : agreeing >= 5 && best.cost < 8.5 * letterCount);
-    const isHopeful = ({ bestTotal }) => (bestTotal ?? 0) < best.total + HOPELESS_LAG * letterCount;
+/** The climbs of one restart. Easy texts end early, so later restarts can afford to try harder. */
+function planOf(restart, letterCount) {
+    const waves = Math.floor((restart / 3) * Math.sqrt(50 / letterCount));
+    const anneal = (climbs) => climbs.byAnnealing();
+    return [anneal, (climbs) => climbs.byBeam(300 + 60 * restart), ...new Array(waves).fill(anneal)];
+}
 
-    for (let restart = 0; restart < MOST_RESTARTS && !isAgreed(); restart++) {
-        const hopeful = isSettled() ? [best.reading] : readings.filter(isHopeful);
-        const reading = hopeful[restart % hopeful.length];
-        const climber = (reading.climber ??= yield* createClimber(reading, context));
-        const heat = (reading.isSpaced ? SPACED_HEAT * 1.13 : 1) * (letterCount / 50) ** 0.6;
-        const waves = (isSettled() ? 2 : 4 + 0.6 * restart) * effort;
-        climber.setKey(startKey);
-        let found = { cost: Infinity };
-        for (let wave = 0; wave < waves && !isConvincing(found.cost, letterCount); wave++) {
-            yield* climber.anneal(WAVE.swaps, heat * WAVE.hot, heat * WAVE.cold);
-            const polished = yield* climber.polish();
-            if (polished.cost < found.cost) found = polished;
-        }
-        if (found.cost + reading.surcharge < best.total + WORTH_REFINING) {
-            climber.setKey(found.key);
-            yield* climber.refine(REFINEMENT.swaps * effort, REFINEMENT.hot, REFINEMENT.cold);
-            found = yield* climber.polish();
-        }
+/** Climbs again and again, and hands each better key to `offer`, which answers with the best reading's standing. */
+export function* climbInRestarts(readings, context, offer) {
+    const { letters } = readings[0];
+    const mendedCosts = new Set();
+    let best = { total: Infinity, key: [] };
+    let [agreeing, needed] = [0, Infinity];
+
+    const isHopeful = ({ bestTotal = 0 }) => bestTotal < best.total + HOPELESS_LAG * letters.length;
+    const agreesWithBest = ({ key }) =>
+        letters.filter((letter) => key[letter] === best.key[letter]).length >= SAME_READING * letters.length;
+    const isWorthMending = ({ cost }, { surcharge }) =>
+        cost + surcharge < best.total + WORTH_MENDING && cost < MOST_MEAN_TO_MEND * letters.length;
+
+    function* keepIfBest(found, reading) {
         const total = found.cost + reading.surcharge;
         reading.bestTotal = Math.min(total, reading.bestTotal ?? total);
-        if (total === best.total) agreeing++;
-        if (total < best.total) {
-            best = { ...found, total, reading };
-            agreeing = 1;
-            yield best;
+        if (total >= best.total) return;
+        if (!agreesWithBest(found)) agreeing = 0;
+        best = { ...found, total, reading };
+        needed = agreementFor(yield* offer(best));
+    }
+
+    for (let restart = 0; restart < MOST_RESTARTS; restart++) {
+        const hopeful = readings.filter(isHopeful);
+        const reading = hopeful[restart % hopeful.length];
+        const climbs = (reading.climbs ??= yield* createClimbs(reading, context));
+
+        for (const climb of planOf(restart, letters.length)) {
+            const found = yield* climb(climbs);
+            yield* keepIfBest(found, reading);
+            if (isWorthMending(found, reading) && !mendedCosts.has(found.cost)) {
+                mendedCosts.add(found.cost);
+                yield* keepIfBest(yield* climbs.byMending(found.key, 0), reading);
+            }
+            if (agreesWithBest(found) && ++agreeing >= needed) return;
         }
+        yield* keepIfBest(yield* best.reading.climbs.byMending(best.key, SHAKEN_SHARE), best.reading);
+        yield END_OF_TURN;
     }
 }

@@ -1,35 +1,32 @@
 // Written in rows of the key's length, a text has one shift for each column. The beam goes along the key, and keeps
 // the beginnings under which all the rows read best together.
-import { beginReading, JOINED, OUTLOOK, STATE_SIZE, WORD_END } from '../../english/word_reader';
+import { beginReading, OUTLOOK, STATE_SIZE, WORD_END } from '../../english/word_reader';
 import { BREAK } from '../../fitness/quadgram_index';
+import { lowest } from '../lowest';
 
 // Beginnings that agree on this many last shifts have the same future, so only the best goes on.
 const TAIL = 26 ** 6;
-const WORST_LAG = 150;
 const WORK_PER_STEP = 200;
-
-/** The indexes of about the `count` lowest of the first `size` costs. */
-function lowest(costs, size, count) {
-    let best = Infinity;
-    for (let i = 0; i < size; i++) if (costs[i] < best) best = costs[i];
-    const byLag = new Int32Array(WORST_LAG);
-    for (let i = 0; i < size; i++) if (costs[i] - best < WORST_LAG) byLag[costs[i] - best]++;
-    let [limit, taken] = [best, 0];
-    while (limit - best < WORST_LAG && taken + byLag[limit - best] <= count) taken += byLag[limit++ - best];
-    const chosen = [];
-    for (let i = 0; i < size; i++)
-        if (costs[i] < limit || (costs[i] === limit && taken++ < count)) chosen.push(i);
-    return chosen;
-}
+// A row may begin inside a word, where the word model is lost, so its first letters are scored as letters.
+const COLD_LETTERS = 5;
+// More rows than these add time and little certainty.
+const MOST_ROWS = 8;
+const FEWEST_LETTERS = 64;
+const WIDTHS = { least: 16, most: 600 };
+// A long key's beam runs on by this many columns.
+const OVERLAP = 12;
+const SHORTEST_OVERLAPPED = 11;
+// As many keys are handed on as add up to this many letters to judge.
+const JUDGED_LETTERS = 1500;
 
 /**
  * The likeliest runs of `steps` shifts, best first. Past the key's length each row runs on into the next, and the
  * columns that began without context are chosen again.
  */
-export function* searchShifts({ letters, marks, tables }, { read }, { length, steps, width }) {
+function* searchShifts({ letters, marks, tables }, { read }, { length, steps, width }) {
     const rows = [];
     for (let start = steps > length ? -length : 0; start < letters.length; start += length)
-        rows.push({ start, contextSize: 0 });
+        rows.push({ start, contextSize: 0, coldUntil: 0 });
     const rowCount = rows.length;
     const half = width * rowCount;
     // A path's rows have their states in one half, and its children get theirs in the other.
@@ -57,11 +54,13 @@ export function* searchShifts({ letters, marks, tables }, { read }, { length, st
     function extend(parent, shift, slot, active) {
         let { cost } = parent;
         for (let a = 0; a < active.length; a++) {
-            const { row, letter, mark } = active[a];
+            const { row, letter, mark, table, isCold } = active[a];
             const plain = letter < shift ? letter + 26 - shift : letter - shift;
             const from = (parent.slot + row) * STATE_SIZE;
-            cost += read(states, from, (slot + row) * STATE_SIZE, plain, mark) - states[from + OUTLOOK];
-            const context = (contexts[parent.slot + row] % 729) * 27 + plain;
+            const rise = read(states, from, (slot + row) * STATE_SIZE, plain, mark) - states[from + OUTLOOK];
+            const quadgram = contexts[parent.slot + row] * 27 + plain;
+            cost += isCold ? table[quadgram] : rise;
+            const context = quadgram % 19683;
             contexts[slot + row] = mark === WORD_END ? (context % 729) * 27 + BREAK : context;
         }
         return { slot, cost, tail: (parent.tail * 26 + shift) % TAIL, shift, parent };
@@ -74,12 +73,20 @@ export function* searchShifts({ letters, marks, tables }, { read }, { length, st
             if (place < 0 || place >= letters.length) return;
             if (step === 0 || place === 0) {
                 const mayBeInside = place > 0 && marks[place - 1] !== WORD_END;
+                each.coldUntil = mayBeInside ? place + COLD_LETTERS : 0;
                 for (const { slot } of paths) {
                     beginReading(states, (slot + row) * STATE_SIZE, mayBeInside);
                     contexts[slot + row] = 0;
                 }
             }
-            active.push({ row, letter: letters[place], mark: marks[place], table: tables[each.contextSize] });
+            active.push({
+                row,
+                isCold: place < each.coldUntil && marks[place] !== WORD_END,
+                letter: letters[place],
+                mark: marks[place],
+                table: tables[each.contextSize],
+            });
+            if (marks[place] === WORD_END) each.coldUntil = 0;
             each.contextSize = Math.min(3, each.contextSize + (marks[place] === WORD_END ? 2 : 1));
         });
 
@@ -98,8 +105,20 @@ export function* searchShifts({ letters, marks, tables }, { read }, { length, st
 }
 
 /** A path's shifts from step `first` on, each in its column of the key. */
-export function keyAlong(path, { length, steps }, first) {
+function keyAlong(path, { length, steps }, first) {
     const shifts = new Uint8Array(length);
     for (let step = steps - 1; step >= first; step--, path = path.parent) shifts[step % length] = path.shift;
     return shifts;
+}
+
+/** The likeliest keys of one length, as shifts, for about `work` letters read. */
+export function* beamKeys({ letters, marks, tables }, model, length, work) {
+    const used = letters.subarray(0, Math.max(FEWEST_LETTERS, MOST_ROWS * length));
+    const width = Math.min(WIDTHS.most, Math.max(WIDTHS.least, Math.round(work / used.length)));
+    const beam = { length, width, steps: length < SHORTEST_OVERLAPPED ? length : length + OVERLAP };
+    const paths = yield* searchShifts({ letters: used, marks, tables }, model, beam);
+    const firsts = beam.steps > length ? [OVERLAP / 2, OVERLAP] : [0];
+    return paths
+        .slice(0, Math.ceil(JUDGED_LETTERS / letters.length / firsts.length))
+        .flatMap((path) => firsts.map((first) => keyAlong(path, beam, first)));
 }

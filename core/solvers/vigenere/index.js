@@ -2,26 +2,25 @@ import { periodCost } from '../../analysis/period_evidence';
 import { MAX_KEYWORD_LENGTH } from '../../ciphers/vigenere';
 import { spacingsOf } from '../../english/plaintext_cost';
 import { isConvincing } from '../../english/verdict';
-import { keyAlong, searchShifts } from './beam';
+import { END_OF_TURN } from '../turns';
+import { beamKeys } from './beam';
 import { createKeyJudge, lengthCost } from './key_judge';
 
 // More letters add time and no certainty.
 const MOST_LETTERS = 1000;
-const BEAM_ROWS = 8;
-const BEAM_LETTERS = 64;
 const FEWEST_ROWS = 2.5;
+// The cheapest English and the cheapest key, for each letter. A length that would lose even so is not tried.
+const LEAST_MEAN = 4.5;
+const SURE_ERROR = 0.01;
+const RUNNERS_UP = 6;
 
-/** Each round tries more lengths, with more `work` for each: the beam's width times its letters. */
+/** Each round tries more lengths, up to `lag` behind the likeliest, with more `work`: a beam's width times its letters. */
 const ROUNDS = [
-    { lengths: 2, lag: 30, work: 2500 },
-    { lengths: 6, lag: 60, work: 10000 },
-    { lengths: 10, lag: 80, work: 40000 },
+    { most: 2, lag: 30, work: 2500 },
+    { most: 8, lag: 60, work: 8000 },
+    { most: 40, lag: 100, work: 1500 },
+    { most: 8, lag: 80, work: 24000 },
 ];
-const NARROWEST_BEAM = 16;
-const WIDEST_BEAM = 600;
-// A long key's beam runs on by this many columns, and keeps half of them.
-const OVERLAP = 12;
-const JUDGED_LETTERS = 1500;
 
 /** The key lengths, likeliest first, by how English the letters of each column are under its best shifts. */
 function* rankLengths(letters) {
@@ -34,55 +33,63 @@ function* rankLengths(letters) {
     return ranked.sort((a, b) => a.cost - b.cost);
 }
 
-/** The keys that a beam finds for one length. */
-function* beamKeys({ letters, marks, tables }, model, length, work) {
-    const used = Math.min(letters.length, Math.max(BEAM_LETTERS, BEAM_ROWS * length));
-    const width = Math.min(WIDEST_BEAM, Math.max(NARROWEST_BEAM, Math.round(work / used)));
-    const beam = { length, width, steps: length > OVERLAP / 2 + 4 ? length + OVERLAP : length };
-    const paths = yield* searchShifts({ letters: letters.subarray(0, used), marks, tables }, model, beam);
-    const firsts = beam.steps > length ? [OVERLAP / 2, OVERLAP] : [0];
-    return paths
-        .slice(0, Math.ceil(Math.min(JUDGED_LETTERS, work / 2) / letters.length / firsts.length))
-        .flatMap((path) => firsts.map((first) => keyAlong(path, beam, first)));
+/** A key's halves, and its thirds: a multiple of the true length reads nearly as well as the length itself. */
+const partsOf = (shifts) =>
+    [2, 3]
+        .filter((parts) => shifts.length % parts === 0)
+        .map((parts) => shifts.length / parts)
+        .map((size) =>
+            Array.from({ length: shifts.length / size }, (_, i) => shifts.slice(i * size, (i + 1) * size)),
+        );
+
+function readingsOf({ letters: all, spacing, isNew }, model) {
+    const letters = all.subarray(0, Math.min(MOST_LETTERS, isNew.lastIndexOf(1) + 1));
+    return spacingsOf(spacing).map(({ isSpaced, marks, surcharge }) => {
+        const reading = {
+            letters,
+            marks: marks.subarray(0, letters.length),
+            tables: isSpaced ? model.spaced : model.unspaced,
+            surcharge: (surcharge * letters.length) / all.length,
+        };
+        return { ...reading, ...createKeyJudge(reading, model) };
+    });
 }
 
-function* search(ciphertext, { model, standing }) {
-    const size = Math.min(MOST_LETTERS, ciphertext.isNew.lastIndexOf(1) + 1);
-    const letters = ciphertext.letters.subarray(0, size);
+function* search(ciphertext, { model, propose }) {
+    const readings = readingsOf(ciphertext, model);
+    const { letters } = readings[0];
     const ranked = yield* rankLengths(letters);
-    const readings = spacingsOf(ciphertext.spacing).map(({ isSpaced, marks, surcharge }) => ({
-        letters,
-        marks: marks.subarray(0, size),
-        tables: isSpaced ? model.spaced : model.unspaced,
-        surcharge: (surcharge * size) / ciphertext.letters.length,
-    }));
-    const judges = readings.map((reading) => createKeyJudge(reading, model));
     let best = { total: Infinity };
+    let standing = null;
 
-    for (const { lengths, lag, work } of ROUNDS) {
-        const isEasing = isConvincing(standing());
-        const wanted = isEasing
-            ? [best.length]
-            : ranked
-                  .filter(({ cost }, rank) => rank < lengths && cost <= ranked[0].cost + lag)
-                  .map(({ length }) => length);
-        const proposals = [];
-        for (const [which, reading] of readings.entries()) {
-            if (best.mean < 8 && best.which !== which) continue;
-            for (const length of wanted) {
-                // Even if its plaintext were the most ordinary English, so long a key could not win.
-                if (length * 6 + 4.5 * size > best.total) continue;
-                const found = yield* judges[which].bestOf(
-                    yield* beamKeys(reading, model, length, work),
-                    best.total,
-                );
-                if (found[0].total < best.total) best = { ...found[0], length, which };
-                proposals.push(...found);
+    function* tryKeys(reading, keys) {
+        const found = yield* reading.bestOf(keys, best.total);
+        if (found[0].total < best.total) {
+            best = { ...found[0], length: found[0].key.keyword.length, reading };
+            standing = yield* propose([best]);
+        }
+        return found;
+    }
+
+    for (const round of ROUNDS) {
+        // Once a key convinces, one wider beam on its length is the last try.
+        const isLast = standing && isConvincing(standing);
+        const lengths = isLast
+            ? [best]
+            : ranked.slice(0, round.most).filter(({ cost }) => cost <= ranked[0].cost + round.lag);
+        const found = [];
+        for (const reading of readings) {
+            if (standing && isConvincing(standing) && reading !== best.reading) continue;
+            for (const { length } of lengths) {
+                if (LEAST_MEAN * (length + letters.length) > best.total) continue;
+                found.push(...(yield* tryKeys(reading, yield* beamKeys(reading, model, length, round.work))));
+                if (round !== ROUNDS[0]) yield END_OF_TURN;
             }
         }
-        yield proposals.sort((a, b) => a.total - b.total).slice(0, 6);
-        const { error } = standing();
-        if (isConvincing(standing()) && (isEasing || error < 0.01)) return;
+        for (const keys of partsOf(best.shifts.subarray(0, best.length))) yield* tryKeys(best.reading, keys);
+        standing = yield* propose(found.sort((a, b) => a.total - b.total).slice(0, RUNNERS_UP));
+        if (isLast || (isConvincing(standing) && standing.error < SURE_ERROR)) return;
+        yield END_OF_TURN;
     }
 }
 
