@@ -1,6 +1,10 @@
 module.exports = {
     presets: ['babel-preset-expo'],
     plugins: ['preval'],
-    // Jest runs CommonJS, which has no import().
-    env: { test: { plugins: ['@babel/plugin-transform-dynamic-import'] } },
+    env: {
+        // Bundles only the parts of Paper that are used.
+        production: { plugins: ['react-native-paper/babel'] },
+        // Jest runs CommonJS, which has no import().
+        test: { plugins: ['@babel/plugin-transform-dynamic-import'] },
+    },
 };

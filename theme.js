@@ -1,7 +1,9 @@
 import { DefaultTheme as NavigationTheme } from '@react-navigation/native';
 import memoize from 'lodash/memoize';
 import { Platform, StyleSheet } from 'react-native';
-import { configureFonts, MD3DarkTheme, MD3LightTheme, useTheme } from 'react-native-paper';
+import { configureFonts, useTheme } from 'react-native-paper';
+// By their path, because Paper's Babel plugin does not know them and would bundle all of Paper.
+import { MD3DarkTheme, MD3LightTheme } from 'react-native-paper/lib/module/styles/themes';
 
 // The only colours in the app. Text keeps 4.5:1 on `page` and `card`, and bars and outlines 3:1.
 export const PALETTES = {

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ConfirmDialog } from '../../components/app_dialog';
@@ -53,7 +54,8 @@ export function SavedPage() {
     }
 
     return (
-        <>
+        // Here and not around the app, so that start-up need not load the gestures.
+        <GestureHandlerRootView>
             <FlatList
                 // A new list starts at its top, where the item just saved is.
                 key={lastSavedId}
@@ -74,7 +76,7 @@ export function SavedPage() {
                     onClose={() => setDoomed(null)}
                 />
             )}
-        </>
+        </GestureHandlerRootView>
     );
 }
 
