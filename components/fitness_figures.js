@@ -2,7 +2,7 @@ import { Figure } from './figure';
 import { formatCount, formatDecimal } from './format';
 import { Row } from './row';
 
-/** A score as the scorer gives it, drawn the same way beside a solved key and in Analysis. */
+/** A score as the scorer gives it. */
 export function FitnessFigures({ label, perQuadgram, total, count }) {
     return (
         <>
