@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { ActionButton } from '../../components/buttons';
 import { Card } from '../../components/card';
 import { Choice } from '../../components/choice';
+import { Deferred } from '../../components/deferred';
 import { EmptyState } from '../../components/empty_state';
 import { Figure } from '../../components/figure';
 import { NO_VALUE } from '../../components/format';
@@ -101,16 +102,21 @@ function Findings({ section: { title, Section } }) {
         );
     }
     return (
-        <Card title={title}>
-            {hasOtherScript(text) && (
-                <Message tone="caution" text="Only A–Z is counted. Letters of other scripts are left out." />
-            )}
-            {hasEnoughLetters ? (
-                <Section text={text} />
-            ) : (
-                <Figure label={`Needs at least ${FEWEST_LETTERS} letters`} value={NO_VALUE} />
-            )}
-        </Card>
+        <Deferred>
+            <Card title={title}>
+                {hasOtherScript(text) && (
+                    <Message
+                        tone="caution"
+                        text="Only A–Z is counted. Letters of other scripts are left out."
+                    />
+                )}
+                {hasEnoughLetters ? (
+                    <Section text={text} />
+                ) : (
+                    <Figure label={`Needs at least ${FEWEST_LETTERS} letters`} value={NO_VALUE} />
+                )}
+            </Card>
+        </Deferred>
     );
 }
 

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { Deferred } from '../../components/deferred';
 import { NoticeBar } from '../../components/notice_bar';
 import { ScrollPage } from '../../components/scroll_page';
 import { useDraft } from '../../state/draft';
@@ -34,10 +35,10 @@ export function CipherPage() {
     const isUpright = layout === 'upright';
 
     const workings = (
-        <>
+        <Deferred>
             {mode === 'decrypt' && cipher === 'substitution' && <ByHandCard />}
             <CipherPicture />
-        </>
+        </Deferred>
     );
     return (
         <View style={styles.page} onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
