@@ -22,16 +22,21 @@ export const useSavedItems = create(() => ({
     deletedShare: null,
 }));
 
-export async function refreshSavedItems() {
-    const { result, error = null } = await tryStorage((storage) => storage.list());
+async function readList(limit) {
+    const { result, error = null } = await tryStorage((storage) => storage.list(limit));
     useSavedItems.setState(error ? { error } : { error, items: result.map(readSummaryRow) });
 }
+
+export const refreshSavedItems = () => readList();
+
+// A long list takes a while, since each row's key is on a page of its own. These many are shown first.
+const FIRST_ROWS = 30;
 
 /** The store above, read from the database at first use, and again if that opens late. */
 export function useSavedList() {
     const storage = useDatabase((database) => database.storage);
     useEffect(() => {
-        if (!useSavedItems.getState().items) refreshSavedItems();
+        if (!useSavedItems.getState().items) readList(FIRST_ROWS).then(refreshSavedItems);
     }, [storage]);
     return useSavedItems();
 }

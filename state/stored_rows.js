@@ -69,9 +69,10 @@ export function readSavedRow(row) {
     };
 }
 
-function describeStoredKey(cipher, keyJson) {
+/** A summary's key in a line, or null if it is damaged. */
+export function describeStoredKey({ cipher, keyJson }) {
     const typedKey = parse(keyJson);
-    if (!isCipher(cipher) || !isEditableKey(cipher, typedKey)) return null;
+    if (!cipher || !isEditableKey(cipher, typedKey)) return null;
     const { key } = readKey(cipher, typedKey);
     return key ? CIPHERS[cipher].describeKey(key) : null;
 }
@@ -82,6 +83,6 @@ export const readSummaryRow = ({ id, title, cipher, mode, keyJson, preview }) =>
     title: typeof title === 'string' && title.trim() ? title : 'Untitled',
     cipher: isCipher(cipher) ? cipher : null,
     mode: MODES.includes(mode) ? mode : null,
-    keyLine: describeStoredKey(cipher, keyJson),
+    keyJson,
     preview: typeof preview === 'string' ? preview.replace(/\s+/g, ' ') : '',
 });

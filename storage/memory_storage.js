@@ -16,7 +16,11 @@ export function createMemoryStorage() {
     let draft = null;
     let settings = null;
     return {
-        list: async () => items.map(summaryOf).sort((a, b) => b.createdAt - a.createdAt),
+        list: async (limit) =>
+            items
+                .map(summaryOf)
+                .sort((a, b) => b.createdAt - a.createdAt)
+                .slice(0, limit),
         load: async (id) => items.find((item) => item.id === id) ?? null,
         async save(item) {
             if (items.some(({ id }) => id === item.id))

@@ -10,21 +10,26 @@ const DATABASE_NAME = 'ciphers.db';
 // Few enough that their journal, under 1 MB for the longest English texts, fits a nearly full disk.
 const DELETED_AT_ONCE = 20;
 
+const NO_LIMIT = -1;
+
 function storageOn(connection) {
     const { exec, run, write, evenIfFull } = connection;
     const draft = singleRow(connection, 'draft', ['cipher', 'mode', 'keyJson', 'inputText']);
     const settings = singleRow(connection, 'settings', ['theme', 'nonLetters', 'outputCase', 'groupFive']);
 
-    const listWith = (keyJson) =>
-        run(`SELECT id, title, cipher, mode, ${keyJson} AS keyJson, createdAt, ${PREVIEW} AS preview
-             FROM savedItems ORDER BY createdAt DESC, rowid DESC`);
+    const listWith = (keyJson, limit) =>
+        run(
+            `SELECT id, title, cipher, mode, ${keyJson} AS keyJson, createdAt, ${PREVIEW} AS preview
+             FROM savedItems ORDER BY createdAt DESC, rowid DESC LIMIT ?`,
+            limit,
+        );
 
     // The items are gone by then, and a file that cannot shrink still uses its free pages again.
     const shrinkWith = (script) => evenIfFull(() => exec(script)).catch(() => {});
 
     return {
         // The index holds all but the key, so a damaged item does not hide the others.
-        list: () => unlessDamaged(listWith('keyJson'), () => listWith('NULL')),
+        list: (limit = NO_LIMIT) => unlessDamaged(listWith('keyJson', limit), () => listWith('NULL', limit)),
 
         load: async (id) => (await run('SELECT * FROM savedItems WHERE id = ?', id))[0] ?? null,
 

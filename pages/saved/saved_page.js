@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useRef, useState } from 'react';
+import { useCallback, useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -19,13 +19,8 @@ export function SavedPage() {
     const { items, error, lastSavedId } = useSavedList();
     const isOpen = useDatabase(({ status }) => status === 'open');
     const [doomed, setDoomed] = useState(null);
+    const [swipedId, setSwipedId] = useState(null);
     const rename = useCallback(({ id, title }) => navigation.navigate('Rename', { id, title }), [navigation]);
-
-    const closeSwipedRow = useRef(null);
-    const noteSwipe = useCallback((close) => {
-        if (closeSwipedRow.current !== close) closeSwipedRow.current?.();
-        closeSwipedRow.current = close;
-    }, []);
 
     if (error) {
         // With no storage at all, the banner above says why and what to do.
@@ -61,9 +56,17 @@ export function SavedPage() {
                 key={lastSavedId}
                 data={items}
                 windowSize={7}
-                maxToRenderPerBatch={2}
+                initialNumToRender={6}
+                maxToRenderPerBatch={1}
+                updateCellsBatchingPeriod={16}
                 renderItem={({ item }) => (
-                    <SavedRow item={item} onSwipe={noteSwipe} onRename={rename} onDelete={setDoomed} />
+                    <SavedRow
+                        item={item}
+                        isSwiped={item.id === swipedId}
+                        onSwipe={setSwipedId}
+                        onRename={rename}
+                        onDelete={setDoomed}
+                    />
                 )}
                 contentContainerStyle={[styles.list, { paddingBottom: bottom }]}
             />

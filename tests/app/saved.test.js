@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { Appearance, DeviceEventEmitter, Modal, Platform, TextInput, UIManager } from 'react-native';
+import { PanGestureHandler, State } from 'react-native-gesture-handler';
 
 import { createMemoryStorage } from '../../storage/memory_storage';
 import {
@@ -109,7 +110,7 @@ test('a row shows its key, and its menu copies the stored output whole, whatever
     await launch();
     await type('Input', 'Hello '.repeat(100));
     await saveAs('Long');
-    expectText('Shift 3');
+    expectText(/Shift 3$/);
     await press('button', /^Open Long/);
     expectText('Opened “Long”');
 
@@ -131,6 +132,24 @@ describe('on a phone', () => {
         const user = userEvent.setup({ advanceTimers: jest.advanceTimersByTime });
         await user.longPress(control('button', /^Open Test/), { duration: 400 });
         await wait();
+        expect(control('tab', 'Saved')).toBeSelected();
+    });
+
+    test('a long swipe shows the actions until the row is tapped, and a short one does not', async () => {
+        await launchAndSave('Test');
+        async function swipe(translationX) {
+            const row = screen.UNSAFE_getAllByType(PanGestureHandler).at(-1);
+            const send = (nativeEvent) => fireEvent(row, 'handlerStateChange', { nativeEvent });
+            send({ oldState: State.BEGAN, state: State.ACTIVE });
+            send({ oldState: State.ACTIVE, state: State.END, translationX, velocityX: 0 });
+            await wait(600);
+        }
+        await swipe(-40);
+        expect(screen.queryByText('Rename')).toBeNull();
+        await swipe(-120);
+        expectText('Rename');
+        await press('button', 'Hide actions');
+        expect(screen.queryByText('Rename')).toBeNull();
         expect(control('tab', 'Saved')).toBeSelected();
     });
 

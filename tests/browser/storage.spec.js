@@ -153,6 +153,7 @@ test('one row is swiped open at a time', async ({ app, page }) => {
         await page.mouse.up();
     }
     await expect(app.control('button', 'Rename')).toHaveCount(1);
+    await expect(page.getByRole('menu')).toHaveCount(0);
     await app.press('button', 'Rename');
     await expect(app.control('textbox', 'Title')).toHaveValue('Item 1');
 });

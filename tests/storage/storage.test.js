@@ -42,6 +42,7 @@ describe.each([
     test('lists newest first, also within one millisecond', async () => {
         for (const saved of [item('z', 2), item('b', 1), item('a', 2)]) await storage.save(saved);
         expect(await ids()).toEqual(['a', 'z', 'b']);
+        expect(await storage.list(2)).toMatchObject([{ id: 'a' }, { id: 'z' }]);
     });
 
     test('keeps any text as it is, and lists only its opening', async () => {
@@ -107,7 +108,7 @@ describe('SQLite alone', () => {
         const storage = await openSqliteStorage();
         const exec = jest.spyOn(disk.database, 'exec');
         await storage.list();
-        expect(query(`EXPLAIN QUERY PLAN ${exec.mock.calls[0][0]}`)[0].detail).toMatch(
+        expect(query(`EXPLAIN QUERY PLAN ${exec.mock.calls[0][0]}`, [-1])[0].detail).toMatch(
             /INDEX savedItemsList/,
         );
     });
