@@ -1,4 +1,5 @@
 // Puts a prepared database into a browser that has run the app once, for the browser tests and the benchmark.
+const { expect } = require('@playwright/test');
 const { readFileSync } = require('node:fs');
 const initSqlJs = require('sql.js');
 
@@ -19,17 +20,20 @@ exports.databaseWithItems = async (count, text) => {
 exports.replaceDatabase = async (page, bytes) => {
     await page.route('**/prepared.db', (route) => route.fulfill({ body: bytes }));
     await page.goto(new URL('/metadata.json', page.url()).href);
-    await page.evaluate(async () => {
-        // expo-sqlite keeps each database in a pooled file, behind a header that holds its name.
-        const HEADER_BYTES = 4096;
-        const pool = await (await navigator.storage.getDirectory()).getDirectoryHandle('expo-sqlite');
-        for await (const handle of pool.values()) {
-            if (!(await (await handle.getFile()).slice(0, 64).text()).includes('ciphers.db\0')) continue;
-            const file = await handle.createWritable({ keepExistingData: true });
-            await file.truncate(HEADER_BYTES);
-            const data = await (await fetch('prepared.db')).blob();
-            await file.write({ type: 'write', position: HEADER_BYTES, data });
-            await file.close();
-        }
-    });
+    // Tried until the app's worker, which outlives its page by a moment, has let go of the file.
+    await expect(() =>
+        page.evaluate(async () => {
+            // expo-sqlite keeps each database in a pooled file, behind a header that holds its name.
+            const HEADER_BYTES = 4096;
+            const pool = await (await navigator.storage.getDirectory()).getDirectoryHandle('expo-sqlite');
+            for await (const handle of pool.values()) {
+                if (!(await (await handle.getFile()).slice(0, 64).text()).includes('ciphers.db\0')) continue;
+                const file = await handle.createWritable({ keepExistingData: true });
+                await file.truncate(HEADER_BYTES);
+                const data = await (await fetch('prepared.db')).blob();
+                await file.write({ type: 'write', position: HEADER_BYTES, data });
+                await file.close();
+            }
+        }),
+    ).toPass({ timeout: 30000 });
 };

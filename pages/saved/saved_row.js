@@ -56,9 +56,12 @@ export const SavedRow = memo(function SavedRow({ item, isSwiped, onSwipe, onRena
                             <AppText kind="heading" numberOfLines={2}>
                                 {title}
                             </AppText>
-                            <AppText kind="hint" numberOfLines={3}>
-                                {keyLine ? `${kind}\n${keyLine}` : kind}
-                            </AppText>
+                            <AppText kind="hint">{kind}</AppText>
+                            {keyLine && (
+                                <AppText kind="longKey" tone="muted" numberOfLines={3}>
+                                    {keyLine}
+                                </AppText>
+                            )}
                             <AppText kind="data" numberOfLines={2}>
                                 {preview}
                             </AppText>
@@ -71,5 +74,5 @@ export const SavedRow = memo(function SavedRow({ item, isSwiped, onSwipe, onRena
 });
 
 const styles = StyleSheet.create({
-    summary: { padding: CARD_PADDING, paddingRight: 0, gap: 4 },
+    summary: { padding: CARD_PADDING, paddingRight: 0, gap: 2 },
 });

@@ -110,7 +110,7 @@ test('a row shows its key, and its menu copies the stored output whole, whatever
     await launch();
     await type('Input', 'Hello '.repeat(100));
     await saveAs('Long');
-    expectText(/Shift 3$/);
+    expectText('Shift 3');
     await press('button', /^Open Long/);
     expectText('Opened “Long”');
 
