@@ -24,3 +24,11 @@ export async function runInSlices(steps, shouldStop = () => false) {
         workedMs += Math.min(Date.now() - started, LONGEST_TURN_MS);
     } while (!shouldStop(workedMs));
 }
+
+/** Runs a generator to its end without a pause, for a job that is known to be short. */
+export function runAtOnce(steps) {
+    let step;
+    do step = steps.next();
+    while (!step.done);
+    return step.value;
+}

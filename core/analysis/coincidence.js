@@ -1,13 +1,11 @@
 import { toLetters } from '../text/alphabet';
 import { capitalsOf } from '../text/message';
+import { bestPeriod } from './best_period';
 
 export const ENGLISH_IC = 0.066;
 export const RANDOM_IC = 0.038;
 
 const LONGEST_PERIOD = 20;
-const ENGLISH_LIKE_IC = 0.06;
-const NEARLY_ENGLISH_IC = 0.056;
-const FEWEST_LETTERS_PER_COLUMN = 5;
 
 /** The index of coincidence of every `period`-th letter from `first` on; null under two letters. */
 function columnIndex(letters, first, period) {
@@ -25,23 +23,9 @@ function measurePeriod(letters, period) {
     return { period, columns, mean: known.length > 0 ? known.reduce((a, b) => a + b) / known.length : null };
 }
 
-/** Multiples of the key's length score as high as it does, so the smallest English-like period wins. */
-function bestOf(periods, letterCount) {
-    const trusted = periods.filter(({ period }) => letterCount >= FEWEST_LETTERS_PER_COLUMN * period);
-    if (trusted.length === 0) return { period: 1, isCertain: false };
-    const englishLike = trusted.find(({ mean }) => mean >= ENGLISH_LIKE_IC);
-    const leader = englishLike ?? trusted.reduce((a, b) => (b.mean > a.mean ? b : a));
-
-    // Some English falls just short of the mark, and then a multiple of its period can pass by luck alone.
-    const luck = (3 * Math.sqrt(2 * ENGLISH_IC * leader.period)) / letterCount;
-    const isAsGood = ({ period, mean }) =>
-        leader.period % period === 0 && mean >= Math.max(NEARLY_ENGLISH_IC, leader.mean - luck);
-    return { period: (trusted.find(isAsGood) ?? leader).period, isCertain: Boolean(englishLike) };
-}
-
 /** The overall index, the index of each column for periods 1 to 20, and the likeliest period. */
 export function coincidence(text) {
     const letters = toLetters(capitalsOf(text));
     const periods = Array.from({ length: LONGEST_PERIOD }, (_, i) => measurePeriod(letters, i + 1));
-    return { overall: periods[0].mean, periods, best: bestOf(periods, letters.length) };
+    return { overall: periods[0].mean, periods, best: bestPeriod(letters, LONGEST_PERIOD) };
 }

@@ -1,5 +1,5 @@
 import { ALPHABET, toLetters } from '../text/alphabet';
-import { rearrangeCharacters } from '../text/characters';
+import { takeMoving } from '../text/characters';
 import { fold } from '../text/fold';
 import { fitsLimit, joinMessage, splitMessage, TOO_LONG } from '../text/message';
 import { caesar } from './caesar';
@@ -38,9 +38,9 @@ export function runOnLetters({ cipher, mode, key }, { letters, cases, gaps }) {
 
 /** Runs a clean key that moves every character. Folding can change a text's length, so it is done on the plain side. */
 export function runOnCharacters({ cipher, mode, key }, text) {
-    const move = (source) =>
-        rearrangeCharacters(source, (characters) => CIPHERS[cipher].run(characters, key, mode));
-    return mode === 'encrypt' ? move(fold(text)) : fold(move(text));
+    const { characters, refill } = takeMoving(mode === 'encrypt' ? fold(text) : text);
+    const moved = refill(CIPHERS[cipher].run(characters, key, mode));
+    return mode === 'encrypt' ? moved : fold(moved);
 }
 
 function outputOf(job, text, settings) {
@@ -76,5 +76,3 @@ export function randomKey(cipher, random, text = '') {
     while (!changesText(key) && ++draws < MOST_DRAWS);
     return key;
 }
-
-export const editKey = (_, typedKey, changes) => ({ ...typedKey, ...changes });

@@ -27,10 +27,8 @@ export function placesOf(layout, count, from = 0, to = count) {
 function transpose(items, layout, mode) {
     const places = placesOf(layout, items.length);
     const moved = items.slice();
-    for (let i = 0; i < items.length; i++) {
-        if (mode === 'encrypt') moved[places[i]] = items[i];
-        else moved[i] = items[places[i]];
-    }
+    if (mode === 'encrypt') for (let i = 0; i < places.length; i++) moved[places[i]] = items[i];
+    else for (let i = 0; i < places.length; i++) moved[i] = items[places[i]];
     return moved;
 }
 

@@ -6,10 +6,11 @@ import { createWordReader } from './word_reader';
 
 const importPacked = async () => (await import('../../assets/english/word_model.json')).default;
 
-/** The word model, as its reader. */
-export const loadWords = loadOnce(async () => ({
-    read: createWordReader(await runInSlices(unpackWordModel(await importPacked()))),
-}));
+/** The word model, with its reader. */
+export const loadWords = loadOnce(async () => {
+    const words = await runInSlices(unpackWordModel(await importPacked()));
+    return { ...words, read: createWordReader(words) };
+});
 
 const loadSpaced = loadOnce(async () =>
     runInSlices(spacedLetterModel((await importPacked()).spacedQuadgrams)),

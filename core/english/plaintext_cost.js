@@ -4,7 +4,8 @@ import { createWordJudge, noBreaks } from './word_judge';
 // A reading this much dearer for each letter than the best so far is judged on its opening alone.
 const HOPELESS_LAG = 3;
 const ODDITY_COST = 12;
-const ORDINARY_GAP = /^(?:[-'’]|[.,;:!?)\]"'”’]*(?: ?\r?\n\s*| |(?: ?[-–—]+ ?))[(["'“‘]*|.*\d.*)$/;
+// Inside a word; or closing marks, a space or a dash, and opening marks; or anything with a number.
+const ORDINARY_GAP = /^(?:[-'’]|[.,;:!?)\]"'”’]*(?: ?\r?\n\s*| | ?[-–—]+ ?)[(["'“‘]*)$|\d/;
 
 /** The ways to read a text: with its breaks as word breaks, where they may be, and without them. */
 export function spacingsOf({ marks, mayBeWords, chanceCost }) {
@@ -56,7 +57,9 @@ export function createPlaintextJudge(words, isNew) {
 
     return function* judge(letters, gaps, bestMean = Infinity) {
         let best = { cost: Infinity, mean: Infinity };
-        for (const reader of readersFor(gaps)) {
+        const readers = readersFor(gaps);
+        yield;
+        for (const reader of readers) {
             const breakCost = reader.surcharge / letters.length;
             const ceiling = Math.min(bestMean + HOPELESS_LAG, best.mean - breakCost + 1);
             const mean = meanOfNew(reader, yield* reader.readInSteps(letters, ceiling));

@@ -2,46 +2,51 @@ import { runInSlices } from '../slices';
 import { joinMessage, splitMessage } from '../text/message';
 import { loadWords } from './model';
 import { readSpacing } from './spacing';
-import { createWordJudge, noBreaks } from './word_judge';
-import { JOINED, WORD_END } from './word_reader';
+import { createWordJudge } from './word_judge';
+import { JOINED, UNMARKED } from './word_reader';
 
 const FEWEST_LETTERS = 8;
-// A space beside a digit is no block's, or we could not tell.
-const withoutSpaces = (gap) => (gap === '' || /\d/.test(gap) ? gap : gap.replace(/\s/g, ''));
-const SPACE_GOES_BEFORE = /^[([“‘]+$/;
-const TAKES_NO_SPACE = /^[-'’/]$/;
+const SAMPLE_CHARACTERS = 1000;
+const WORDS_PER_STEP = 1000;
+const OPENS = /^[([“‘]+$/;
+const JOINS = /^[-'’/]$/;
 
 /** Whether a text is one run of letters or is cut into blocks, so that word breaks would help to read it. */
 export function lacksWordSpaces(text) {
-    const { letters, gaps } = splitMessage(text.slice(0, 1000));
+    const { letters, gaps } = splitMessage(text.slice(0, SAMPLE_CHARACTERS));
     const spaces = gaps.map((gap) => (/\s/.test(gap) ? ' ' : ''));
-    return (
-        letters.length >= FEWEST_LETTERS &&
-        (!spaces.slice(1, -1).includes(' ') || !readSpacing(spaces).mayBeWords)
-    );
+    const hasWordSpaces = spaces.slice(1, -1).includes(' ') && readSpacing(spaces).mayBeWords;
+    return letters.length >= FEWEST_LETTERS && !hasWordSpaces;
 }
 
-function asWordBreak(gap) {
-    if (/\d/.test(gap)) return gap.replace(/\s/g, '').replace(/^([,.;:!?]*)(.*)$/, '$1 $2 ');
-    if (TAKES_NO_SPACE.test(gap)) return gap;
-    return SPACE_GOES_BEFORE.test(gap) ? ` ${gap}` : `${gap} `;
+/** Only a space between two numbers says anything. */
+const withoutBlockSpaces = (text) => text.replace(/(\d\s(?=\d))|\s/g, '$1');
+
+function asWordBreak(gap, opensQuote) {
+    if (/\d/.test(gap)) return gap.replace(/^([,.;:!?]*)(.*)$/, '$1 $2 ');
+    if (JOINS.test(gap)) return gap;
+    if (opensQuote) return gap.replace('"', ' "');
+    return OPENS.test(gap) ? ` ${gap}` : `${gap} `;
 }
 
 function* breakIntoWords(text, words) {
-    const message = splitMessage(text);
-    const { letters } = message;
-    if (letters.length === 0) return text;
+    const joined = withoutBlockSpaces(text);
     yield;
-    const gaps = message.gaps.map(withoutSpaces);
+    const { letters, cases, gaps } = splitMessage(joined);
+    yield;
     // Punctuation still tells where some words end.
-    const marks = noBreaks(letters.length);
-    readSpacing(gaps).marks.forEach((mark, i) => mark !== JOINED && (marks[i] = WORD_END));
-    yield;
+    const marks = readSpacing(gaps).marks.map((mark) => (mark === JOINED ? UNMARKED : mark));
     const judge = createWordJudge(words, marks);
     yield* judge.readInSteps(letters);
-    for (const { end } of judge.words().slice(0, -1)) gaps[end] = asWordBreak(gaps[end]);
+    let isInQuote = gaps[0].includes('"');
+    for (const [count, { end }] of judge.words().slice(0, -1).entries()) {
+        const hasQuote = gaps[end].includes('"');
+        gaps[end] = asWordBreak(gaps[end], hasQuote && !isInQuote);
+        if (hasQuote) isInQuote = !isInQuote;
+        if (count % WORDS_PER_STEP === 0) yield;
+    }
     yield;
-    return joinMessage({ ...message, gaps });
+    return joinMessage({ letters, cases, gaps });
 }
 
 /** The text without its block spaces, and with a space at each likely word break. */

@@ -1,5 +1,5 @@
 // What letters cost as a run of English words. Slower than quadgrams, and much harder to fool.
-import { UNKNOWN } from './word_model';
+
 import { beginReading, LAST_LENGTH, LAST_WORD, OUTLOOK, STATE_SIZE, WORD_END } from './word_reader';
 
 // A changed letter seldom moves the split further on than this.
@@ -63,12 +63,12 @@ export function createWordJudge({ read }, marks) {
         return rise;
     }
 
-    /** The remembered text's cheapest split, as `{ start, end, isKnown }` for each word. */
+    /** The remembered text's cheapest split, as `{ start, end, id }` for each word. */
     function words() {
         const found = [];
         for (let end = length, start; end > 0; end = start) {
             start = end - states[end * STATE_SIZE + LAST_LENGTH];
-            found.push({ start, end, isKnown: states[end * STATE_SIZE + LAST_WORD] !== UNKNOWN });
+            found.push({ start, end, id: states[end * STATE_SIZE + LAST_WORD] });
         }
         return found.reverse();
     }

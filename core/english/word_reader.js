@@ -25,8 +25,9 @@ export const STATE_SIZE = OPEN + 3 * 8;
 
 const UNREACHED = 1e8;
 const WORD_START = (BREAK * 27 + BREAK) * 27;
-// A split that is dearer than the best by this much is dropped.
-const SLACK = 30;
+// A split that is dearer than the best by this much is dropped, allowing for what the next letter may cost.
+const SLACK = 45;
+const NEXT_LETTER = 15;
 
 /** Sets the state at `at` to the start of a text, or to a place that may be inside a word. */
 export function beginReading(states, at, mayBeInside) {
@@ -71,7 +72,7 @@ export function createWordReader({ children, wordAt, wordLengths, prefixCosts, c
             const base = states[open + 1];
             const previous = states[open + 2];
             const guess = base + prefixCosts[node];
-            if (guess > limit + SLACK) continue;
+            if (guess > limit + NEXT_LETTER) continue;
             if (guess < outlook) outlook = guess;
             const word = wordAt[node];
             if (word !== UNKNOWN && mark !== JOINED) {

@@ -1,6 +1,6 @@
 import { traceLetter } from '../ciphers/enigma_machine';
 import { ALPHABET, toCapitals } from '../text/alphabet';
-import { caption, strip } from './scene';
+import { strip } from './scene';
 
 const [NAMES, WINDOWS, INWARD, OUTWARD] = [1.4, 2.5, 4, 5.6];
 const STEPPED = ['The right rotor steps', 'The right and middle rotors step', 'All three rotors step'];
@@ -46,8 +46,13 @@ export function enigmaScene({ key, items, place, columns }) {
                 count: items.length,
                 columns,
             }),
-            ...parts.map((text, i) => ({ x: partXs[i], y: NAMES, text, kind: 'label' })),
-            caption(WINDOWS, 'Window'),
+            ...parts.map((text, i) => ({
+                x: partXs[i],
+                y: i % 4 === 0 ? WINDOWS + 0.3 : NAMES,
+                text,
+                kind: 'label',
+            })),
+
             ...windows.map((letter, i) => ({
                 x: partXs[i + 1],
                 y: WINDOWS,
@@ -73,7 +78,7 @@ export function enigmaScene({ key, items, place, columns }) {
             },
         ],
         sentence:
-            `${STEPPED[moved - 1]} to ${toCapitals(windows)}, then ${letters[0]} leaves the plugboard as ${letters[1]}, ` +
+            `${STEPPED[moved - 1]}, so the windows show ${toCapitals(windows)}, and ${letters[0]} leaves the plugboard as ${letters[1]}, ` +
             `the rotors as ${letters[4]}, the reflector as ${letters[5]}, the rotors again as ${letters[8]}, ` +
             `and the plugboard as ${letters[9]}.`,
     };

@@ -1,4 +1,4 @@
-import { movingCharacters } from '../text/characters';
+import { takeMoving } from '../text/characters';
 import { fold } from '../text/fold';
 import { capitalsOf } from '../text/message';
 import { enigmaScene } from './enigma';
@@ -19,8 +19,8 @@ export const FEWEST_COLUMNS = 13;
 
 /** What a picture steps through: a text's letters, or all its characters if they move. */
 export function itemsOf(text, { mode, movesAll }) {
-    if (!movesAll) return [...capitalsOf(text)];
-    return movingCharacters(mode === 'encrypt' ? fold(text) : text);
+    if (!movesAll) return capitalsOf(text).split('');
+    return takeMoving(mode === 'encrypt' ? fold(text) : text).characters;
 }
 
 /**

@@ -97,7 +97,7 @@ export function scytaleScene(view) {
     const width = Math.min(1.6, (columns - NAME_COLUMNS) / lines.length);
     const xOf = (column) => NAME_COLUMNS + width * (column - lines[0]);
     const bottom = Math.min(SCYTALE_ROWS, rowCount) + 1.7;
-    const [x, tip] = [xOf(line), rows.length + 0.85];
+    const [x, tip] = [xOf(line) + 0.6, rows.length + 0.5];
     return {
         rows: bottom + 1,
         cells: [
@@ -115,7 +115,7 @@ export function scytaleScene(view) {
         lines: [
             {
                 points: [
-                    [x, 0.4],
+                    [x, 0.5],
                     [x, tip],
                 ],
                 isChosen: true,

@@ -34,6 +34,7 @@ export function createRanking(ciphertext, model) {
 
     function* weigh(message, keyCost) {
         const { cost, mean } = yield* judge(message.letters, message.gaps, readings[0]?.mean);
+        yield;
         const margin = ciphertext.chanceCost - cost - keyCost;
         return {
             message,
@@ -51,6 +52,7 @@ export function createRanking(ciphertext, model) {
         const message = yield* decipher({ cipher, key, mode: 'decrypt' }, ciphertext);
         yield;
         const reading = { cipher, key, error, findDoubts, ...(yield* weigh(message, keyCost)) };
+        yield;
         const twin = readings.findIndex(
             ({ message: other }) =>
                 areSame(other.letters, message.letters) && areSame(other.gaps, message.gaps),
@@ -67,13 +69,13 @@ export function createRanking(ciphertext, model) {
         return readings.find((reading) => reading.cipher === cipher) ?? NO_READING;
     }
 
-    /** The chance that some clearly different reading is the true one. */
-    function riskOf(reading, others = readings) {
-        const rivals = others.filter(
-            ({ message, total }) =>
-                total < reading.total + 60 && differingShare(message, reading.message) > CLEARLY_DIFFERENT,
+    /** The chance that the true reading is a clearly different one: the nearest of those ranked, or `other`. */
+    function riskOf(reading, other) {
+        const isRival = ({ message }) => differingShare(message, reading.message) > CLEARLY_DIFFERENT;
+        const totals = [readings.find(isRival), [other].find(isRival)].map(
+            (rival) => rival?.total ?? Infinity,
         );
-        return Math.max(0, ...rivals.map(({ total }) => chanceOfRival(total - reading.total)));
+        return chanceOfRival(Math.min(...totals) - reading.total);
     }
 
     return { readings, add, weigh, riskOf };

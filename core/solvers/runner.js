@@ -11,10 +11,27 @@ import { takeTurns } from './turns';
 
 const TIME_LIMIT_MS = 10000;
 // Judging the last keys also falls within the limit.
-const CLOSING_MS = 600;
+const CLOSING_MS = 500;
 const MOST_CANDIDATES = 5;
 
 const withoutResult = (state, error) => ({ state, error, candidates: [], title: null });
+
+/** The best readings, each with its own verdict. The text as it stands is a rival of them all. */
+function* conclude(ranking, ciphertext, scorer) {
+    const asTyped = yield* ranking.weigh(ciphertext, 0);
+    const candidates = [];
+    for (const reading of ranking.readings.slice(0, MOST_CANDIDATES)) {
+        const { cipher, key, message, findDoubts } = reading;
+        const { error = reading.error, ...doubts } = findDoubts ? yield* findDoubts() : {};
+        const risk = ranking.riskOf(reading, asTyped);
+        const verdict = verdictOn({ ...reading, error, risk });
+        const fitness = scorer.scoreLetters(message.letters);
+        candidates.push({ cipher, key, fitness, verdict, ...doubts });
+        yield;
+    }
+    const isAlreadyEnglish = asTyped.total <= ranking.readings[0].total && verdictOn(asTyped) === 'english';
+    return { candidates, isAlreadyEnglish };
+}
 
 function* run(ciphers, ciphertext, context, clock) {
     const ranking = createRanking(ciphertext, context.model);
@@ -23,41 +40,24 @@ function* run(ciphers, ciphertext, context, clock) {
         return { cipher, steps: SEARCHES[cipher].search(ciphertext, { ...context, propose }) };
     });
     const ranOutOfTime = yield* takeTurns(searches, ranking.readings, clock);
-
-    const asTyped = yield* ranking.weigh(ciphertext, 0);
-    const isAlreadyEnglish = asTyped.total <= ranking.readings[0].total && verdictOn(asTyped) === 'english';
-    const candidates = [];
-    for (const reading of ranking.readings.slice(0, MOST_CANDIDATES)) {
-        const { error = reading.error, ...doubts } = reading.findDoubts ? yield* reading.findDoubts() : {};
-        const risk = ranking.riskOf(reading, [...ranking.readings, asTyped]);
-        const verdict = verdictOn({ ...reading, error: Math.max(error, risk / 2) });
-        const fitness = context.scorer.scoreLetters(reading.message.letters);
-        candidates.push({
-            cipher: reading.cipher,
-            key: reading.key,
-            fitness,
-            verdict,
-            ...doubts,
-            debug: { ...reading, error, risk },
-        });
-        yield;
-    }
-    return { state: 'done', candidates, ranOutOfTime, isAlreadyEnglish };
+    return { ranOutOfTime, ...(yield* conclude(ranking, ciphertext, context.scorer)) };
 }
 
-export async function solve(options) {
-    const {
-        cipher,
-        text,
-        scorer,
-        getRandomValues,
-        locked = {},
-        isCancelled = () => false,
-        onProgress,
-        timeLimitMs = TIME_LIMIT_MS,
-    } = options;
-    const asked =
-        cipher === 'unknown' ? Object.keys(SEARCHES) : Object.keys(SEARCHES).filter((id) => id === cipher);
+/**
+ * Finds a key for the `cipher`, or for any if that is 'unknown', in slices that leave the UI free. It rejects with
+ * a `ReferenceDataError` if the English data cannot be loaded. docs/architecture.md lists what it takes and gives.
+ */
+export async function solve({
+    cipher,
+    text,
+    scorer,
+    getRandomValues,
+    locked = {},
+    isCancelled = () => false,
+    onProgress,
+    timeLimitMs = TIME_LIMIT_MS,
+}) {
+    const asked = Object.keys(SEARCHES).filter((id) => cipher === 'unknown' || id === cipher);
     if (asked.length === 0) return withoutResult('failed', 'This cipher cannot be solved without its key');
     if (!fitsLimit(text)) return withoutResult('failed', TOO_LONG);
     const whole = await runInSlices(readCiphertext(text));
@@ -67,10 +67,10 @@ export async function solve(options) {
 
     const model = await loadEnglish(scorer);
     const { title = null, ciphertext = whole } = (await runInSlices(findTitle(whole, model, fewest))) ?? {};
-    const ciphers = asked.filter((id) => SEARCHES[id].fewestLetters <= ciphertext.letters.length);
     const refusal = SEARCHES[cipher]?.refusal?.(ciphertext, locked);
     if (refusal) return withoutResult('failed', refusal);
 
+    const ciphers = asked.filter((id) => SEARCHES[id].fewestLetters <= ciphertext.letters.length);
     const draw = createSearchStream(createRandom(getRandomValues).integer(1, 2 ** 31 - 1));
     const context = { model, scorer, draw, locked: cipher === 'unknown' ? {} : locked };
     const clock = { cipher: ciphers[0], isOut: false };
@@ -79,5 +79,5 @@ export async function solve(options) {
         onProgress?.({ cipher: clock.cipher, share: Math.min(1, workedMs / timeLimitMs) });
         return isCancelled();
     });
-    return isCancelled() ? withoutResult('cancelled') : { ...result, title };
+    return isCancelled() ? withoutResult('cancelled') : { state: 'done', title, ...result };
 }

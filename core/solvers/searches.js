@@ -1,5 +1,6 @@
-import { caesarSearch, railFenceSearch, scytaleSearch } from './every_key';
+import { caesarSearch } from './caesar';
 import { substitutionSearch } from './substitution';
+import { railFenceSearch, scytaleSearch } from './transposition';
 import { vigenereSearch } from './vigenere';
 
 /** The search of each cipher that has one, simplest first. docs/architecture.md says what a search does. */

@@ -1,14 +1,31 @@
+import { countCharacters } from './message';
+
 // Line breaks, and marks that nobody would count as a character: accents, invisible ones and broken halves.
-const HOLDS_ITS_PLACE = /[\n\r\u0085\u2028\u2029\p{M}\p{Cf}\p{Cs}]/u;
+const HOLDS_ITS_PLACE = /([\n\r\u0085\u2028\u2029\p{M}\p{Cf}\p{Cs}]+)/u;
+// Only these can hold a place, and they are far quicker to find.
+const UNUSUAL = /([^ -~]+)/;
 
-const holdsItsPlace = (character) => (character < ' ' || character > '~') && HOLDS_ITS_PLACE.test(character);
+/** The text in runs that alternate: characters that move, and characters that hold their place. */
+function runsOf(text) {
+    const runs = [''];
+    text.split(UNUSUAL).forEach((part, i) => {
+        const [first, ...others] = i % 2 === 0 ? [part] : part.split(HOLDS_ITS_PLACE);
+        runs[runs.length - 1] += first;
+        runs.push(...others);
+    });
+    return runs;
+}
 
-/** The characters that an every-character transposition moves. */
-export const movingCharacters = (text) => [...text].filter((character) => !holdsItsPlace(character));
+const charactersOf = (text) => (/[\ud800-\udfff]/.test(text) ? [...text] : text.split(''));
 
-/** The text with its moving characters replaced by what `rearrange` makes of them. */
-export function rearrangeCharacters(text, rearrange) {
-    const moved = rearrange(movingCharacters(text));
-    let next = 0;
-    return [...text].map((character) => (holdsItsPlace(character) ? character : moved[next++])).join('');
+/** The characters that an every-character transposition moves, and `refill`, which puts others in their places. */
+export function takeMoving(text) {
+    const runs = runsOf(text);
+    const moving = runs.filter((_, i) => i % 2 === 0);
+    function refill(characters) {
+        let next = 0;
+        const refilled = (run) => characters.slice(next, (next += countCharacters(run))).join('');
+        return runs.map((run, i) => (i % 2 === 0 ? refilled(run) : run)).join('');
+    }
+    return { characters: charactersOf(moving.join('')), refill };
 }

@@ -1,30 +1,30 @@
-import { View } from 'react-native';
+import { useMemo, useState } from 'react';
 
 import { AppText } from '../../components/app_text';
+import { ActionButton } from '../../components/buttons';
 import { Figure } from '../../components/figure';
 import { formatDecimal } from '../../components/format';
 import { Row } from '../../components/row';
 import { coincidence, ENGLISH_IC, RANDOM_IC } from '../../core/analysis/coincidence';
-import { CONTROL_RADIUS, SMALL_GAP, themedStyles } from '../../theme';
+import { BarRows } from './bar_rows';
 
 const formatIndex = (index) => formatDecimal(index, 3);
 
-function Period({ period, mean, columns, isBest }) {
-    const styles = useStyles();
-    const tone = isBest ? 'accent' : 'text';
-    return (
-        <View accessible style={[styles.period, isBest && styles.best]}>
-            <Row style={styles.header}>
-                <AppText kind="label" tone={tone}>{`Period ${period}${isBest ? ' (best)' : ''}`}</AppText>
-                <AppText kind="label" tone={tone}>{`mean ${formatIndex(mean)}`}</AppText>
-            </Row>
-            {period > 1 && <AppText kind="hint">{columns.map(formatIndex).join('  ')}</AppText>}
-        </View>
-    );
+function ColumnValues({ periods, best }) {
+    return periods.map(({ period, columns }) => (
+        <AppText key={period} kind="hint">
+            <AppText kind="label" tone={period === best.period ? 'accent' : 'text'}>
+                {`Period ${period}${period === best.period ? ' (best)' : ''}\n`}
+            </AppText>
+            {columns.map(formatIndex).join('  ')}
+        </AppText>
+    ));
 }
 
 export function CoincidenceSection({ text }) {
-    const { overall, periods, best } = coincidence(text);
+    const { overall, periods, best } = useMemo(() => coincidence(text), [text]);
+    const [showsColumns, setShowsColumns] = useState(false);
+    const bars = periods.map(({ period, mean }) => ({ label: String(period), value: mean }));
     return (
         <>
             <Row>
@@ -34,27 +34,23 @@ export function CoincidenceSection({ text }) {
                     value={best.period}
                 />
             </Row>
+            <AppText kind="label">Mean index of each period’s columns</AppText>
+            <BarRows
+                bars={bars}
+                formatValue={formatIndex}
+                highlighted={String(best.period)}
+                description={`Mean index by period: ${bars.map(({ label, value }) => `${label}, ${formatIndex(value)}`).join('; ')}`}
+            />
             <AppText kind="hint">
                 English is about {ENGLISH_IC} and random letters {RANDOM_IC}. Period 1 points to Caesar,
-                Substitution or a transposition, and a longer one to a Vigenère key of that length. Each
-                period lists the index of its columns.
+                Substitution or a transposition, and a longer one to a Vigenère key of that length. Multiples
+                of the true period score high too, so the best is not always the longest bar.
             </AppText>
-            <View>
-                {periods.map((row) => (
-                    <Period key={row.period} {...row} isBest={row.period === best.period} />
-                ))}
-            </View>
+            <ActionButton
+                label={showsColumns ? 'Hide column values' : 'Show column values'}
+                onPress={() => setShowsColumns(!showsColumns)}
+            />
+            {showsColumns && <ColumnValues periods={periods} best={best} />}
         </>
     );
 }
-
-const useStyles = themedStyles((palette) => ({
-    period: {
-        paddingVertical: 6,
-        paddingHorizontal: SMALL_GAP,
-        marginHorizontal: -SMALL_GAP,
-        borderRadius: CONTROL_RADIUS,
-    },
-    best: { backgroundColor: palette.accentWash, borderWidth: 1, borderColor: palette.accent },
-    header: { justifyContent: 'space-between' },
-}));

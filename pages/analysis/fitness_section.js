@@ -60,7 +60,7 @@ function Explanation({ fitness }) {
 }
 
 export function FitnessSection({ text }) {
-    const { scorer, error } = useScorer();
+    const { scorer, words, error } = useScorer();
     useEffect(requestScorer, []);
     if (error) {
         return (
@@ -71,5 +71,5 @@ export function FitnessSection({ text }) {
         );
     }
     if (!scorer) return <Spinner label="Loading the English reference data" />;
-    return <Explanation fitness={explainFitness(text, scorer)} />;
+    return <Explanation fitness={explainFitness(text, scorer, words)} />;
 }

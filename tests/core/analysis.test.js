@@ -6,7 +6,7 @@ import PASSAGES from '../../benchmarks/passages.json';
 import { coincidence } from '../../core/analysis/coincidence';
 import { letterFrequencies, ngramFrequencies, wordFrequencies } from '../../core/analysis/frequencies';
 import { findRepeats } from '../../core/analysis/repeats';
-import { encrypt, firstLetters, seededRandom } from '../support/samples';
+import { ALPHABET_KEY, encrypt, firstLetters, seededRandom } from '../support/samples';
 
 const textsOf = (characters, maxLength) =>
     fc.string({ unit: fc.constantFrom(...characters), minLength: 2, maxLength, size: 'max' });
@@ -117,8 +117,35 @@ test('the best period is the key length in 95% of 400-letter Vigenère texts', (
     expect(sum(hits) / hits.length).toBeGreaterThanOrEqual(0.95);
 });
 
-test('no period is certain for random letters', () => {
-    expect(coincidence(seededRandom(2).letters(2000)).best.isCertain).toBe(false);
+describe('a period is certain', () => {
+    const random = seededRandom(2);
+    const bestOf = (key, letters) =>
+        PASSAGES.map(
+            (passage) => coincidence(encrypt('vigenere', key(), firstLetters(passage, letters))).best,
+        );
+    const certain = (bests) => bests.filter(({ isCertain }) => isCertain).map(({ period }) => period);
+
+    test.each(['SECRET', 'BANANA'])('and right for the key %s on 400 letters', (keyword) => {
+        expect(certain(bestOf(() => ({ keyword }), 400))).toEqual(PASSAGES.map(() => 6));
+    });
+
+    test('for most 100-letter texts, and then right', () => {
+        const periods = certain(bestOf(() => ({ keyword: random.letters(7) }), 100));
+        expect(periods.length).toBeGreaterThan(0.8 * PASSAGES.length);
+        expect(new Set(periods)).toEqual(new Set([7]));
+    });
+
+    test('to be 1 for one unknown alphabet', () => {
+        const texts = PASSAGES.map((passage) =>
+            encrypt('substitution', ALPHABET_KEY, firstLetters(passage, 200)),
+        );
+        expect(certain(texts.map((text) => coincidence(text).best))).toEqual(PASSAGES.map(() => 1));
+    });
+
+    test('for no random letters, and for no key too long to be listed', () => {
+        const noise = range(90).map((i) => coincidence(random.letters([50, 100, 2000][i % 3])).best);
+        expect(certain([...noise, ...bestOf(() => ({ keyword: random.letters(37) }), 400)])).toEqual([]);
+    });
 });
 
 test('repeats and their factor tally agree with trying every sequence', () => {

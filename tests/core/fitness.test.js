@@ -1,7 +1,8 @@
 import { createScorer, loadScorer } from '../../core';
+import { loadWords } from '../../core/english/model';
 import { explainFitness, TYPICAL } from '../../core/fitness/explain';
 import { createReader, packNumber } from '../../core/fitness/packing';
-import { loadOnce } from '../../core/load_once';
+import { loadOnce, ReferenceDataError } from '../../core/load_once';
 import { ALPHABET_KEY, encrypt, ENGLISH, seededRandom } from '../support/samples';
 
 describe('on a tiny table', () => {
@@ -31,8 +32,8 @@ describe('on a tiny table', () => {
 });
 
 describe('on the bundled table', () => {
-    let scorer;
-    beforeAll(async () => (scorer = await loadScorer()));
+    let scorer, words;
+    beforeAll(async () => ([scorer, words] = [await loadScorer(), await loadWords()]));
 
     test('loads once', async () => expect(await loadScorer()).toBe(scorer));
 
@@ -46,9 +47,27 @@ describe('on the bundled table', () => {
         expect(scorer.score(seededRandom(3).letters(20000)).perQuadgram).toBeCloseTo(TYPICAL.random, 1);
     });
 
+    test.each([
+        ['Good worning. I read the nemspapers for tmenty minutes.', ['worning', 'nemspapers', 'tmenty']],
+        ['It was one of tie best days of my life.', ['tie']],
+        ['IREAD THENE MSPAP ERSEV ERYDA Y', [expect.stringContaining('M')]],
+        ['Six jumbo jets flew by, quick as a fox.', []],
+    ])('in %j it marks %j', (text, expected) => {
+        const runs = explainFitness(text, scorer, words).stretches(0, 100);
+        expect(runs.filter(({ strength }) => strength !== 'good').map((run) => run.text)).toEqual(expected);
+    });
+
+    test('a page that cuts a word marks what the whole text does', () => {
+        const { stretches } = explainFitness(`${ENGLISH} And the nemspapers`, scorer, words);
+        const marked = (runs) => runs.filter(({ strength }) => strength !== 'good').map(({ start }) => start);
+        expect(marked(stretches(212, 1000))).toEqual(
+            marked(stretches(0, 1000)).filter((start) => start >= 212),
+        );
+    });
+
     test('marks the stretch around a wrong letter, and keeps the text whole', () => {
         const text = '“We were all there in the morqing, and they were not.”';
-        const runs = explainFitness(text, scorer).stretches(0, 100);
+        const runs = explainFitness(text, scorer, words).stretches(0, 100);
         expect(runs.map((run) => run.before + run.text + run.after).join('')).toBe(text);
         expect(runs.filter(({ strength }) => strength === 'veryWeak').map((run) => run.text)).toEqual([
             expect.stringContaining('q'),
@@ -69,6 +88,6 @@ test('a failed load is tried again', async () => {
     const load = loadOnce(
         jest.fn().mockRejectedValueOnce(new Error('unreadable')).mockResolvedValue('table'),
     );
-    await expect(load()).rejects.toThrow('unreadable');
+    await expect(load()).rejects.toThrow(ReferenceDataError);
     await expect(load()).resolves.toBe('table');
 });

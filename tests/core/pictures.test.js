@@ -69,8 +69,14 @@ test.each([
         1,
         /^L is number 4 of the input, .* row 1, column 2, .* number 2\.$/,
     ],
-    ['enigma', 'encrypt', ENIGMA, 1, /^The right and middle rotors step to AEW, then E .* as B\.$/],
-    ['enigma', 'encrypt', ENIGMA, 2, /^All three rotors step to BFX, then L .* as X\.$/],
+    [
+        'enigma',
+        'encrypt',
+        ENIGMA,
+        1,
+        /^The right and middle rotors step, so the windows show AEW, and E .* as B\.$/,
+    ],
+    ['enigma', 'encrypt', ENIGMA, 2, /^All three rotors step, so the windows show BFX, and L .* as X\.$/],
 ])('%s in %s mode with %j says what happens at place %d', (cipher, mode, key, place, sentence) => {
     expect(sceneOf(viewOf({ cipher, mode, key }, 'Hello', place)).sentence).toMatch(sentence);
 });

@@ -15,6 +15,14 @@ export const ALPHABET_KEY = { alphabet: 'PHQGIUMEAYLNOFDXJKRCVSTZWB' };
 /** The start of a text, up to and including its `count`th letter. */
 export const firstLetters = (text, count) => text.match(new RegExp(`^([^a-z]*[a-z]){${count}}`, 'i'))[0];
 
+/** Whole words from the start of a text, until they hold `letters` letters. */
+export function wordsUpTo(text, letters) {
+    let count = 0;
+    const words = text.split(' ');
+    const last = words.findIndex((word) => (count += word.replace(/[^a-z]/gi, '').length) >= letters);
+    return words.slice(0, last < 0 ? words.length : last + 1).join(' ');
+}
+
 export const encrypt = (cipher, key, text, settings) =>
     applyCipher({ cipher, mode: 'encrypt', key, text, settings }).output;
 

@@ -59,7 +59,7 @@ export function* createClimber({ letters, marks, symbols, tables, isSpaced }, { 
     function* anneal(startKey) {
         const heat = (isSpaced ? SPACED_HEAT : 1) * (letters.length / 50) ** 0.6;
         setKey(startKey);
-        for (let done = 0; done < WAVE.swaps; done += swapsPerStep) {
+        for (let done = 0; done < WAVE.swaps && swaps.length > 0; done += swapsPerStep) {
             wander(swapsPerStep, heat * (WAVE.hot + ((WAVE.cold - WAVE.hot) * done) / WAVE.swaps));
             yield;
         }

@@ -26,7 +26,7 @@ function agreementFor({ margin, mean }) {
 function planOf(restart, letterCount) {
     const waves = Math.floor((restart / 3) * Math.sqrt(50 / letterCount));
     const anneal = (climbs) => climbs.byAnnealing();
-    return [anneal, (climbs) => climbs.byBeam(300 + 60 * restart), ...new Array(waves).fill(anneal)];
+    return [anneal, (climbs) => climbs.byBeam(300 + 80 * restart), ...new Array(waves).fill(anneal)];
 }
 
 /** Climbs again and again, and hands each better key to `offer`, which answers with the best reading's standing. */

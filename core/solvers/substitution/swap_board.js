@@ -33,7 +33,7 @@ function termsOfSwap(a, b, { weights, places }) {
  */
 export function* createSwapBoard(symbols, table, freeLetters) {
     const key = new Uint8Array(SYMBOLS).fill(BREAK);
-    const cells = new Int32Array(symbols.length - 3);
+    const cells = new Int32Array(Math.max(0, symbols.length - 3));
     const counts = countLetters(symbols);
     const letterWeights = weighLetters(symbols, cells.length);
     const swaps = [];

@@ -1,0 +1,100 @@
+import packed from '../../assets/english/word_model.json';
+import { splitWords } from '../../core';
+import { loadWords } from '../../core/english/model';
+import { createPlaintextJudge, oddityCost } from '../../core/english/plaintext_cost';
+import { findNewLetters } from '../../core/english/repetition';
+import { verdictOn } from '../../core/english/verdict';
+import { lacksWordSpaces } from '../../core/english/word_breaks';
+import { createWordJudge, noBreaks } from '../../core/english/word_judge';
+import { runAtOnce } from '../../core/slices';
+import { toLetters } from '../../core/text/alphabet';
+import { splitMessage } from '../../core/text/message';
+
+let words;
+beforeAll(async () => (words = await loadWords()));
+
+function judged(text) {
+    const { letters, gaps } = splitMessage(text);
+    return runAtOnce(createPlaintextJudge(words, runAtOnce(findNewLetters(letters)))(letters, gaps));
+}
+
+test('the last word of the vocabulary is known', () => {
+    const vocabulary = packed.vocabulary.split(' ');
+    const letters = toLetters(vocabulary.at(-1));
+    expect(words.wordAt[letters.reduce((node, letter) => words.children[26 * node + letter], 0)]).toBe(
+        vocabulary.length,
+    );
+});
+
+test.each([
+    ['word pairs', 'it was the end of the day', 'the the of it day end was'],
+    ['word breaks', 'the rapist is now here with us', 'th erapis tisno wher ewit hus'],
+    ['the spelling of unknown words', 'he met mister brandleton', 'he met mister bnrtdlaeno'],
+])('the judge knows %s', (_, better, worse) => {
+    expect(judged(better).cost).toBeLessThan(judged(worse).cost - 20);
+});
+
+test('a phrase typed again adds no cost, and so no evidence', () => {
+    const phrase = 'this says nothing new to us ';
+    expect(judged(phrase.repeat(14)).cost).toBeCloseTo(judged(phrase).cost, -1);
+});
+
+test('the rise from a changed letter is what a new reading gives', () => {
+    const [right, wrong] = [
+        'WEWEREALLTHEREINTHEMORNINGANDTHEYWERENOT',
+        'WEWEREALLTHEREINTHEMORKINGANDTHEYWERENOT',
+    ].map(toLetters);
+    const judge = createWordJudge(words, noBreaks(right.length));
+    const rise = judge.costOf(wrong) - judge.costOf(right);
+    expect(rise).toBeGreaterThan(20);
+    expect(judge.riseOf(wrong, [22], Infinity)).toBe(rise);
+});
+
+test('stray capitals, spaces and punctuation cost, and ordinary ones do not', () => {
+    const texts = [
+        '“Well,” he said (twice) - it’s 10:30.\n\nGo!',
+        ' Go on',
+        'go On',
+        'Go oN',
+        'Go ,on',
+        'Go  on',
+    ];
+    expect(texts.map((text) => oddityCost(splitMessage(text)) > 0)).toEqual([
+        false,
+        true,
+        true,
+        true,
+        true,
+        true,
+    ]);
+});
+
+test.each([
+    [{}, 'english'],
+    [{ margin: 25 }, 'doubtful'],
+    [{ margin: 5 }, 'notEnglish'],
+    [{ mean: 9.5 }, 'doubtful'],
+    [{ mean: 9.5, letters: 16 }, 'english'],
+    [{ mean: 10.5 }, 'notEnglish'],
+    [{ risk: 0.2 }, 'doubtful'],
+    [{ error: 0.08 }, 'doubtful'],
+])('a good reading but for %j is %s', (flaw, verdict) => {
+    expect(verdictOn({ margin: 200, mean: 6, letters: 100, ...flaw })).toBe(verdict);
+});
+
+test.each([
+    ['ANYSU FFICI ENTLY', 'ANY SUFFICIENTLY'],
+    [
+        'Meetm e,att heold mill. Say"y es"at 10:30tonight!\nDon\'tbelate',
+        'Meet me, at the old mill. Say "yes" at 10:30 tonight! Don\'t be late',
+    ],
+    ['', ''],
+    ['12 34', '12 34'],
+])('word breaks turn %j into %j', async (text, spaced) => expect(await splitWords(text)).toBe(spaced));
+
+test.each([
+    ['ANYSU FFICI ENTLY', true],
+    ['meetmeatnoon\n', true],
+    ['meet me at noon', false],
+    ['hello', false],
+])('%j lacks word spaces: %s', (text, lacks) => expect(lacksWordSpaces(text)).toBe(lacks));
