@@ -1,6 +1,7 @@
 // What letters cost as a run of English words. Slower than quadgrams, and much harder to fool.
 
-import { beginReading, LAST_LENGTH, LAST_WORD, OUTLOOK, STATE_SIZE, WORD_END } from './word_reader';
+import { UNKNOWN } from './word_model';
+import { beginReading, OUTLOOK, STATE_SIZE, WORD_END, wordEndingAt } from './word_reader';
 
 // A changed letter seldom moves the split further on than this.
 const REACH = 8;
@@ -12,7 +13,8 @@ const LETTERS_PER_STEP = 400;
 export const noBreaks = (length) => new Uint8Array(length).fill(WORD_END, length - 1);
 
 /** A judge for texts that have these `marks`, one after each letter. It remembers the last text that it read. */
-export function createWordJudge({ read }, marks) {
+export function createWordJudge(model, marks) {
+    const { read } = model;
     const { length } = marks;
     const states = new Int32Array((length + 3) * STATE_SIZE);
     const spare = (length + 1) * STATE_SIZE;
@@ -66,9 +68,10 @@ export function createWordJudge({ read }, marks) {
     /** The remembered text's cheapest split, as `{ start, end, id }` for each word. */
     function words() {
         const found = [];
-        for (let end = length, start; end > 0; end = start) {
-            start = end - states[end * STATE_SIZE + LAST_LENGTH];
-            found.push({ start, end, id: states[end * STATE_SIZE + LAST_WORD] });
+        for (let end = length, next = UNKNOWN; end > 0;) {
+            const { id, length: size } = wordEndingAt(model, states, end * STATE_SIZE, next);
+            found.push({ start: end - size, end, id });
+            [end, next] = [end - size, id];
         }
         return found.reverse();
     }

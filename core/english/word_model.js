@@ -3,11 +3,11 @@ import { TRIGRAM_SLOTS } from '../fitness/quadgram_index';
 import { costOf, probabilityOf } from './costs';
 import { createPairTable } from './pair_table';
 
-/** The id that stands for any word outside the vocabulary, and for the start of the text. */
+/** The id that stands for any word outside the vocabulary. */
 export const UNKNOWN = 0;
 
-/** Ids fit 16 bits. */
-export const MOST_WORDS = 65535;
+/** The last id, which stands for what comes before a sentence. Ids fit 16 bits. */
+export const START = 65535;
 
 const MOST_TRIE_NODES = 170000;
 const SPACE = 32;
@@ -15,8 +15,8 @@ const WORK_PER_STEP = 1000;
 
 function* unpackPairs(packed) {
     const { slotOf, costs } = createPairTable();
-    const wordCosts = new Uint8Array(MOST_WORDS);
-    const unlistedCosts = new Uint8Array(MOST_WORDS);
+    const wordCosts = new Uint8Array(START + 1);
+    const unlistedCosts = new Uint8Array(START + 1);
     const { digit, number, isDone } = createReader(packed);
     let work = 0;
     for (let id = 0; !isDone(); id++) {
@@ -41,7 +41,7 @@ function* buildTrie(vocabulary, wordCosts) {
     const children = new Int32Array(26 * MOST_TRIE_NODES);
     yield;
     const wordAt = new Uint16Array(MOST_TRIE_NODES);
-    const wordLengths = new Uint8Array(MOST_WORDS);
+    const wordLengths = new Uint8Array(START + 1);
     const shares = new Float32Array(MOST_TRIE_NODES);
     let size = 1;
     for (let id = 1, i = 0; i < vocabulary.length; id++, i++) {

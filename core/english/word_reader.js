@@ -1,45 +1,57 @@
 // Reads letters one at a time as a run of words, known or not, and keeps the cheapest splits that are still open.
 import { BREAK } from '../fitness/quadgram_index';
-import { UNKNOWN } from './word_model';
+import { START, UNKNOWN } from './word_model';
 
 /** What follows a letter: it is not known, the same word goes on, or the word ends. */
 export const UNMARKED = 0;
 export const JOINED = 1;
 export const WORD_END = 2;
 
-// A state is a run of integers in a shared array, since a search makes millions of them.
-/** The best guess at the cost so far, with the open words priced by their beginnings. */
+// A state is a run of integers in a shared array, since a search makes millions of them. It starts with the
+// outlook: the best guess at the cost so far, with the open words priced by their beginnings.
 export const OUTLOOK = 0;
-/** The cheapest split that ends a word here: its cost, its last word and that word's length. */
-export const CLOSED = 1;
-export const LAST_WORD = 2;
-export const LAST_LENGTH = 3;
+// The two cheapest splits that end a word here, each as its cost and that word. The next word may suit either.
+const ENDINGS = 1;
+const SECOND_ENDING = 3;
 // The cheapest split that is inside an unknown word: its cost, its last two symbols and its length so far.
-const SPELLED = 4;
-const SPELLING = 5;
-const SPELLED_LENGTH = 6;
+const SPELLED = 5;
+const SPELLING = 6;
+const SPELLED_LENGTH = 7;
 // Then the splits that are inside a known word, each as its trie node, its cost before the word, and the word before.
-const OPEN_END = 7;
-const OPEN = 8;
-export const STATE_SIZE = OPEN + 3 * 8;
+const OPEN_END = 8;
+const OPEN = 9;
+const MOST_OPEN = 9;
+// There is room for the two that the next letter opens.
+export const STATE_SIZE = OPEN + 3 * (MOST_OPEN + 2);
 
 const UNREACHED = 1e8;
-const WORD_START = (BREAK * 27 + BREAK) * 27;
+const WORD_START = BREAK * 27 + BREAK;
 // A split that is dearer than the best by this much is dropped, allowing for what the next letter may cost.
 const SLACK = 45;
 const NEXT_LETTER = 15;
+const SECOND_SLACK = 12;
 
 /** Sets the state at `at` to the start of a text, or to a place that may be inside a word. */
 export function beginReading(states, at, mayBeInside) {
     states.fill(0, at, at + OPEN);
+    states[at + ENDINGS + 1] = mayBeInside ? UNKNOWN : START;
+    states[at + SECOND_ENDING] = UNREACHED;
     states[at + SPELLED] = mayBeInside ? 0 : UNREACHED;
-    // No word has two breaks before a letter but at its start, so this context also serves when none is known.
-    states[at + SPELLING] = BREAK * 27 + BREAK;
+    states[at + SPELLING] = WORD_START;
     states[at + OPEN_END] = OPEN;
 }
 
+/** The `id` and `length` of the word that ends at this state, in the cheapest split that goes on to the word `next`. */
+export function wordEndingAt({ costAfter, wordLengths }, states, at, next) {
+    const costVia = (ending) => states[at + ending] + costAfter(states[at + ending + 1], next);
+    const isSecond = next !== UNKNOWN && costVia(SECOND_ENDING) < costVia(ENDINGS);
+    const id = states[at + (isSecond ? SECOND_ENDING : ENDINGS) + 1];
+    return { id, length: id === UNKNOWN ? states[at + SPELLED_LENGTH] : wordLengths[id] };
+}
+
 /** Gives `read(states, from, to, letter, mark)`, which writes the state after one more letter and gives its outlook. */
-export function createWordReader({ children, wordAt, wordLengths, prefixCosts, costAfter, spellingCosts }) {
+export function createWordReader({ children, wordAt, prefixCosts, costAfter, spellingCosts }) {
+    // One function, since a call costs Hermes as much as several of these lines.
     return function read(states, from, to, letter, mark) {
         const limit = states[from + OUTLOOK] + SLACK;
         let spelling = states[from + SPELLING];
@@ -48,23 +60,30 @@ export function createWordReader({ children, wordAt, wordLengths, prefixCosts, c
         spelling = (spelling % 27) * 27 + letter;
 
         let openEnd = from + states[from + OPEN_END];
-        const before = states[from + CLOSED];
+        const before = states[from + ENDINGS];
         if (before <= limit) {
-            const previous = states[from + LAST_WORD];
-            const opening = before + costAfter(previous, UNKNOWN) + spellingCosts[WORD_START + letter];
+            const opening =
+                before +
+                costAfter(states[from + ENDINGS + 1], UNKNOWN) +
+                spellingCosts[WORD_START * 27 + letter];
             if (opening < spelled) {
                 spelled = opening;
                 spelling = BREAK * 27 + letter;
                 spelledLength = 1;
             }
-            states[openEnd++] = 0;
-            states[openEnd++] = before;
-            states[openEnd++] = previous;
+            const last = states[from + SECOND_ENDING] <= before + SECOND_SLACK ? SECOND_ENDING : ENDINGS;
+            for (let ending = ENDINGS; ending <= last; ending += 2) {
+                states[openEnd++] = 0;
+                states[openEnd++] = states[from + ending];
+                states[openEnd++] = states[from + ending + 1];
+            }
         }
 
         let outlook = spelled;
-        let closed = mark === JOINED ? UNREACHED : spelled + spellingCosts[spelling * 27 + BREAK];
-        let lastWord = UNKNOWN;
+        let best = mark === JOINED ? UNREACHED : spelled + spellingCosts[spelling * 27 + BREAK];
+        let bestWord = UNKNOWN;
+        let second = UNREACHED;
+        let secondWord = UNKNOWN;
         let kept = to + OPEN;
         for (let open = from + OPEN; open < openEnd; open += 3) {
             const node = children[26 * states[open] + letter];
@@ -74,27 +93,35 @@ export function createWordReader({ children, wordAt, wordLengths, prefixCosts, c
             const guess = base + prefixCosts[node];
             if (guess > limit + NEXT_LETTER) continue;
             if (guess < outlook) outlook = guess;
-            const word = wordAt[node];
-            if (word !== UNKNOWN && mark !== JOINED) {
-                const cost = base + costAfter(previous, word);
-                if (cost < closed) {
-                    closed = cost;
-                    lastWord = word;
-                }
+            if (kept < to + OPEN + 3 * MOST_OPEN) {
+                states[kept++] = node;
+                states[kept++] = base;
+                states[kept++] = previous;
             }
-            // One place stays free, for the word that the next letter opens.
-            if (kept + 6 > to + STATE_SIZE) continue;
-            states[kept++] = node;
-            states[kept++] = base;
-            states[kept++] = previous;
+
+            const word = wordAt[node];
+            if (word === UNKNOWN || mark === JOINED) continue;
+            const cost = base + costAfter(previous, word);
+            if (cost < best) {
+                if (word !== bestWord) {
+                    second = best;
+                    secondWord = bestWord;
+                }
+                best = cost;
+                bestWord = word;
+            } else if (cost < second && word !== bestWord) {
+                second = cost;
+                secondWord = word;
+            }
         }
 
         const hasEnded = mark === WORD_END;
-        if (hasEnded || closed < outlook) outlook = closed;
+        if (hasEnded || best < outlook) outlook = best;
         states[to + OUTLOOK] = outlook;
-        states[to + CLOSED] = closed;
-        states[to + LAST_WORD] = lastWord;
-        states[to + LAST_LENGTH] = lastWord === UNKNOWN ? spelledLength : wordLengths[lastWord];
+        states[to + ENDINGS] = best;
+        states[to + ENDINGS + 1] = bestWord;
+        states[to + SECOND_ENDING] = second;
+        states[to + SECOND_ENDING + 1] = secondWord;
         states[to + SPELLED] = hasEnded ? UNREACHED : spelled;
         states[to + SPELLING] = spelling;
         states[to + SPELLED_LENGTH] = spelledLength;

@@ -1,7 +1,7 @@
 import { countCharacters } from './message';
 
 // Line breaks, and marks that nobody would count as a character: accents, invisible ones and broken halves.
-const HOLDS_ITS_PLACE = /([\n\r\u0085\u2028\u2029\p{M}\p{Cf}\p{Cs}]+)/u;
+const HOLDS_ITS_PLACE = /^[\n\r\u0085\u2028\u2029\p{M}\p{Cf}\p{Cs}]$/u;
 // Only these can hold a place, and they are far quicker to find.
 const UNUSUAL = /([^ -~]+)/;
 
@@ -9,9 +9,10 @@ const UNUSUAL = /([^ -~]+)/;
 function runsOf(text) {
     const runs = [''];
     text.split(UNUSUAL).forEach((part, i) => {
-        const [first, ...others] = i % 2 === 0 ? [part] : part.split(HOLDS_ITS_PLACE);
-        runs[runs.length - 1] += first;
-        runs.push(...others);
+        for (const piece of i % 2 === 0 ? [part] : part) {
+            if (i % 2 === 1 && HOLDS_ITS_PLACE.test(piece)) runs.push(piece, '');
+            else runs[runs.length - 1] += piece;
+        }
     });
     return runs;
 }

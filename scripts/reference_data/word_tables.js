@@ -1,10 +1,13 @@
 import { packDigits, packNumber, toCost } from '../../core/fitness/packing';
 import { BREAK, SYMBOLS, TRIGRAM_SLOTS } from '../../core/fitness/quadgram_index';
-import { MOST_WORDS, UNKNOWN } from '../../core/english/word_model';
+import { START, UNKNOWN } from '../../core/english/word_model';
 import { toLetters } from '../../core/text/alphabet';
 
 const FEWEST_PAIR_USES = 3;
 const PAIR_DISCOUNT = 1.1;
+// A new text has more unlisted words than the corpora that the list came from, and they are shorter: most are names.
+const UNKNOWN_WEIGHT = 2.5;
+const WORD_END_WEIGHT = 2;
 
 const add = (counts, key, amount = 1) => counts.set(key, (counts.get(key) ?? 0) + amount);
 const byFallingCount = (a, b) => b[1] - a[1] || (a[0] < b[0] ? -1 : 1);
@@ -15,7 +18,7 @@ const fewestUses = (word) => [0, 1, 150, 12, 4, 3][word.length] ?? 2;
 function chooseVocabulary(wordCounts) {
     const isWord = ([word, count]) => count >= fewestUses(word) && (word.length > 1 || /[AI]/.test(word));
     const words = [...wordCounts].filter(isWord).sort(byFallingCount);
-    return ['', ...words.map(([word]) => word)].slice(0, MOST_WORDS);
+    return ['', ...words.map(([word]) => word)].slice(0, START);
 }
 
 /** The cost of each symbol after the two before it, in words too rare to be listed. */
@@ -24,7 +27,7 @@ function spellingCosts(rareWords) {
     for (const word of rareWords) {
         let context = BREAK * SYMBOLS + BREAK;
         for (const symbol of [...toLetters(word), BREAK]) {
-            counts[context * SYMBOLS + symbol]++;
+            counts[context * SYMBOLS + symbol] += symbol === BREAK ? WORD_END_WEIGHT : 1;
             context = (context % SYMBOLS) * SYMBOLS + symbol;
         }
     }
@@ -54,17 +57,19 @@ export function wordTables(sentences) {
     const vocabulary = chooseVocabulary(wordCounts);
     const ids = new Map(vocabulary.map((word, id) => [word, id]));
 
-    const followers = vocabulary.map(() => new Map());
+    const followers = Array.from({ length: START + 1 }, () => new Map());
+    // A sentence's first word also follows the last of the one before, as it does in a message.
+    let previous = UNKNOWN;
     for (const sentence of sentences) {
-        let previous = UNKNOWN;
+        add(followers[START], ids.get(sentence[0]) ?? UNKNOWN);
         for (const id of sentence.map((word) => ids.get(word) ?? UNKNOWN)) {
-            add(followers[previous], id);
+            add(followers[previous], id, id === UNKNOWN ? UNKNOWN_WEIGHT : 1);
             previous = id;
         }
     }
 
     const keptOf = (count) => (count >= FEWEST_PAIR_USES ? count - PAIR_DISCOUNT : 0);
-    const takenByWord = new Float64Array(vocabulary.length);
+    const takenByWord = new Float64Array(followers.length);
     for (const counts of followers) counts.forEach((count, id) => (takenByWord[id] += count - keptOf(count)));
     const allTaken = takenByWord.reduce((a, b) => a + b);
     const share = takenByWord.map((taken) => taken / allTaken);

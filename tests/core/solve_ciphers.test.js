@@ -1,7 +1,7 @@
 import { uniq } from 'lodash';
 
 import { loadScorer } from '../../core';
-import { capitalsOf } from '../../core/text/message';
+
 import { ALPHABET_KEY, decrypt, encrypt, ENGLISH, firstLetters, seededRandom } from '../support/samples';
 import { openings, solved, wrongShares } from '../support/solving';
 
