@@ -19,6 +19,8 @@ function differingShare({ letters: a }, { letters: b }) {
 
 const areSame = (a, b) => a === b || a.every((item, i) => item === b[i]);
 
+const areAlike = (a, b) => areSame(a.letters, b.letters) && areSame(a.gaps, b.gaps);
+
 function* decipher(job, ciphertext) {
     if (job.key.moves !== 'all') return runOnLetters(job, ciphertext);
     const plain = runOnCharacters(job, ciphertext.text);
@@ -53,10 +55,7 @@ export function createRanking(ciphertext, model) {
         yield;
         const reading = { cipher, key, error, findDoubts, ...(yield* weigh(message, keyCost)) };
         yield;
-        const twin = readings.findIndex(
-            ({ message: other }) =>
-                areSame(other.letters, message.letters) && areSame(other.gaps, message.gaps),
-        );
+        const twin = readings.findIndex((other) => areAlike(other.message, message));
         if (readings[twin]?.total <= reading.total) return;
         if (twin >= 0) readings.splice(twin, 1);
         readings.push(reading);
@@ -69,9 +68,11 @@ export function createRanking(ciphertext, model) {
         return readings.find((reading) => reading.cipher === cipher) ?? NO_READING;
     }
 
-    /** The chance that the true reading is a clearly different one: the nearest of those ranked, or `other`. */
+    /** The chance that the true reading is a better or a clearly different one: among those ranked, or `other`. */
     function riskOf(reading, other) {
-        const isRival = ({ message }) => differingShare(message, reading.message) > CLEARLY_DIFFERENT;
+        const isRival = ({ message, total }) =>
+            (total < reading.total && !areAlike(message, reading.message)) ||
+            differingShare(message, reading.message) > CLEARLY_DIFFERENT;
         const totals = [readings.find(isRival), [other].find(isRival)].map(
             (rival) => rival?.total ?? Infinity,
         );

@@ -2,7 +2,7 @@ import { loadEnglish } from '../english/model';
 import { verdictOn } from '../english/verdict';
 import { createRandom, createSearchStream } from '../random';
 import { runInSlices } from '../slices';
-import { fitsLimit, TOO_LONG } from '../text/message';
+import { fitsLimit, joinMessage, TOO_LONG } from '../text/message';
 import { readCiphertext } from './ciphertext';
 import { createRanking } from './ranking';
 import { SEARCHES } from './searches';
@@ -13,8 +13,15 @@ const TIME_LIMIT_MS = 10000;
 // Judging the last keys also falls within the limit.
 const CLOSING_MS = 500;
 const MOST_CANDIDATES = 5;
+const OPENING_LETTERS = 40;
 
 const withoutResult = (state, error) => ({ state, error, candidates: [], title: null });
+
+/** How a plaintext begins, in one line. */
+const openingOf = ({ letters, ...parts }) =>
+    joinMessage({ ...parts, letters: letters.subarray(0, OPENING_LETTERS) })
+        .replace(/\s+/g, ' ')
+        .trim();
 
 /** The best readings, each with its own verdict. The text as it stands is a rival of them all. */
 function* conclude(ranking, ciphertext, scorer) {
@@ -26,7 +33,7 @@ function* conclude(ranking, ciphertext, scorer) {
         const risk = ranking.riskOf(reading, asTyped);
         const verdict = verdictOn({ ...reading, error, risk });
         const fitness = scorer.scoreLetters(message.letters);
-        candidates.push({ cipher, key, fitness, verdict, ...doubts });
+        candidates.push({ cipher, key, opening: openingOf(message), fitness, verdict, ...doubts });
         yield;
     }
     const isAlreadyEnglish = asTyped.total <= ranking.readings[0].total && verdictOn(asTyped) === 'english';

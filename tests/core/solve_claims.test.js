@@ -39,6 +39,20 @@ describe('claims', () => {
         expect(await solved('caesar', 'slccd')).toMatchObject({ output: 'pizza', verdict: 'doubtful' });
     });
 
+    test('an alternate with one wrong key letter in thirty is not claimed', async () => {
+        const text = encrypt(
+            'vigenere',
+            { keyword: seededRandom(3).letters(30) },
+            firstLetters(ENGLISH, 150),
+        );
+        const [best, ...others] = (await solved('vigenere', text)).candidates;
+        expect(best).toMatchObject({
+            verdict: 'english',
+            opening: expect.stringMatching(/^There were four of us: /),
+        });
+        expect(others.map(({ verdict }) => verdict)).toEqual(new Array(4).fill('doubtful'));
+    });
+
     test('the first line of a ciphertext is seldom taken for a title', async () => {
         const random = seededRandom(9);
         const texts = openings(60, 60).map((plain) =>

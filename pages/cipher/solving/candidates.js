@@ -1,28 +1,16 @@
-import { memo } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../../../components/app_text';
 import { formatDecimal } from '../../../components/format';
 import { Tappable } from '../../../components/tappable';
-import { applyCipher, CIPHERS } from '../../../core/ciphers';
+import { CIPHERS } from '../../../core/ciphers';
 import { takeCandidate } from '../../../state/solver_run';
 import { CARD_PADDING, CONTROL_RADIUS, SMALL_GAP, themedStyles } from '../../../theme';
 
 const WIDTH = 204;
-const PREVIEW_LENGTH = 40;
-
-// A transposition's opening depends on the whole text, so this is kept from one drawing to the next.
-const Opening = memo(function Opening({ candidate: { cipher, key }, text }) {
-    const { output } = applyCipher({ cipher, mode: 'decrypt', key, text });
-    return (
-        <AppText kind="data" numberOfLines={1}>
-            {output.trimStart().slice(0, PREVIEW_LENGTH).replace(/\s+/g, ' ')}
-        </AppText>
-    );
-});
 
 /** The keys found, best first, each with its fitness per quadgram and how its output begins. A tap takes one. */
-export function Candidates({ candidates, inUse, text }) {
+export function Candidates({ candidates, inUse }) {
     const styles = useStyles();
     const { fontScale } = useWindowDimensions();
     return (
@@ -50,7 +38,9 @@ export function Candidates({ candidates, inUse, text }) {
                                     {formatDecimal(candidate.fitness.perQuadgram, 2)}
                                 </AppText>
                             </View>
-                            <Opening candidate={candidate} text={text} />
+                            <AppText kind="data" numberOfLines={1}>
+                                {candidate.opening}
+                            </AppText>
                         </Tappable>
                     );
                 })}

@@ -37,7 +37,7 @@ const NotJudged = () => (
 
 /** The result of any solver: the verdict on the key in use, that key, and the others found. */
 export function ResultCard({ result }) {
-    const { candidates, inUse, title, solvedText, isAlreadyEnglish } = result;
+    const { candidates, inUse, title, isAlreadyEnglish } = result;
     const [height, setHeight] = useState(0);
     const advice = adviceOn(result);
     const showsKeys = candidates.length > 0 && !isAlreadyEnglish;
@@ -53,7 +53,7 @@ export function ResultCard({ result }) {
                 {advice !== '' && <AppText kind="hint">{advice.trim()}</AppText>}
             </View>
             {title && <ActionButton kind="main" label="Drop the title line" onPress={dropTitleLine} />}
-            {showsKeys && !title && <Candidates candidates={candidates} inUse={inUse} text={solvedText} />}
+            {showsKeys && !title && <Candidates candidates={candidates} inUse={inUse} />}
         </Card>
     );
 }
