@@ -3,21 +3,22 @@ import { PlusJakartaSans_600SemiBold } from '@expo-google-fonts/plus-jakarta-san
 import { NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { useFonts } from 'expo-font';
+import { hideAsync as hideSplash } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
+import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect } from 'react';
 import { Appearance, KeyboardAvoidingView, Platform, StyleSheet, useColorScheme } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { CrashGuard } from './components/crash_guard';
-import { Deferred } from './components/deferred';
 import { Icon } from './components/icon';
 import { NoticeBar } from './components/notice_bar';
-import { UnseenUntilRestored, WindowGround } from './components/start_up';
 import { HomePage } from './pages/home/home_page';
 import { RenameSheet, SaveSheet } from './pages/saved/title_sheet';
 import { SettingsPage } from './pages/settings/settings_page';
 import { followAnalysisText } from './state/analysis_text';
+import { useDatabase } from './state/database';
 import { followDraft } from './state/output';
 import { startPersistence } from './state/persistence';
 import { useSettings } from './state/settings';
@@ -37,16 +38,17 @@ const withNoticeBar = ({ children }) => (
     </>
 );
 
-/** Loads the fonts and what was stored, and says when the first screen can be built. */
+/** Loads the fonts and what was stored, and says when the first screen can be drawn. */
 function useStartUp(openStorage) {
     const [hasFonts, fontError] = useFonts({ PlusJakartaSans_400Regular, PlusJakartaSans_600SemiBold });
+    const isRestored = useDatabase(({ status }) => status !== 'opening');
     useEffect(() => {
         const started = startPersistence(openStorage);
         return () => started.then((stop) => stop());
     }, [openStorage]);
     useEffect(followDraft, []);
     useEffect(followAnalysisText, []);
-    return hasFonts || Boolean(fontError);
+    return isRestored && (hasFonts || Boolean(fontError));
 }
 
 function ThemedApp() {
@@ -55,6 +57,9 @@ function ThemedApp() {
     const isDark = (choice === 'system' ? systemScheme : choice) === 'dark';
     const { paper, navigation } = isDark ? THEMES.dark : THEMES.light;
 
+    useEffect(() => {
+        setBackgroundColorAsync(paper.palette.page).finally(hideSplash);
+    }, [paper]);
     // For what the platform draws itself, such as its menus.
     useEffect(() => {
         if (Platform.OS !== 'web') Appearance.setColorScheme(choice === 'system' ? 'unspecified' : choice);
@@ -70,27 +75,20 @@ function ThemedApp() {
             <SafeAreaProvider>
                 <PaperProvider theme={paper} settings={PAPER_SETTINGS}>
                     <StatusBar style={isDark ? 'light' : 'dark'} />
-                    <Deferred>
-                        <WindowGround />
-                        <CrashGuard>
-                            <NavigationContainer theme={navigation} documentTitle={{ enabled: false }}>
-                                <Stack.Navigator screenOptions={PAGE_OPTIONS}>
-                                    <Stack.Screen name="Home" component={HomePage} />
-                                    <Stack.Screen
-                                        name="Settings"
-                                        component={SettingsPage}
-                                        layout={withNoticeBar}
-                                    />
-                                    <Stack.Screen name="Save" component={SaveSheet} options={SHEET_OPTIONS} />
-                                    <Stack.Screen
-                                        name="Rename"
-                                        component={RenameSheet}
-                                        options={SHEET_OPTIONS}
-                                    />
-                                </Stack.Navigator>
-                            </NavigationContainer>
-                        </CrashGuard>
-                    </Deferred>
+                    <CrashGuard>
+                        <NavigationContainer theme={navigation} documentTitle={{ enabled: false }}>
+                            <Stack.Navigator screenOptions={PAGE_OPTIONS}>
+                                <Stack.Screen name="Home" component={HomePage} />
+                                <Stack.Screen
+                                    name="Settings"
+                                    component={SettingsPage}
+                                    layout={withNoticeBar}
+                                />
+                                <Stack.Screen name="Save" component={SaveSheet} options={SHEET_OPTIONS} />
+                                <Stack.Screen name="Rename" component={RenameSheet} options={SHEET_OPTIONS} />
+                            </Stack.Navigator>
+                        </NavigationContainer>
+                    </CrashGuard>
                 </PaperProvider>
             </SafeAreaProvider>
         </KeyboardAvoidingView>
@@ -98,12 +96,7 @@ function ThemedApp() {
 }
 
 export default function App({ openStorage = openSqliteStorage }) {
-    if (!useStartUp(openStorage)) return null;
-    return (
-        <UnseenUntilRestored>
-            <ThemedApp />
-        </UnseenUntilRestored>
-    );
+    return useStartUp(openStorage) ? <ThemedApp /> : null;
 }
 
 const styles = StyleSheet.create({

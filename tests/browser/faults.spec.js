@@ -58,6 +58,19 @@ test('reference data that fails to load is named, and can be tried again', async
     await expect(app.output).toHaveText('Hello there');
 });
 
+test('nothing is drawn before what was stored is there', async ({ app, page }) => {
+    await app.type('Input', 'stored');
+    await app.saveAs('Marker');
+    await page.addInitScript(() => {
+        new MutationObserver(() => (window.firstText ??= document.querySelector('textarea')?.value)).observe(
+            document,
+            { subtree: true, childList: true },
+        );
+    });
+    await app.open();
+    expect(await page.evaluate(() => window.firstText)).toBe('stored');
+});
+
 test('start-up loads no reference data', async ({ app, page }) => {
     await app.type('Input', 'abc');
     await expect(app.output).toHaveText('def');
