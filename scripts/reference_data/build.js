@@ -11,20 +11,22 @@ const write = (name, data) => writeFileSync(`assets/english/${name}.json`, `${JS
 
 // A set, because the sources repeat many sentences.
 const distinctSentences = new Set();
+const firstWords = [];
 for (const [name, readSentences] of Object.entries(CORPORA)) {
     let letters = 0;
     for (const sentence of readSentences()) {
         const line = wordsOf(sentence).join(' ').replace(/'/g, '');
         if (line === '' || distinctSentences.has(line)) continue;
         distinctSentences.add(line);
+        // A dictionary's glosses begin with “a” far more often than any message does.
+        if (name !== 'wordNet') firstWords.push(line.split(' ', 1)[0]);
         letters += line.replace(/ /g, '').length;
     }
     console.log(`${name}: ${letters.toLocaleString('en')} letters`);
 }
 
-const sentences = [...distinctSentences].map((line) => line.split(' '));
-const words = sentences.flat();
+const words = [...distinctSentences].flatMap((line) => line.split(' '));
 
 write('letter_frequencies', letterFrequencies(words));
 quadgramTables(words).forEach((table, i) => write(`quadgrams/${ALPHABET[i].toLowerCase()}`, table));
-write('word_model', { spacedQuadgrams: spacedQuadgrams(words), ...wordTables(sentences) });
+write('word_model', { spacedQuadgrams: spacedQuadgrams(words), ...wordTables(words, firstWords) });

@@ -51,22 +51,18 @@ function spellingCosts(rareWords) {
  * A word-pair model with absolute discounting. What is taken from each pair, and all of a pair too rare to
  * list, is shared out by how much each word had taken from it. Word 0 stands for any unlisted word.
  */
-export function wordTables(sentences) {
+export function wordTables(words, firstWords) {
     const wordCounts = new Map();
-    for (const sentence of sentences) for (const word of sentence) add(wordCounts, word);
+    for (const word of words) add(wordCounts, word);
     const vocabulary = chooseVocabulary(wordCounts);
     const ids = new Map(vocabulary.map((word, id) => [word, id]));
 
     const followers = Array.from({ length: START + 1 }, () => new Map());
-    // A sentence's first word also follows the last of the one before, as it does in a message.
-    let previous = UNKNOWN;
-    for (const sentence of sentences) {
-        add(followers[START], ids.get(sentence[0]) ?? UNKNOWN);
-        for (const id of sentence.map((word) => ids.get(word) ?? UNKNOWN)) {
-            add(followers[previous], id, id === UNKNOWN ? UNKNOWN_WEIGHT : 1);
-            previous = id;
-        }
-    }
+    const idOf = (word) => ids.get(word) ?? UNKNOWN;
+    const countPair = (previous, id) => add(followers[previous], id, id === UNKNOWN ? UNKNOWN_WEIGHT : 1);
+    // Pairs run across the ends of sentences, as they do in a message.
+    for (let i = 1; i < words.length; i++) countPair(idOf(words[i - 1]), idOf(words[i]));
+    for (const word of firstWords) countPair(START, idOf(word));
 
     const keptOf = (count) => (count >= FEWEST_PAIR_USES ? count - PAIR_DISCOUNT : 0);
     const takenByWord = new Float64Array(followers.length);
