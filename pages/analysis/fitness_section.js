@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 
 import { AppText } from '../../components/app_text';
 import { ActionButton } from '../../components/buttons';
+import { Deferred } from '../../components/deferred';
 import { Figure } from '../../components/figure';
 import { FitnessFigures } from '../../components/fitness_figures';
 import { formatCount, formatDecimal, NO_VALUE } from '../../components/format';
@@ -32,7 +33,8 @@ function QuadgramTable({ title, rows }) {
     );
 }
 
-function Explanation({ fitness }) {
+function Explanation({ text, scorer, words }) {
+    const fitness = explainFitness(text, scorer, words);
     const { count, perQuadgram, letterCount, weakest, unseen, unseenCount } = fitness;
     if (count === 0) return <Figure label="Needs at least 4 letters" value={NO_VALUE} />;
     return (
@@ -71,5 +73,9 @@ export function FitnessSection({ text }) {
         );
     }
     if (!scorer) return <Spinner label="Loading the English reference data" />;
-    return <Explanation fitness={explainFitness(text, scorer, words)} />;
+    return (
+        <Deferred>
+            <Explanation text={text} scorer={scorer} words={words} />
+        </Deferred>
+    );
 }
