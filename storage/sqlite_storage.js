@@ -89,9 +89,9 @@ function oneAtATime(calls) {
 export async function openSqliteStorage() {
     const connection = await openConnection(DATABASE_NAME);
     try {
+        await migrate(connection);
         // Deleted messages should not linger in the file.
         await connection.exec(`PRAGMA secure_delete = ON; ${JOURNAL_ON_DISK}`);
-        await migrate(connection);
     } catch (error) {
         // Or the next try would get this connection again.
         await connection.close();
