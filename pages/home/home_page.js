@@ -5,6 +5,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { IconButton } from '../../components/buttons';
 import { CrashGuard } from '../../components/crash_guard';
+import { Deferred } from '../../components/deferred';
 import { NoticeBar } from '../../components/notice_bar';
 import { StorageBanner } from '../../components/storage_banner';
 import { noteHeight, useIsCramped } from '../../state/room';
@@ -72,7 +73,14 @@ export function HomePage({ navigation }) {
                         style={[StyleSheet.absoluteFill, id !== current && styles.hidden]}
                     >
                         <CrashGuard>
-                            <Page />
+                            {/* The first screen is wanted at once. Another is built while its tab lights up. */}
+                            {id === 'cipher' ? (
+                                <Page />
+                            ) : (
+                                <Deferred>
+                                    <Page />
+                                </Deferred>
+                            )}
                         </CrashGuard>
                     </View>
                 ))}
