@@ -55,9 +55,10 @@ function tallyFactors(distanceCounts) {
 
 /**
  * Sequences of three or more letters that occur twice or more, leaving out those that always go on in the same way
- * to the left or right. `rows` are the longest, with positions from 1; `total` and `factorTally` cover them all.
+ * to the left or right. `longest(count)` gives rows with positions from 1; `total` and `factorTally()` cover them all.
+ * Those two calls are apart from this one, so that a screen can draw a frame between them.
  */
-export function findRepeats(text, rowCount) {
+export function findRepeats(text) {
     const capitals = capitalsOf(text);
     const automaton = buildAutomaton(toLetters(capitals));
     const tree = describeTree(automaton);
@@ -73,12 +74,8 @@ export function findRepeats(text, rowCount) {
     }
 
     const sequenceOf = (state) => capitals.slice(firstEnd[state] + 1 - length[state], firstEnd[state] + 1);
-    const longest = topItems(
-        repeats,
-        (a, b) => length[b] - length[a] || alphabetically(sequenceOf(a), sequenceOf(b)),
-        rowCount,
-    );
-    const rows = longest.map((repeat) => {
+    const longestFirst = (a, b) => length[b] - length[a] || alphabetically(sequenceOf(a), sequenceOf(b));
+    function rowOf(repeat) {
         const positions = tree
             .subtreeOf(repeat)
             .filter((state) => stateAt[firstEnd[state]] === state)
@@ -86,11 +83,11 @@ export function findRepeats(text, rowCount) {
             .sort((a, b) => a - b);
         const distances = positions.slice(1).map((position, i) => position - positions[i]);
         return { sequence: sequenceOf(repeat), positions, distances };
-    });
+    }
 
     return {
         total: repeats.length,
-        rows,
-        factorTally: tallyFactors(countDistances(automaton, tree, isRepeat)),
+        longest: (count) => topItems(repeats, longestFirst, count).map(rowOf),
+        factorTally: () => tallyFactors(countDistances(automaton, tree, isRepeat)),
     };
 }

@@ -60,26 +60,26 @@ function Repeat({ sequence, positions, distances }) {
     );
 }
 
-function Repeats({ text }) {
+function FactorChart({ repeats }) {
+    const tally = repeats.factorTally();
+    return (
+        <BarRows
+            bars={tally.map(({ factor, count }) => ({ label: String(factor), value: count }))}
+            formatValue={formatCount}
+            description={`Distances divided by each factor: ${tally.map(({ factor, count }) => `${factor} divides ${count}`).join(', ')}`}
+        />
+    );
+}
+
+function RepeatList({ repeats }) {
     const [listed, setListed] = useState(FIRST_REPEATS);
-    const { total, rows, factorTally } = findRepeats(text, listed);
-    if (total === 0) return <AppText>No sequence of three or more letters occurs twice.</AppText>;
     return (
         <>
-            <BarRows
-                bars={factorTally.map(({ factor, count }) => ({ label: String(factor), value: count }))}
-                formatValue={formatCount}
-                description={`Distances divided by each factor: ${factorTally.map(({ factor, count }) => `${factor} divides ${count}`).join(', ')}`}
-            />
-            <AppText kind="hint">
-                How many distances each factor from 2 to 20 divides. A Vigenère key’s length stands out, along
-                with its own factors.
-            </AppText>
-            {rows.map((row) => (
+            {repeats.longest(listed).map((row) => (
                 <Repeat key={row.sequence} {...row} />
             ))}
             <MoreButton
-                count={total - listed}
+                count={repeats.total - listed}
                 what="sequences"
                 onPress={() => setListed(listed + MORE_REPEATS)}
             />
@@ -87,8 +87,21 @@ function Repeats({ text }) {
     );
 }
 
-// A new text starts from the short lists again.
-export const RepeatsSection = ({ text }) => <Repeats key={text} text={text} />;
+export function RepeatsSection({ text }) {
+    const repeats = findRepeats(text);
+    if (repeats.total === 0) return <AppText>No sequence of three or more letters occurs twice.</AppText>;
+    return (
+        <>
+            <FactorChart repeats={repeats} />
+            <AppText kind="hint">
+                How many distances each factor from 2 to 20 divides. A Vigenère key’s length stands out, along
+                with its own factors.
+            </AppText>
+            {/* A new text starts from the short lists again. */}
+            <RepeatList key={text} repeats={repeats} />
+        </>
+    );
+}
 
 const useStyles = themedStyles((palette) => ({
     repeat: { borderTopWidth: 1, borderTopColor: palette.rule, paddingTop: SMALL_GAP },

@@ -157,12 +157,21 @@ test('repeats and their factor tally agree with trying every sequence', () => {
                 factor,
                 count: distances.filter((d) => d % factor === 0).length,
             }));
-            expect(findRepeats(text)).toEqual({ total: all.length, rows: all.slice(0, 30), factorTally });
+            const found = findRepeats(text);
+            expect([found.total, found.longest(30), found.factorTally()]).toEqual([
+                all.length,
+                all.slice(0, 30),
+                factorTally,
+            ]);
         }),
     );
 });
 
 test('a repeat is left out only when a longer one accounts for it', () => {
-    expect(findRepeats('THECATXTHECATYTHE').rows.map(({ sequence }) => sequence)).toEqual(['THECAT', 'THE']);
+    expect(
+        findRepeats('THECATXTHECATYTHE')
+            .longest(30)
+            .map(({ sequence }) => sequence),
+    ).toEqual(['THECAT', 'THE']);
     expect(findRepeats('A'.repeat(20000)).total).toBe(19997);
 });
