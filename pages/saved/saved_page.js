@@ -55,7 +55,7 @@ export function SavedPage() {
                 // A new list starts at its top, where the item just saved is.
                 key={lastSavedId}
                 data={items}
-                windowSize={5}
+                windowSize={7}
                 initialNumToRender={6}
                 maxToRenderPerBatch={1}
                 updateCellsBatchingPeriod={16}
