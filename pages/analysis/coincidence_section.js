@@ -44,7 +44,8 @@ export function CoincidenceSection({ text }) {
             <AppText kind="hint">
                 English is about {ENGLISH_IC} and random letters {RANDOM_IC}. Period 1 points to Caesar,
                 Substitution or a transposition, and a longer one to a Vigenère key of that length. Multiples
-                of the true period score high too, so the best is not always the longest bar.
+                of the true period score high too, and short columns vary by chance, so the best is not always
+                the longest bar.
             </AppText>
             <ActionButton
                 label={showsColumns ? 'Hide column values' : 'Show column values'}

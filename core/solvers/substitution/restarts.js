@@ -1,5 +1,4 @@
-// When to climb, and when to stop. All figures were set by trial on texts that are neither in the reference data
-// nor in the benchmark.
+// When to climb, and when to stop. The figures were set by trial on the tuning texts in docs/fitness.md.
 import { END_OF_TURN } from '../turns';
 import { createClimbs } from './climbs';
 

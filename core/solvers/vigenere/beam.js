@@ -1,7 +1,7 @@
 // Written in rows of the key's length, a text has one shift for each column. The beam goes along the key, and keeps
 // the beginnings under which all the rows read best together.
 import { beginReading, OUTLOOK, STATE_SIZE, WORD_END } from '../../english/word_reader';
-import { BREAK } from '../../fitness/quadgram_index';
+import { BREAK, TRIGRAM_SLOTS } from '../../fitness/quadgram_index';
 import { lowest } from '../lowest';
 
 // Beginnings that agree on this many last shifts have the same future, so only the best goes on.
@@ -60,8 +60,8 @@ function* searchShifts({ letters, marks, tables }, { read }, { length, steps, wi
             const rise = read(states, from, (slot + row) * STATE_SIZE, plain, mark) - states[from + OUTLOOK];
             const quadgram = contexts[parent.slot + row] * 27 + plain;
             cost += isCold ? table[quadgram] : rise;
-            const context = quadgram % 19683;
-            contexts[slot + row] = mark === WORD_END ? (context % 729) * 27 + BREAK : context;
+            const context = quadgram % TRIGRAM_SLOTS;
+            contexts[slot + row] = mark === WORD_END ? (context * 27 + BREAK) % TRIGRAM_SLOTS : context;
         }
         return { slot, cost, tail: (parent.tail * 26 + shift) % TAIL, shift, parent };
     }

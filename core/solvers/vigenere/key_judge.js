@@ -9,8 +9,10 @@ import { toCapitals } from '../../text/alphabet';
 const WORTH_TRYING = 28;
 // A rival shift that costs this much more is out of the question.
 const FAR_BEHIND = 30;
-// A key that trails the best by more than this for each letter is past mending.
-const WORTH_POLISHING = 1.5;
+// A rise is an estimate that leaves out the key's own cost, so one below this is worked out in full.
+const WORTH_WEIGHING = 8;
+// A key whose letters cost more than this each, or that trails the best by more than this each, is past mending.
+const PAST_MENDING = { mean: 11, lag: 1.5 };
 const RIVALS = 4;
 
 /** Short keys are the commoner ones. */
@@ -43,6 +45,15 @@ export function createKeyJudge({ letters, marks, surcharge }, model) {
         };
     }
 
+    function* weighAll(keys) {
+        const weighed = [];
+        for (const shifts of keys) {
+            weighed.push(weigh(shifts));
+            yield;
+        }
+        return weighed.sort((a, b) => a.total - b.total);
+    }
+
     /** The best other shift for a column of the key last weighed, and about how much more it costs. */
     function* rivalIn({ shifts, plain }, column) {
         const places = [];
@@ -68,7 +79,7 @@ export function createKeyJudge({ letters, marks, surcharge }, model) {
         const rivals = [];
         for (let column = 0, left = start.length; left > 0; left--, column = (column + 1) % start.length) {
             const rival = (rivals[column] = yield* rivalIn(best, column));
-            if (rival.rise >= 8) continue;
+            if (rival.rise >= WORTH_WEIGHING) continue;
             const changed = weigh(rival.shifts);
             rival.rise = changed.total - best.total;
             if (rival.rise < 0) [best, left] = [changed, start.length + 1];
@@ -76,20 +87,15 @@ export function createKeyJudge({ letters, marks, surcharge }, model) {
         }
         const error = rivals.reduce((sum, { rise }) => sum + chanceOfRival(rise), 0) / start.length;
         const closest = rivals.filter(({ shifts }) => shifts).sort((a, b) => a.rise - b.rise);
-        const results = [{ ...best, error }];
-        for (const { shifts } of closest.slice(0, RIVALS)) yield results.push(weigh(shifts)) && undefined;
-        return results;
+        const runnersUp = yield* weighAll(closest.slice(0, RIVALS).map(({ shifts }) => shifts));
+        return [{ ...best, error }, ...runnersUp];
     }
 
     /** The best few of some keys of one length, the first polished if it may beat `totalToBeat`. */
     function* bestOf(keys, totalToBeat) {
-        const weighed = [];
-        for (const shifts of keys) {
-            weighed.push(weigh(shifts));
-            yield;
-        }
-        const [first, ...others] = weighed.sort((a, b) => a.total - b.total).slice(0, RIVALS + 1);
-        const isHopeful = first.total < totalToBeat + WORTH_POLISHING * letters.length && first.mean < 11;
+        const [first, ...others] = (yield* weighAll(keys)).slice(0, RIVALS + 1);
+        const isHopeful =
+            first.total < totalToBeat + PAST_MENDING.lag * letters.length && first.mean < PAST_MENDING.mean;
         return [...(isHopeful ? yield* polish(first.shifts) : [first]), ...others];
     }
 
