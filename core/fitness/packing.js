@@ -1,13 +1,15 @@
 // The word model ships as printable strings, because Hermes loads a string far faster than an array or object.
 // One character holds one digit.
+import { costOf } from '../english/costs';
+
 const FIRST_CODE = 35;
 const LARGEST_DIGIT = 91;
 
 // A number of any size is a run of digits in this base, lowest first. Adding the base marks "more follows".
 const BASE = (LARGEST_DIGIT + 1) / 2;
 
-/** A cost is −10 log10 of a probability, so costs add up and the lowest is best. It fits one digit. */
-export const toCost = (probability) => Math.min(LARGEST_DIGIT, Math.round(-10 * Math.log10(probability)));
+/** A probability's cost, as one digit. */
+export const toCost = (probability) => Math.min(LARGEST_DIGIT, Math.round(costOf(probability)));
 
 export const packDigits = (digits) =>
     Array.from(digits, (digit) => String.fromCharCode(FIRST_CODE + digit)).join('');

@@ -1,4 +1,4 @@
-import { costOf, LETTERS_BY_FREQUENCY } from '../../english/costs';
+import { costOf } from '../../english/costs';
 import { spacingsOf } from '../../english/plaintext_cost';
 import { chanceOfRival } from '../../english/verdict';
 import { WORD_END } from '../../english/word_reader';
@@ -6,6 +6,7 @@ import { BREAK } from '../../fitness/quadgram_index';
 import { ALPHABET, countLetters, invert, toCapitals, toLetters } from '../../text/alphabet';
 import { createClimbs } from './climbs';
 import { excerptOf } from './excerpt';
+import { fillByFrequency } from './frequency_order';
 import { climbInRestarts } from './restarts';
 
 const FEWEST_LETTERS = 50;
@@ -17,6 +18,8 @@ const DOUBT_LAG = 25;
 
 const ALL_LETTERS = [...toLetters(ALPHABET)];
 
+const freeLettersOf = (locked) => ALL_LETTERS.filter((letter) => !locked[ALPHABET[letter]]);
+
 /** Besides those locked, the commonest cipher letter stands for E, the next for T, and so on. */
 export function frequencyOrderedKey(counts, locked = {}) {
     const key = new Uint8Array(26);
@@ -24,14 +27,8 @@ export function frequencyOrderedKey(counts, locked = {}) {
         toLetters(part(locked).join('')),
     );
     lockedLetters.forEach((letter, i) => (key[letter] = lockedMeanings[i]));
-    const meanings = LETTERS_BY_FREQUENCY.filter((letter) => !lockedMeanings.includes(letter));
-    ALL_LETTERS.filter((letter) => !lockedLetters.includes(letter))
-        .sort((a, b) => counts[b] - counts[a] || a - b)
-        .forEach((letter, rank) => (key[letter] = meanings[rank]));
-    return key;
+    return fillByFrequency(key, freeLettersOf(locked), counts, (plain) => lockedMeanings.includes(plain));
 }
-
-const freeLettersOf = (locked) => ALL_LETTERS.filter((letter) => !locked[ALPHABET[letter]]);
 
 /** Gives the letters that the text never uses their meanings in order, so that a text has one answer. */
 function settle(key, unused) {
@@ -95,8 +92,8 @@ function* search(ciphertext, { model, draw, locked, propose }) {
 
 function refusal({ letters }, locked) {
     const counts = countLetters(letters);
-    const isAnyLeft =
-        freeLettersOf(locked).some((letter) => counts[letter] > 0) && freeLettersOf(locked).length > 1;
+    const freeLetters = freeLettersOf(locked);
+    const isAnyLeft = freeLetters.length > 1 && freeLetters.some((letter) => counts[letter] > 0);
     return isAnyLeft ? null : 'Every letter is locked, so nothing is left to find';
 }
 

@@ -1,6 +1,7 @@
 import { LETTER_COSTS, LETTERS_BY_FREQUENCY } from '../../english/costs';
 import { BREAK, SYMBOLS } from '../../fitness/quadgram_index';
 import { countLetters } from '../../text/alphabet';
+import { fillByFrequency } from './frequency_order';
 
 const TAKEN = 1e6;
 
@@ -93,14 +94,9 @@ export function createPartialKeys({ letters, symbols, tables }, startKey, freeLe
 
     /** A path's key, with the letters that it never met paired off by frequency. */
     function complete(path) {
-        const counts = countLetters(letters);
         const key = keys.slice(path.slot * 27, path.slot * 27 + 26);
-        const meanings = LETTERS_BY_FREQUENCY.filter((plain) => !((path.taken >> plain) & 1));
-        freeLetters
-            .filter((letter) => !isKnown[letter])
-            .sort((a, b) => counts[b] - counts[a] || a - b)
-            .forEach((letter, rank) => (key[letter] = meanings[rank]));
-        return key;
+        const unmet = freeLetters.filter((letter) => !isKnown[letter]);
+        return fillByFrequency(key, unmet, countLetters(letters), (plain) => (path.taken >> plain) & 1);
     }
 
     /** A path's cost less the prices, which mean nothing once no letter is left to come. */
