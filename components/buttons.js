@@ -10,15 +10,7 @@ import { Tappable } from './tappable';
 const LARGEST_LABEL_SCALE = 1.5;
 
 /** `kind` is 'main', 'outlined', 'quiet' or 'danger'. `spoken` replaces the label for screen readers. */
-export function ActionButton({
-    label,
-    spoken = label,
-    kind = 'outlined',
-    onPress,
-    repeats,
-    style,
-    ...props
-}) {
+export function ActionButton({ label, spoken = label, kind = 'outlined', onPress, style, ...props }) {
     const { dangerFill, onDangerFill } = usePalette();
     const look = {
         main: { mode: 'contained' },
@@ -29,7 +21,7 @@ export function ActionButton({
     return (
         <Button
             accessibilityLabel={spoken}
-            onPress={guardTap(onPress, { repeats })}
+            onPress={guardTap(onPress)}
             style={[styles.button, style]}
             contentStyle={styles.content}
             labelStyle={!props.compact && !props.icon && styles.label}

@@ -63,7 +63,6 @@ export function TextField({
     before,
     after,
     style,
-    boxStyle,
     textStyle,
     ...inputProps
 }) {
@@ -107,7 +106,7 @@ export function TextField({
                     disableFullscreenUI
                     // A browser that must guess the direction rescans a long text at every key.
                     dir={keypad === 'title' ? 'auto' : 'ltr'}
-                    style={[styles.box, boxStyle]}
+                    style={styles.box}
                     outlineStyle={styles.outline}
                     contentStyle={[
                         styles.text,

@@ -13,7 +13,7 @@ const BASE = HEIGHT - 18;
  */
 export function BarChart({ bars, formatValue, description }) {
     const { accent, text, muted, rule } = usePalette();
-    const highest = Math.max(...bars.flatMap(({ value, reference = 0 }) => [value, reference]));
+    const highest = Math.max(...bars.flatMap(({ value, reference }) => [value, reference]));
     const heightOf = (value) => (value === 0 ? 0 : Math.max(1, ((BASE - TOP) * value) / highest));
     // In percent of the width, so the chart needs no measuring.
     const across = (slots) => `${(100 * slots) / bars.length}%`;
@@ -35,19 +35,13 @@ export function BarChart({ bars, formatValue, description }) {
                     <Line key={y} x1={0} x2="100%" y1={y} y2={y} stroke={rule} />
                 ))}
                 {bars.flatMap(({ label, value, reference }, slot) => [
+                    <Rect key={`bar ${label}`} {...barAt(slot + 0.1, 0.45, value)} fill={accent} />,
                     <Rect
-                        key={`bar ${label}`}
-                        {...barAt(slot + 0.1, reference === undefined ? 0.8 : 0.45, value)}
-                        fill={accent}
+                        key={`reference ${label}`}
+                        {...barAt(slot + 0.6, 0.25, reference)}
+                        fill="none"
+                        stroke={muted}
                     />,
-                    reference !== undefined && (
-                        <Rect
-                            key={`reference ${label}`}
-                            {...barAt(slot + 0.6, 0.25, reference)}
-                            fill="none"
-                            stroke={muted}
-                        />
-                    ),
                     <SvgText
                         key={`label ${label}`}
                         x={across(slot + 0.5)}

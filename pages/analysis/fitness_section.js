@@ -4,7 +4,6 @@ import { AppText } from '../../components/app_text';
 import { ActionButton } from '../../components/buttons';
 import { Deferred } from '../../components/deferred';
 import { Figure } from '../../components/figure';
-import { FitnessFigures } from '../../components/fitness_figures';
 import { formatCount, formatDecimal, NO_VALUE } from '../../components/format';
 import { Message } from '../../components/message';
 import { Spinner } from '../../components/spinner';
@@ -12,6 +11,7 @@ import { explainFitness, RELIABLE_LETTERS } from '../../core/fitness/explain';
 import { FLOOR } from '../../core/fitness/scorer';
 import { requestScorer, useScorer } from '../../state/scorer';
 import { DataTable } from './data_table';
+import { FitnessFigures } from './fitness_figures';
 import { FitnessScale } from './fitness_scale';
 import { ShadedText } from './shaded_text';
 

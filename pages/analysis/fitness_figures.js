@@ -1,6 +1,6 @@
-import { Figure } from './figure';
-import { formatCount, formatDecimal } from './format';
-import { Row } from './row';
+import { Figure } from '../../components/figure';
+import { formatCount, formatDecimal } from '../../components/format';
+import { Row } from '../../components/row';
 
 /** A score as the scorer gives it. */
 export function FitnessFigures({ label, perQuadgram, total, count }) {
