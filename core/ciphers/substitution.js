@@ -31,6 +31,7 @@ export const substitution = {
     id: 'substitution',
     name: 'Substitution',
     defaultKey: { alphabet: 'QWERTYUIOPASDFGHJKLZXCVBNM' },
+    takesLocks: true,
 
     readKey(typedKey) {
         const alphabet = readCapitals(typedKey.alphabet);
