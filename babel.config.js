@@ -1,6 +1,5 @@
 module.exports = {
     presets: ['babel-preset-expo'],
-    plugins: ['preval'],
     env: {
         // Bundles only the parts of Paper that are used.
         production: { plugins: ['react-native-paper/babel'] },

@@ -1,14 +1,14 @@
+import MaterialDesignIcons from '@react-native-vector-icons/material-design-icons';
 import { StyleSheet } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
 
-import OUTLINES from './icon_outlines';
-
-/** Icons only decorate: the control around one carries the label. */
+/**
+ * Icons only decorate: the control around one carries the label. The first one to be drawn loads the font, and each
+ * has its room before that, so no screen waits or moves.
+ */
 export function Icon({ name, color, size = 22 }) {
+    const room = { width: size, height: size, lineHeight: size };
     return (
-        <Svg aria-hidden width={size} height={size} viewBox="0 0 24 24" style={styles.icon}>
-            <Path d={OUTLINES[name]} fill={color} />
-        </Svg>
+        <MaterialDesignIcons aria-hidden name={name} color={color} size={size} style={[styles.icon, room]} />
     );
 }
 
