@@ -1,6 +1,7 @@
 import mapValues from 'lodash/mapValues';
 
-import { CIPHERS, randomKey } from '../core/ciphers';
+import { CIPHERS } from '../core/ciphers';
+import { randomKey } from '../core/ciphers/random_key';
 import { withOffsetInRange } from '../core/ciphers/rail_fence';
 import { locksKeptBy } from '../core/letter_locks';
 import { isAnotherText } from '../core/text/change';
@@ -62,8 +63,8 @@ export function typeKeyField(field, after) {
 }
 
 export function drawRandomKey() {
-    const { cipher, inputText } = useDraft.getState();
-    changeKey(randomKey(cipher, secureRandom, inputText));
+    const { cipher, inputText, keys } = useDraft.getState();
+    changeKey(randomKey(cipher, secureRandom, { text: inputText, keyInUse: keys[cipher] }));
 }
 
 export function sendKeyToCipher({ cipher, changes, part }) {

@@ -1,4 +1,3 @@
-import { ALPHABET, toLetters } from '../text/alphabet';
 import { takeMoving } from '../text/characters';
 import { fold } from '../text/fold';
 import { fitsLimit, joinMessage, splitMessage, TOO_LONG } from '../text/message';
@@ -60,19 +59,4 @@ export function applyCipher({ cipher, mode, key: typedKey, text, settings }) {
     if (error) return { output: '', error };
     if (!fitsLimit(text)) return { output: '', error: TOO_LONG };
     return { output: outputOf({ cipher, mode, key }, text, settings), error: null };
-}
-
-// A few texts, such as AB on a scytale, are changed by no key at all.
-const MOST_DRAWS = 32;
-
-/** A random key that changes the text, where any key can. */
-export function randomKey(cipher, random, text = '') {
-    const { letters } = splitMessage(text);
-    const sample = letters.length > 0 ? letters.subarray(0, 1000) : toLetters(ALPHABET);
-    const changesText = (key) => CIPHERS[cipher].run(sample, key, 'encrypt').some((c, i) => c !== sample[i]);
-    let key;
-    let draws = 0;
-    do key = CIPHERS[cipher].randomKey(random, letters.length);
-    while (!changesText(key) && ++draws < MOST_DRAWS);
-    return key;
 }

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { applyCipher, CIPHERS, randomKey, readKey } from '../../core/ciphers';
+import { applyCipher, CIPHERS } from '../../core/ciphers';
 import { withOffsetInRange } from '../../core/ciphers/rail_fence';
 import { alphabetFromKeyword, reassign } from '../../core/ciphers/substitution';
 import { fold, hasOtherScript } from '../../core/text/fold';
@@ -34,16 +34,6 @@ describe.each(Object.keys(CIPHERS))('%s', (cipher) => {
             fc.property(seeds, texts, (seed, text) => {
                 const key = CIPHERS[cipher].randomKey(seededRandom(seed), 100);
                 expect(decrypt(cipher, key, encrypt(cipher, key, text))).toBe(fold(text));
-            }),
-        );
-    });
-
-    test('draws valid keys that change the text', () => {
-        fc.assert(
-            fc.property(seeds, (seed) => {
-                const key = randomKey(cipher, seededRandom(seed), 'Cats');
-                expect(readKey(cipher, key)).toEqual({ key });
-                expect(encrypt(cipher, key, 'Cats')).not.toBe('Cats');
             }),
         );
     });

@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 
-import { CIPHERS, randomKey, readKey } from '../../core/ciphers';
+import { CIPHERS, readKey } from '../../core/ciphers';
+import { randomKey } from '../../core/ciphers/random_key';
 import { placeRotor } from '../../core/ciphers/enigma';
 import { traceLetter } from '../../core/ciphers/enigma_machine';
 import { ALPHABET, toCapitals, toLetters } from '../../core/text/alphabet';
