@@ -1,5 +1,6 @@
 import { takeMoving } from '../text/characters';
-import { fold } from '../text/fold';
+import { partsOf } from '../text/clear_parts';
+import { foldUnlessClear } from '../text/fold';
 import { fitsLimit, joinMessage, splitMessage, TOO_LONG } from '../text/message';
 import { caesar } from './caesar';
 import { enigma } from './enigma';
@@ -36,14 +37,15 @@ export function runOnLetters({ cipher, mode, key }, { letters, cases, gaps }) {
 }
 
 /** Runs a clean key that moves every character. Folding can change a text's length, so it is done on the plain side. */
-export function runOnCharacters({ cipher, mode, key }, text) {
-    const { characters, refill } = takeMoving(mode === 'encrypt' ? fold(text) : text);
+export function runOnCharacters({ cipher, mode, key, clear }, text) {
+    const { characters, refill } = takeMoving(mode === 'encrypt' ? foldUnlessClear(text, clear) : text);
     const moved = refill(CIPHERS[cipher].run(characters, key, mode));
-    return mode === 'encrypt' ? moved : fold(moved);
+    return mode === 'encrypt' ? moved : foldUnlessClear(moved, clear);
 }
 
 function outputOf(job, text, settings) {
-    if (job.key.moves !== 'all') return joinMessage(runOnLetters(job, splitMessage(text)), settings);
+    if (job.key.moves !== 'all')
+        return joinMessage(runOnLetters(job, splitMessage(text, job.clear)), settings);
     // Remove and blocks would destroy such a ciphertext.
     const output = runOnCharacters(job, text);
     return settings?.outputCase === 'upper'
@@ -51,12 +53,13 @@ function outputOf(job, text, settings) {
         : output;
 }
 
-/** Encrypts or decrypts. Bad input gives a blank output and the reason. */
-export function applyCipher({ cipher, mode, key: typedKey, text, settings }) {
+/** Encrypts or decrypts all but the `clear` parts. Bad input gives a blank output and the reason. */
+export function applyCipher({ cipher, mode, key: typedKey, text, clear, settings }) {
     if (!isCipher(cipher)) return { output: '', error: `Unknown cipher: ${cipher}` };
     if (!MODES.includes(mode)) return { output: '', error: `Unknown mode: ${mode}` };
     const { key, error } = readKey(cipher, typedKey);
     if (error) return { output: '', error };
     if (!fitsLimit(text)) return { output: '', error: TOO_LONG };
-    return { output: outputOf({ cipher, mode, key }, text, settings), error: null };
+    const { before, hidden, after } = partsOf(text, clear);
+    return { output: before + outputOf({ cipher, mode, key, clear }, hidden, settings) + after, error: null };
 }

@@ -80,6 +80,13 @@ export function fold(text) {
         .replace(ACCENTED_LETTER, '$1');
 }
 
+/** The different letters of a text that `fold` would respell. */
+export const accentedLettersOf = (text) =>
+    [...new Set(text.normalize('NFC').match(NON_ASCII))].filter((each) => spell(each) !== each);
+
+/** Folds a text, unless its clear parts include the accented letters. Those are then made one character each. */
+export const foldUnlessClear = (text, clear) => (clear?.skipsAccents ? text.normalize('NFC') : fold(text));
+
 // Pairs of these are flags, so they cannot be spelled out. Singly they look like squared letters.
 const FLAG_LETTERS = /(?:\ud83c[\udde6-\uddff])+/g;
 const hasLoneFlagLetter = (text) => (text.match(FLAG_LETTERS) ?? []).some((run) => run.length % 4 !== 0);

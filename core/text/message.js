@@ -1,5 +1,5 @@
 import { ALPHABET } from './alphabet';
-import { dropInvisible, fold } from './fold';
+import { dropInvisible, fold, foldUnlessClear } from './fold';
 
 export const MAX_CHARACTERS = 20000;
 export const TOO_LONG = 'Text can have at most 20,000 characters';
@@ -31,8 +31,8 @@ export function withinLimit(text) {
  * Takes a text apart: its letters (0–25), each letter's case (1 for lower), and the gaps.
  * `gaps[i]` is what stands before letter i, and the last gap is what follows the last letter.
  */
-export function splitMessage(text) {
-    const folded = fold(text);
+export function splitMessage(text, clear) {
+    const folded = foldUnlessClear(text, clear);
     const letters = new Uint8Array(folded.length);
     const cases = new Uint8Array(folded.length);
     const gaps = [];
@@ -67,8 +67,8 @@ export function joinMessage({ letters, cases, gaps }, format) {
 }
 
 /** The text's letters alone, in capitals. */
-export const capitalsOf = (text) =>
-    fold(text)
+export const capitalsOf = (text, clear) =>
+    foldUnlessClear(text, clear)
         .replace(/[^A-Za-z]+/g, '')
         .toUpperCase();
 
