@@ -2,14 +2,14 @@ import { loadOnce } from '../load_once';
 import { runInSlices } from '../slices';
 import { spacedLetterModel, unspacedLetterModel } from './letter_model';
 import { unpackWordModel } from './word_model';
-import { createWordReader } from './word_reader';
+import { createParseStep } from './parse_step';
 
 const importPacked = async () => (await import('../../assets/english/word_model.json')).default;
 
-/** The word model, with its reader. */
+/** The word model, with the step that parses by it. */
 export const loadWords = loadOnce(async () => {
     const words = await runInSlices(unpackWordModel(await importPacked()));
-    return { ...words, read: createWordReader(words) };
+    return { ...words, advance: createParseStep(words) };
 });
 
 const loadSpaced = loadOnce(async () =>

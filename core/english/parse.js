@@ -1,7 +1,7 @@
 // What letters cost as a run of English words. Slower than quadgrams, and much harder to fool.
 
 import { UNKNOWN } from './word_model';
-import { beginReading, OUTLOOK, STATE_SIZE, WORD_END, wordEndingAt } from './word_reader';
+import { beginParse, OUTLOOK, STATE_SIZE, WORD_END, wordEndingAt } from './parse_step';
 
 // A changed letter seldom moves the split further on than this.
 const REACH = 8;
@@ -12,35 +12,40 @@ const LETTERS_PER_STEP = 400;
 /** Marks for a text whose word breaks are unknown, but for its end. */
 export const noBreaks = (length) => new Uint8Array(length).fill(WORD_END, length - 1);
 
-/** A judge for texts that have these `marks`, one after each letter. It remembers the last text that it read. */
-export function createWordJudge(model, marks) {
-    const { read } = model;
+/**
+ * A parse of texts under one spacing: `marks`, one after each letter, and the `surcharge` for taking its gaps so.
+ * It stands on the text that it last followed.
+ */
+export function createParse(model, { marks, surcharge = 0 }) {
+    const { advance } = model;
     const { length } = marks;
     const states = new Int32Array((length + 3) * STATE_SIZE);
     const spare = (length + 1) * STATE_SIZE;
-    beginReading(states, 0, false);
+    beginParse(states, 0, false);
 
     const costTo = (place) => states[place * STATE_SIZE + OUTLOOK];
 
-    /** Reads a text, or one more stretch of it, and gives the cost so far. */
-    function costOf(letters, from = 0, to = length) {
+    /** The words and the spacing together, so that parses under different spacings compare. */
+    const cost = () => costTo(length) + surcharge;
+
+    /** Follows a text, or one more stretch of it. */
+    function follow(letters, from = 0, to = length) {
         for (let i = from, at = from * STATE_SIZE; i < to; i++, at += STATE_SIZE)
-            read(states, at, at + STATE_SIZE, letters[i], marks[i]);
-        return costTo(to);
+            advance(states, at, at + STATE_SIZE, letters[i], marks[i]);
     }
 
     /** The same with pauses. It gives up once the mean cost of a letter passes `ceiling`, and says how far it got. */
-    function* readInSteps(letters, ceiling = Infinity) {
+    function* followInSteps(letters, ceiling = Infinity) {
         let done = 0;
         while (done < length && !(costTo(done) > ceiling * done)) {
-            costOf(letters, done, (done = Math.min(length, done + LETTERS_PER_STEP)));
+            follow(letters, done, (done = Math.min(length, done + LETTERS_PER_STEP)));
             yield;
         }
         return done;
     }
 
     /**
-     * About how much dearer the remembered text would be as `letters`, which differ from it at the sorted `places`.
+     * About how much dearer the text followed would be as `letters`, which differ from it at the sorted `places`.
      * It reads only near them, and stops once the rise is far past `limit`.
      */
     function riseOf(letters, places, limit) {
@@ -56,7 +61,7 @@ export function createWordJudge(model, marks) {
                     next++;
                 }
                 stretchRise =
-                    read(states, from, to, letters[i], marks[i]) - states[(i + 1) * STATE_SIZE + OUTLOOK];
+                    advance(states, from, to, letters[i], marks[i]) - states[(i + 1) * STATE_SIZE + OUTLOOK];
                 from = to;
                 to = to === spare ? spare + STATE_SIZE : spare;
             }
@@ -65,7 +70,7 @@ export function createWordJudge(model, marks) {
         return rise;
     }
 
-    /** The remembered text's cheapest split, as `{ start, end, id }` for each word. */
+    /** The cheapest split of the text followed, as `{ start, end, id }` for each word. */
     function words() {
         const found = [];
         for (let end = length, next = UNKNOWN; end > 0;) {
@@ -76,5 +81,12 @@ export function createWordJudge(model, marks) {
         return found.reverse();
     }
 
-    return { costOf, costTo, readInSteps, riseOf, words };
+    return { follow, cost, costTo, followInSteps, riseOf, words };
+}
+
+/** What letters cost as words, wherever their breaks may be. */
+export function costAsWords(model, letters) {
+    const parse = createParse(model, { marks: noBreaks(letters.length) });
+    parse.follow(letters);
+    return parse.cost();
 }

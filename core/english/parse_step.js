@@ -1,4 +1,4 @@
-// Reads letters one at a time as a run of words, known or not, and keeps the cheapest splits that are still open.
+// Parses letters one at a time as a run of words, known or not, and keeps the cheapest splits that are still open.
 import { BREAK } from '../fitness/quadgram_index';
 import { START, UNKNOWN } from './word_model';
 
@@ -32,7 +32,7 @@ const NEXT_LETTER = 15;
 const SECOND_SLACK = 12;
 
 /** Sets the state at `at` to the start of a text, or to a place that may be inside a word. */
-export function beginReading(states, at, mayBeInside) {
+export function beginParse(states, at, mayBeInside) {
     states.fill(0, at, at + OPEN);
     states[at + ENDINGS + 1] = mayBeInside ? UNKNOWN : START;
     states[at + SECOND_ENDING] = UNREACHED;
@@ -49,10 +49,10 @@ export function wordEndingAt({ costAfter, wordLengths }, states, at, next) {
     return { id, length: id === UNKNOWN ? states[at + SPELLED_LENGTH] : wordLengths[id] };
 }
 
-/** Gives `read(states, from, to, letter, mark)`, which writes the state after one more letter and gives its outlook. */
-export function createWordReader({ children, wordAt, prefixCosts, costAfter, spellingCosts }) {
+/** Gives `advance(states, from, to, letter, mark)`, which writes the state after one more letter and gives its outlook. */
+export function createParseStep({ children, wordAt, prefixCosts, costAfter, spellingCosts }) {
     // One function, since a call costs Hermes as much as several of these lines.
-    return function read(states, from, to, letter, mark) {
+    return function advance(states, from, to, letter, mark) {
         const limit = states[from + OUTLOOK] + SLACK;
         let spelling = states[from + SPELLING];
         let spelled = states[from + SPELLED] + spellingCosts[spelling * 27 + letter];

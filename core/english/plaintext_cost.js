@@ -1,5 +1,5 @@
 import { readSpacing } from './spacing';
-import { createWordJudge, noBreaks } from './word_judge';
+import { createParse, noBreaks } from './parse';
 
 // A reading this much dearer for each letter than the best so far is judged on its opening alone.
 const HOPELESS_LAG = 3;
@@ -38,7 +38,7 @@ export function createPlaintextJudge(words, isNew) {
             const spacings = spacingsOf(readSpacing(gaps));
             known = {
                 gaps,
-                readers: spacings.map((each) => ({ ...each, ...createWordJudge(words, each.marks) })),
+                readers: spacings.map((each) => ({ ...each, ...createParse(words, each) })),
             };
         }
         return known.readers;
@@ -62,7 +62,7 @@ export function createPlaintextJudge(words, isNew) {
         for (const reader of readers) {
             const breakCost = reader.surcharge / letters.length;
             const ceiling = Math.min(bestMean + HOPELESS_LAG, best.mean - breakCost + 1);
-            const mean = meanOfNew(reader, yield* reader.readInSteps(letters, ceiling));
+            const mean = meanOfNew(reader, yield* reader.followInSteps(letters, ceiling));
             const cost = (mean + breakCost) * newLetters;
             if (cost < best.cost) best = { cost, mean };
         }

@@ -1,6 +1,6 @@
 import { isInsideWord } from '../text/message';
 import { costOf } from './costs';
-import { JOINED, WORD_END } from './word_reader';
+import { JOINED, WORD_END } from './parse_step';
 
 const LONGEST_MEAN_WORD = 12;
 

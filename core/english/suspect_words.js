@@ -1,4 +1,4 @@
-import { createWordJudge } from './word_judge';
+import { createParse } from './parse';
 import { spacingsOf } from './plaintext_cost';
 import { readSpacing } from './spacing';
 import { UNKNOWN } from './word_model';
@@ -27,9 +27,10 @@ function wordsNear(model, letters, { start, end }) {
 /** The words of a text, each `{ start, end }`, that are unknown or a slip away from a far likelier one. */
 export function findSuspectWords(model, { letters, gaps }) {
     const [{ judge }] = spacingsOf(readSpacing(gaps))
-        .map(({ marks, surcharge }) => {
-            const each = createWordJudge(model, marks);
-            return { judge: each, cost: each.costOf(letters) + surcharge };
+        .map((spacing) => {
+            const each = createParse(model, spacing);
+            each.follow(letters);
+            return { judge: each, cost: each.cost() };
         })
         .sort((a, b) => a.cost - b.cost);
     const words = judge.words();

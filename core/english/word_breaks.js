@@ -2,8 +2,8 @@ import { runInSlices } from '../slices';
 import { joinMessage, splitMessage } from '../text/message';
 import { loadWords } from './model';
 import { readSpacing } from './spacing';
-import { createWordJudge } from './word_judge';
-import { JOINED, UNMARKED } from './word_reader';
+import { createParse } from './parse';
+import { JOINED, UNMARKED } from './parse_step';
 
 const FEWEST_LETTERS = 8;
 const SAMPLE_CHARACTERS = 1000;
@@ -36,10 +36,10 @@ function* breakIntoWords(text, words) {
     yield;
     // Punctuation still tells where some words end.
     const marks = readSpacing(gaps).marks.map((mark) => (mark === JOINED ? UNMARKED : mark));
-    const judge = createWordJudge(words, marks);
-    yield* judge.readInSteps(letters);
+    const parse = createParse(words, { marks });
+    yield* parse.followInSteps(letters);
     let isInQuote = gaps[0].includes('"');
-    for (const [count, { end }] of judge.words().slice(0, -1).entries()) {
+    for (const [count, { end }] of parse.words().slice(0, -1).entries()) {
         const hasQuote = gaps[end].includes('"');
         gaps[end] = asWordBreak(gaps[end], hasQuote && !isInQuote);
         if (hasQuote) isInQuote = !isInQuote;

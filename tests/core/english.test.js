@@ -5,7 +5,7 @@ import { createPlaintextJudge, oddityCost } from '../../core/english/plaintext_c
 import { findNewLetters } from '../../core/english/repetition';
 import { verdictOn } from '../../core/english/verdict';
 import { lacksWordSpaces } from '../../core/english/word_breaks';
-import { createWordJudge, noBreaks } from '../../core/english/word_judge';
+import { costAsWords, createParse, noBreaks } from '../../core/english/parse';
 import { runAtOnce } from '../../core/slices';
 import { toLetters } from '../../core/text/alphabet';
 import { splitMessage } from '../../core/text/message';
@@ -39,15 +39,16 @@ test('a phrase typed again adds no cost, and so no evidence', () => {
     expect(judged(phrase.repeat(14)).cost).toBeCloseTo(judged(phrase).cost, -1);
 });
 
-test('the rise from a changed letter is what a new reading gives', () => {
+test('the rise from a changed letter is what a new parse gives', () => {
     const [right, wrong] = [
         'WEWEREALLTHEREINTHEMORNINGANDTHEYWERENOT',
         'WEWEREALLTHEREINTHEMORKINGANDTHEYWERENOT',
     ].map(toLetters);
-    const judge = createWordJudge(words, noBreaks(right.length));
-    const rise = judge.costOf(wrong) - judge.costOf(right);
+    const parse = createParse(words, { marks: noBreaks(right.length) });
+    parse.follow(right);
+    const rise = costAsWords(words, wrong) - parse.cost();
     expect(rise).toBeGreaterThan(20);
-    expect(judge.riseOf(wrong, [22], Infinity)).toBe(rise);
+    expect(parse.riseOf(wrong, [22], Infinity)).toBe(rise);
 });
 
 test('stray capitals, spaces and punctuation cost, and ordinary ones do not', () => {

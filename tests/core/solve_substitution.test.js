@@ -3,7 +3,7 @@ import { mean, range } from 'lodash';
 
 import { createScorer, loadScorer } from '../../core';
 import { loadEnglish } from '../../core/english/model';
-import { noBreaks } from '../../core/english/word_judge';
+import { noBreaks } from '../../core/english/parse';
 import { createSearchStream } from '../../core/random';
 import { runAtOnce } from '../../core/slices';
 import { frequencyOrderedKey } from '../../core/solvers/substitution';

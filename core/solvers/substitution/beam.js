@@ -2,7 +2,7 @@
 // read best: by words as far as it has read, and by letters elsewhere. Unlike annealing it needs only one stretch
 // of ordinary English, so names and rare words in the rest do not stop it.
 import { topItems } from '../../analysis/top_items';
-import { beginReading, OUTLOOK, STATE_SIZE, WORD_END } from '../../english/word_reader';
+import { beginParse, OUTLOOK, STATE_SIZE, WORD_END } from '../../english/parse_step';
 import { BREAK, SYMBOLS } from '../../fitness/quadgram_index';
 import { lowest } from '../lowest';
 import { createPartialKeys } from './partial_keys';
@@ -12,7 +12,7 @@ const FINALISTS = 20;
 const PATHS_PER_STEP = 64;
 
 /** The best key that a beam of `width` finds for the `freeLetters` of `key`, over `span` letters from `start`. */
-export function* beamKey(reading, { read }, { key, freeLetters, start, span, width }) {
+export function* beamKey(reading, { advance }, { key, freeLetters, start, span, width }) {
     const { letters, marks, symbols } = reading;
     const partial = createPartialKeys(reading, key, freeLetters, 2 * width);
     const letterPlaces = [...symbols.keys()].filter((i) => symbols[i] !== BREAK);
@@ -48,7 +48,7 @@ export function* beamKey(reading, { read }, { key, freeLetters, start, span, wid
             const path = paths[p];
             const { slot, state } = path;
             path.state = (stateHalf + p) * STATE_SIZE;
-            const outlook = read(
+            const outlook = advance(
                 states,
                 state,
                 path.state,
@@ -66,7 +66,7 @@ export function* beamKey(reading, { read }, { key, freeLetters, start, span, wid
         const place = (start + step) % letters.length;
         if (step === 0 || place === 0)
             for (const { state } of paths)
-                beginReading(states, state, place > 0 && marks[place - 1] !== WORD_END);
+                beginParse(states, state, place > 0 && marks[place - 1] !== WORD_END);
         if (!partial.isKnown[letters[place]]) yield* branchOn(letters[place]);
         yield* readAt(place);
     }

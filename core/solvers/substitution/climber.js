@@ -1,4 +1,4 @@
-import { createWordJudge } from '../../english/word_judge';
+import { createParse } from '../../english/parse';
 import { searchTableOf } from './search_table';
 import { createSwapBoard } from './swap_board';
 
@@ -25,24 +25,24 @@ function ticketsFor({ swaps, counts }) {
 export function* createClimber({ letters, marks, symbols, tables, isSpaced }, { model, draw, freeLetters }) {
     const board = yield* createSwapBoard(symbols, yield* searchTableOf(tables), freeLetters);
     const { key, swaps, setKey, riseOf, makeSwap } = board;
-    const judge = createWordJudge(model, marks);
+    const parse = createParse(model, { marks });
     const plain = new Uint8Array(letters.length);
     const tickets = ticketsFor(board);
     const swapsPerStep = Math.ceil(WORK_PER_STEP / letters.length);
 
-    function judgeKey() {
+    function parseKey() {
         for (let i = 0; i < plain.length; i++) plain[i] = key[letters[i]];
-        return judge.costOf(plain);
+        parse.follow(plain);
     }
 
-    /** About how much the swap would raise the word cost of the key last judged. */
+    /** About how much the swap would raise the word cost of the key last parsed. */
     function wordRiseOf(swap, limit) {
         const { a, b } = swap;
         swap.places ??= [...letters.keys()].filter((i) => letters[i] === a || letters[i] === b);
         const { places } = swap;
         const sum = key[a] + key[b];
         for (let i = 0; i < places.length; i++) plain[places[i]] = sum - plain[places[i]];
-        const rise = judge.riseOf(plain, places, limit);
+        const rise = parse.riseOf(plain, places, limit);
         for (let i = 0; i < places.length; i++) plain[places[i]] = sum - plain[places[i]];
         return rise;
     }
@@ -69,18 +69,20 @@ export function* createClimber({ letters, marks, symbols, tables, isSpaced }, { 
     /** Takes swaps that give better words until none is left. */
     function* polish(startKey) {
         setKey(startKey);
-        let cost = judgeKey();
+        parseKey();
+        let cost = parse.cost();
         for (let i = 0, sinceGain = 0; sinceGain < swaps.length; i++, sinceGain++) {
             const swap = swaps[i % swaps.length];
             const isPromising = riseOf(swap) < WORTH_JUDGING;
             if (isPromising && wordRiseOf(swap, 0) < 0) {
                 makeSwap(swap);
                 // The rise was an estimate, and only a true gain is sure to lead to an end.
-                const swapped = judgeKey();
+                parseKey();
+                const swapped = parse.cost();
                 if (swapped < cost) [cost, sinceGain] = [swapped, 0];
                 else {
                     makeSwap(swap);
-                    judgeKey();
+                    parseKey();
                 }
             }
             if (isPromising || i % 16 === 0) yield;
@@ -92,7 +94,7 @@ export function* createClimber({ letters, marks, symbols, tables, isSpaced }, { 
     function* rivalLags(ofKey, limit) {
         setKey(ofKey);
         const lags = new Array(26).fill(limit);
-        judgeKey();
+        parseKey();
         for (const swap of swaps) {
             if (riseOf(swap) > WORTH_JUDGING + 2 * limit) continue;
             const lag = wordRiseOf(swap, limit);

@@ -1,4 +1,4 @@
-import { JOINED, WORD_END } from '../../english/word_reader';
+import { JOINED, WORD_END } from '../../english/parse_step';
 import { countLetters } from '../../text/alphabet';
 
 const PIECE_LETTERS = 32;

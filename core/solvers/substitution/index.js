@@ -1,7 +1,7 @@
 import { costOf } from '../../english/costs';
 import { spacingsOf } from '../../english/plaintext_cost';
 import { chanceOfRival } from '../../english/verdict';
-import { WORD_END } from '../../english/word_reader';
+import { WORD_END } from '../../english/parse_step';
 import { BREAK } from '../../fitness/quadgram_index';
 import { ALPHABET, countLetters, invert, toCapitals, toLetters } from '../../text/alphabet';
 import { createClimbs } from './climbs';

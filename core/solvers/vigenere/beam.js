@@ -1,6 +1,6 @@
 // Written in rows of the key's length, a text has one shift for each column. The beam goes along the key, and keeps
 // the beginnings under which all the rows read best together.
-import { beginReading, OUTLOOK, STATE_SIZE, WORD_END } from '../../english/word_reader';
+import { beginParse, OUTLOOK, STATE_SIZE, WORD_END } from '../../english/parse_step';
 import { BREAK, TRIGRAM_SLOTS } from '../../fitness/quadgram_index';
 import { lowest } from '../lowest';
 
@@ -23,7 +23,7 @@ const JUDGED_LETTERS = 1500;
  * The likeliest runs of `steps` shifts, best first. Past the key's length each row runs on into the next, and the
  * columns that began without context are chosen again.
  */
-function* searchShifts({ letters, marks, tables }, { read }, { length, steps, width }) {
+function* searchShifts({ letters, marks, tables }, { advance }, { length, steps, width }) {
     const rows = [];
     for (let start = steps > length ? -length : 0; start < letters.length; start += length)
         rows.push({ start, contextSize: 0, coldUntil: 0 });
@@ -57,7 +57,8 @@ function* searchShifts({ letters, marks, tables }, { read }, { length, steps, wi
             const { row, letter, mark, table, isCold } = active[a];
             const plain = letter < shift ? letter + 26 - shift : letter - shift;
             const from = (parent.slot + row) * STATE_SIZE;
-            const rise = read(states, from, (slot + row) * STATE_SIZE, plain, mark) - states[from + OUTLOOK];
+            const rise =
+                advance(states, from, (slot + row) * STATE_SIZE, plain, mark) - states[from + OUTLOOK];
             const quadgram = contexts[parent.slot + row] * 27 + plain;
             cost += isCold ? table[quadgram] : rise;
             const context = quadgram % TRIGRAM_SLOTS;
@@ -75,7 +76,7 @@ function* searchShifts({ letters, marks, tables }, { read }, { length, steps, wi
                 const mayBeInside = place > 0 && marks[place - 1] !== WORD_END;
                 each.coldUntil = mayBeInside ? place + COLD_LETTERS : 0;
                 for (const { slot } of paths) {
-                    beginReading(states, (slot + row) * STATE_SIZE, mayBeInside);
+                    beginParse(states, (slot + row) * STATE_SIZE, mayBeInside);
                     contexts[slot + row] = 0;
                 }
             }

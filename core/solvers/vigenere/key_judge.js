@@ -2,7 +2,7 @@ import { shiftCosts } from '../../analysis/period_evidence';
 import { vigenere } from '../../ciphers/vigenere';
 import { costOf, RANDOM_LETTER_COST } from '../../english/costs';
 import { chanceOfRival } from '../../english/verdict';
-import { createWordJudge, noBreaks } from '../../english/word_judge';
+import { costAsWords, createParse } from '../../english/parse';
 import { toCapitals } from '../../text/alphabet';
 
 // A shift is tried if its column's letters, taken singly, cost at most this much more than under the best one.
@@ -22,26 +22,26 @@ const shortestForm = (keyword) => keyword.slice(0, (keyword + keyword).indexOf(k
 
 /** Judges and mends keys, given as shifts, on one reading of a text. */
 export function createKeyJudge({ letters, marks, surcharge }, model) {
-    const judge = createWordJudge(model, marks);
+    const parse = createParse(model, { marks, surcharge });
 
     /** A key costs what random letters do, or what it costs as words if that is less. */
     function keyCostOf(shifts) {
-        const asWords = createWordJudge(model, noBreaks(shifts.length)).costOf(shifts);
+        const asWords = costAsWords(model, shifts);
         return lengthCost(shifts.length) + Math.min(asWords, RANDOM_LETTER_COST * shifts.length);
     }
 
     function weigh(shifts) {
         const key = { keyword: shortestForm(toCapitals(shifts)) };
         const plain = vigenere.run(letters, key, 'decrypt');
-        const cost = judge.costOf(plain);
+        parse.follow(plain);
         const keyCost = keyCostOf(shifts.subarray(0, key.keyword.length));
         return {
             key,
             keyCost,
             shifts,
             plain,
-            mean: cost / letters.length,
-            total: cost + keyCost + surcharge,
+            mean: parse.costTo(letters.length) / letters.length,
+            total: parse.cost() + keyCost,
         };
     }
 
@@ -65,7 +65,7 @@ export function createKeyJudge({ letters, marks, surcharge }, model) {
         for (let shift = 0; shift < 26; shift++) {
             if (shift === shifts[column] || singly[shift] > limit) continue;
             shiftTo(shift);
-            const rise = judge.riseOf(plain, places, rival.rise);
+            const rise = parse.riseOf(plain, places, rival.rise);
             if (rise < rival.rise) rival = { rise, shifts: shifts.slice().fill(shift, column, column + 1) };
             yield;
         }
@@ -83,7 +83,7 @@ export function createKeyJudge({ letters, marks, surcharge }, model) {
             const changed = weigh(rival.shifts);
             rival.rise = changed.total - best.total;
             if (rival.rise < 0) [best, left] = [changed, start.length + 1];
-            else judge.costOf(best.plain);
+            else parse.follow(best.plain);
         }
         const error = rivals.reduce((sum, { rise }) => sum + chanceOfRival(rise), 0) / start.length;
         const closest = rivals.filter(({ shifts }) => shifts).sort((a, b) => a.rise - b.rise);
