@@ -3,8 +3,9 @@ import mapValues from 'lodash/mapValues';
 import { CIPHERS } from '../core/ciphers';
 import { randomKey } from '../core/ciphers/random_key';
 import { withOffsetInRange } from '../core/ciphers/rail_fence';
-import { locksKeptBy } from '../core/letter_locks';
-import { isAnotherText } from '../core/text/change';
+import { settleDraft } from '../core/draft_rules';
+import { NO_HINTS } from '../core/hints';
+import { partsOf } from '../core/text/clear_parts';
 import { createWithHistory } from './history';
 import { notify } from './notices';
 import { secureRandom } from './secure_random';
@@ -15,34 +16,44 @@ export const DEFAULT_DRAFT = {
     mode: 'encrypt',
     inputText: '',
     keys: mapValues(CIPHERS, 'defaultKey'),
-    locks: {},
+    clear: null,
+    ...NO_HINTS,
+    hintedText: '',
 };
 
 /** What the Cipher screen holds. `keys` has each cipher's own key, exactly as typed. */
 export const [useDraft, draftHistory] = createWithHistory(DEFAULT_DRAFT);
 
-/** Locks hold for one text and a key that agrees with them, so a change of either may release some. */
-function withLocksSettled(changes) {
-    const before = useDraft.getState();
-    const { inputText, keys, locks } = { ...before, ...changes };
-    if (Object.keys(locks).length === 0) return changes;
-    const isNewPuzzle = !changes.locks && isAnotherText(before.inputText, inputText);
-    return { ...changes, locks: isNewPuzzle ? {} : locksKeptBy(keys.substitution, locks) };
+const LOSSES = {
+    clear: 'That edit crossed the edge of a clear part, so the whole text now goes through the cipher.',
+    hints: 'The locks and hints were for the old text. Undo brings both back.',
+    locks: 'Locks that this key contradicts were released. Undo brings them back.',
+};
+
+function settle(changes, record, news) {
+    const { draft, losses } = settleDraft(useDraft.getState(), changes);
+    record(draft);
+    const notice = [news, ...losses.map((loss) => LOSSES[loss])].filter(Boolean).join('\n');
+    if (notice) notify(notice);
 }
 
-/** Changes any parts of the draft, as one step of its history. */
-export const changeDraft = (changes) => draftHistory.commit(withLocksSettled(changes));
+/** Changes any parts of the draft, as one step of its history. A notice gives the `news`, and what else it ended. */
+export const changeDraft = (changes, news) => settle(changes, draftHistory.commit, news);
+
+const typeInDraft = (changes, typing) => settle(changes, (draft) => draftHistory.type(draft, typing));
+
+const typeText = (field) => (after) =>
+    typeInDraft({ [field]: after }, { field, before: useDraft.getState()[field], after });
+
+export const typeInputText = typeText('inputText');
+
+export const typeCrib = typeText('crib');
 
 export const chooseCipher = (cipher) => changeDraft({ cipher });
 
 export const chooseMode = (mode) => changeDraft({ mode });
 
 export const clearInputText = () => changeDraft({ inputText: '' });
-
-export function typeInputText(inputText) {
-    const typing = { field: 'inputText', before: useDraft.getState().inputText, after: inputText };
-    draftHistory.type(withLocksSettled({ inputText }), typing);
-}
 
 /** The changes to the draft that show a cipher with this whole key. */
 export const showingKey = (cipher, key) => ({ cipher, keys: { ...useDraft.getState().keys, [cipher]: key } });
@@ -59,23 +70,24 @@ export const changeKey = (fields) => changeDraft(withKeyFields(fields));
 export function typeKeyField(field, after) {
     const { cipher, keys } = useDraft.getState();
     const before = [keys[cipher][field]].flat().join(' ');
-    draftHistory.type(withLocksSettled(withKeyFields({ [field]: after })), { field, before, after });
+    typeInDraft(withKeyFields({ [field]: after }), { field, before, after });
 }
 
 export function drawRandomKey() {
-    const { cipher, inputText, keys } = useDraft.getState();
-    changeKey(randomKey(cipher, secureRandom, { text: inputText, keyInUse: keys[cipher] }));
+    const { cipher, inputText, clear, keys } = useDraft.getState();
+    changeKey(
+        randomKey(cipher, secureRandom, { text: partsOf(inputText, clear).hidden, keyInUse: keys[cipher] }),
+    );
 }
 
 export function sendKeyToCipher({ cipher, changes, part }) {
-    changeDraft(showingKey(cipher, withOffsetInRange({ ...useDraft.getState().keys[cipher], ...changes })));
+    const key = withOffsetInRange({ ...useDraft.getState().keys[cipher], ...changes });
     showTab('cipher');
-    notify(`${CIPHERS[cipher].name} ${part} set`);
+    changeDraft(showingKey(cipher, key), `${CIPHERS[cipher].name} ${part} set`);
 }
 
-/** Puts a saved message in the draft, and shows it. */
-export function restoreMessage({ cipher, mode, inputText, key }, notice) {
-    changeDraft({ ...showingKey(cipher, key), mode, inputText });
+/** Puts a saved message in the draft, in place of the text there and all that belongs to it, and shows it. */
+export function restoreMessage({ cipher, key, ...message }, news) {
     showTab('cipher');
-    notify(notice);
+    changeDraft({ ...showingKey(cipher, key), clear: null, ...NO_HINTS, ...message }, news);
 }

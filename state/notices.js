@@ -1,6 +1,7 @@
 import { create } from 'zustand';
 
-import { TOO_LONG, withinLimit } from '../core/text/message';
+import { withinLimit } from '../core/text/limit';
+import { TOO_LONG } from '../core/text/message';
 
 /** The one notice on show: `{ message, isError, lasts }`, or null. */
 export const useNotice = create(() => ({ notice: null }));

@@ -1,7 +1,9 @@
 import { create } from 'zustand';
 
 import { applyCipher } from '../core/ciphers';
-import { lacksWordSpaces, splitWords } from '../core/english/word_breaks';
+import { splitWords } from '../core/english/word_breaks';
+import { lacksWordSpaces } from '../core/english/word_spaces';
+import { hintsOf } from '../core/hints';
 import { changeBetween, isAnotherText } from '../core/text/change';
 import { hasOtherScript } from '../core/text/fold';
 import { copyText } from './clipboard';
@@ -30,9 +32,16 @@ function explainBlank(error, inputText) {
 
 /** The output for the draft as it is this instant. Actions use this, never the one on show. */
 export function presentOutput() {
-    const { cipher, mode, keys, inputText } = useDraft.getState();
+    const { cipher, mode, keys, inputText, clear } = useDraft.getState();
     const settings = useSettings.getState();
-    const { output, error } = applyCipher({ cipher, mode, key: keys[cipher], text: inputText, settings });
+    const { output, error } = applyCipher({
+        cipher,
+        mode,
+        key: keys[cipher],
+        text: inputText,
+        clear,
+        settings,
+    });
     return { output, whyBlank: output === '' ? explainBlank(error, inputText) : null };
 }
 
@@ -97,8 +106,10 @@ export function copyOutput() {
     if (shown !== '') copyText(shown);
 }
 
+/** The puzzle stays the same, seen from its other side, so its hints and clear parts stay too. */
 export function swapOutput() {
+    const draft = useDraft.getState();
     const inputText = acceptText(presentOutput().output);
-    if (inputText)
-        changeDraft({ inputText, mode: useDraft.getState().mode === 'encrypt' ? 'decrypt' : 'encrypt' });
+    const mode = draft.mode === 'encrypt' ? 'decrypt' : 'encrypt';
+    if (inputText) changeDraft({ inputText, mode, clear: draft.clear, ...hintsOf(draft) });
 }

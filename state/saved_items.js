@@ -2,13 +2,12 @@ import { randomUUID } from 'expo-crypto';
 import { useEffect } from 'react';
 import { create } from 'zustand';
 
-import { readKey } from '../core/ciphers';
 import { copyText } from './clipboard';
 import { tryStorage, useDatabase } from './database';
 import { restoreMessage, useDraft } from './draft';
 import { notify, refuse } from './notices';
 import { presentOutput } from './output';
-import { readSavedRow, readSummaryRow } from './stored_rows';
+import { readSavedRow, readSummaryRow, toSavedRow } from './stored_rows';
 import { showTab } from './tabs';
 
 /**
@@ -49,13 +48,18 @@ async function change(call) {
 }
 
 export async function saveDraftAs(title) {
-    const { cipher, mode, keys, inputText } = useDraft.getState();
     const { output: outputText } = presentOutput();
     if (outputText === '') return 'There is no output to save.';
     const id = randomUUID();
     const now = Date.now();
-    const keyJson = JSON.stringify(readKey(cipher, keys[cipher]).key);
-    const item = { id, title, cipher, mode, inputText, outputText, keyJson, createdAt: now, updatedAt: now };
+    const item = {
+        ...toSavedRow(useDraft.getState()),
+        id,
+        title,
+        outputText,
+        createdAt: now,
+        updatedAt: now,
+    };
     const error = await change((storage) => storage.save(item));
     if (error) return `${error} Nothing was saved, and your text is still in Cipher.`;
     useSavedItems.setState({ lastSavedId: id });

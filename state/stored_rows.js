@@ -1,9 +1,16 @@
 // Stored rows may be damaged. These readers keep every part that is whole, and say whether any was not.
 import attempt from 'lodash/attempt';
+import isEqual from 'lodash/isEqual';
+import isString from 'lodash/isString';
 import mapValues from 'lodash/mapValues';
+import omit from 'lodash/omit';
+import pickBy from 'lodash/pickBy';
 
 import { CIPHERS, isCipher, isEditableKey, MODES, readKey } from '../core/ciphers';
-import { areLocks, locksKeptBy } from '../core/letter_locks';
+import { isBuiltByKeyword, settleDraft } from '../core/draft_rules';
+import { NO_HINTS } from '../core/hints';
+import { areLocks } from '../core/letter_locks';
+import { holdsClear } from '../core/text/clear_parts';
 import { DEFAULT_DRAFT } from './draft';
 import { DEFAULT_SETTINGS, SETTING_VALUES } from './settings';
 
@@ -19,7 +26,7 @@ function salvage(row, defaults, isWhole) {
 const MESSAGE_CHECKS = {
     cipher: isCipher,
     mode: (mode) => MODES.includes(mode),
-    inputText: (text) => typeof text === 'string',
+    inputText: isString,
 };
 
 function readMessage(row) {
@@ -30,13 +37,38 @@ function readMessage(row) {
 export const readSettingsRow = (row) =>
     salvage(row ?? DEFAULT_SETTINGS, DEFAULT_SETTINGS, (value, name) => SETTING_VALUES[name].includes(value));
 
-/** The draft's `keyJson` holds every cipher's key, by cipher, and beside them the locks. */
-export const toDraftRow = ({ cipher, mode, inputText, keys, locks }) => ({
-    cipher,
-    mode,
-    inputText,
-    keyJson: JSON.stringify({ ...keys, locks }),
-});
+// What is noted about a text stands beside the key in `keyJson`, where it differs from these.
+const NO_NOTES = { clear: null, ...NO_HINTS };
+
+const NOTE_CHECKS = {
+    clear: (clear, text) =>
+        clear === null || ([clear.before, clear.after].every(isString) && holdsClear(text, clear)),
+    locks: areLocks,
+    crib: isString,
+    knownParts: (known) =>
+        Object.keys(NO_HINTS.knownParts).every((part) => typeof known?.[part] === 'boolean'),
+};
+
+const notesOf = (draft) =>
+    pickBy(draft, (value, name) => name in NO_NOTES && !isEqual(value, NO_NOTES[name]));
+
+const readNotes = (stored, text) =>
+    salvage({ ...NO_NOTES, ...stored }, NO_NOTES, (value, name) => NOTE_CHECKS[name](value, text));
+
+/** The draft's `keyJson` holds every cipher's key, by cipher. */
+export function toDraftRow(draft) {
+    const { cipher, mode, inputText, keys } = draft;
+    return { cipher, mode, inputText, keyJson: JSON.stringify({ ...keys, ...notesOf(draft) }) };
+}
+
+/** A saved item's `keyJson` holds its own key: clean if it can be read, and with the keyword that built it. */
+export function toSavedRow(draft) {
+    const { cipher, mode, inputText, keys } = draft;
+    const typedKey = keys[cipher];
+    const { key = typedKey } = readKey(cipher, typedKey);
+    const keyword = isBuiltByKeyword(typedKey) && { keyword: typedKey.keyword };
+    return { cipher, mode, inputText, keyJson: JSON.stringify({ ...key, ...keyword, ...notesOf(draft) }) };
+}
 
 export function readDraftRow(row) {
     if (!row) return { value: DEFAULT_DRAFT, isDamaged: false };
@@ -47,25 +79,24 @@ export function readDraftRow(row) {
     const keys = salvage({ ...DEFAULT_DRAFT.keys, ...stored }, DEFAULT_DRAFT.keys, (key, cipher) =>
         isEditableKey(cipher, key),
     );
-    const locks = salvage({ locks: {}, ...stored }, { locks: {} }, areLocks);
+    const notes = readNotes(stored, message.value.inputText);
     return {
-        value: {
-            ...message.value,
-            keys: keys.value,
-            locks: locksKeptBy(keys.value.substitution, locks.value.locks),
-        },
-        isDamaged: message.isDamaged || keys.isDamaged || locks.isDamaged || !hasOwnKey,
+        value: settleDraft({ ...DEFAULT_DRAFT, keys: keys.value }, { ...message.value, ...notes.value })
+            .draft,
+        isDamaged: message.isDamaged || keys.isDamaged || notes.isDamaged || !hasOwnKey,
     };
 }
 
 export function readSavedRow(row) {
     const message = readMessage(row);
-    const key = parse(row.keyJson);
-    const { cipher } = message.value;
-    const hasKey = isEditableKey(cipher, key);
+    const stored = parse(row.keyJson);
+    const { cipher, inputText } = message.value;
+    const hasKey = isEditableKey(cipher, stored);
+    const key = hasKey ? omit(stored, Object.keys(NO_NOTES)) : CIPHERS[cipher].defaultKey;
+    const notes = readNotes(stored, inputText);
     return {
-        value: { ...message.value, key: hasKey ? key : CIPHERS[cipher].defaultKey },
-        isDamaged: message.isDamaged || !hasKey,
+        value: { ...message.value, key, ...notes.value },
+        isDamaged: message.isDamaged || notes.isDamaged || !hasKey,
     };
 }
 

@@ -5,19 +5,9 @@ import { readSpacing } from './spacing';
 import { createParse } from './parse';
 import { JOINED, UNMARKED } from './parse_step';
 
-const FEWEST_LETTERS = 8;
-const SAMPLE_CHARACTERS = 1000;
 const WORDS_PER_STEP = 1000;
 const OPENS = /^[([“‘]+$/;
 const JOINS = /^[-'’/]$/;
-
-/** Whether a text is one run of letters or is cut into blocks, so that word breaks would help to read it. */
-export function lacksWordSpaces(text) {
-    const { letters, gaps } = splitMessage(text.slice(0, SAMPLE_CHARACTERS));
-    const spaces = gaps.map((gap) => (/\s/.test(gap) ? ' ' : ''));
-    const hasWordSpaces = spaces.slice(1, -1).includes(' ') && readSpacing(spaces).mayBeWords;
-    return letters.length >= FEWEST_LETTERS && !hasWordSpaces;
-}
 
 /** Only a space between two numbers says anything. */
 const withoutBlockSpaces = (text) => text.replace(/(\d\s(?=\d))|\s/g, '$1');

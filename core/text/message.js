@@ -6,7 +6,7 @@ export const TOO_LONG = 'Text can have at most 20,000 characters';
 
 export const DEFAULT_FORMAT = { nonLetters: 'keep', outputCase: 'preserve', groupFive: false };
 
-const BLOCK_SIZE = 5;
+export const BLOCK_SIZE = 5;
 const BY_CASE = [ALPHABET, ALPHABET.toLowerCase()];
 
 /** Length in code points, so that an emoji counts once. */
@@ -15,17 +15,6 @@ export const countCharacters = (text) => text.replace(/[\ud800-\udbff][\udc00-\u
 export const fitsLimit = (text) =>
     text.length <= MAX_CHARACTERS ||
     (text.length <= 2 * MAX_CHARACTERS && countCharacters(text) <= MAX_CHARACTERS);
-
-const countLettersIn = (text) => text.replace(/[^A-Za-z]+/g, '').length;
-
-/** The text, or the text less its block spaces if only they pass the limit. Null if it is too long either way. */
-export function withinLimit(text) {
-    if (fitsLimit(text)) return text;
-    const joined = text.replace(/ /g, '');
-    if (!fitsLimit(joined)) return null;
-    const blocks = text.trim().split(' ').slice(0, -1);
-    return blocks.every((block) => countLettersIn(block) === BLOCK_SIZE) ? joined : null;
-}
 
 /**
  * Takes a text apart: its letters (0–25), each letter's case (1 for lower), and the gaps.

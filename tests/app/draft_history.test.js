@@ -78,7 +78,7 @@ function walk(step) {
 // Typing may pass over a draft, if a later one holds the same with more typed or an earlier one with less deleted.
 const holds = (kept, wanted) =>
     kept.inputText.startsWith(wanted.inputText) &&
-    isEqual(omit(kept, 'inputText', 'locks'), omit(wanted, 'inputText', 'locks'));
+    isEqual(omit(kept, 'inputText', 'locks', 'hintedText'), omit(wanted, 'inputText', 'locks', 'hintedText'));
 
 test('after any run of actions, Undo walks back through every text and key, and Redo returns', () => {
     fc.assert(

@@ -4,7 +4,7 @@ import { applyCipher, CIPHERS } from '../../core/ciphers';
 import { withOffsetInRange } from '../../core/ciphers/rail_fence';
 import { alphabetFromKeyword, reassign } from '../../core/ciphers/substitution';
 import { fold, hasOtherScript } from '../../core/text/fold';
-import { withinLimit } from '../../core/text/message';
+import { withinLimit } from '../../core/text/limit';
 import { decrypt, encrypt, seededRandom } from '../support/samples';
 
 const enigma = (changes) => ({ ...CIPHERS.enigma.defaultKey, ...changes });

@@ -9,7 +9,7 @@ import { Pager, usePage } from '../../../components/pager';
 import { Row } from '../../../components/row';
 import { useReveal } from '../../../components/scroll_page';
 import { readKey } from '../../../core/ciphers';
-import { lacksWordSpaces } from '../../../core/english/word_breaks';
+import { lacksWordSpaces } from '../../../core/english/word_spaces';
 import { plainLetterOf } from '../../../core/letter_locks';
 import { ALPHABET } from '../../../core/text/alphabet';
 import { fold } from '../../../core/text/fold';
