@@ -1,7 +1,8 @@
 // Gesture-handler's own Swipeable measures and redraws each row three times, which drops frames in a long list.
-import { useEffect, useMemo, useState } from 'react';
+import clamp from 'lodash/clamp';
+import { useEffect, useState } from 'react';
 import { Animated, Platform, StyleSheet, View } from 'react-native';
-import { PanGestureHandler, State } from 'react-native-gesture-handler';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { AppText } from '../../components/app_text';
 import { Icon } from '../../components/icon';
@@ -14,7 +15,7 @@ const SWIPE_START = [-10, 10];
 // A flick counts as the distance that it would cover in this time.
 const FLICK_SECONDS = 0.05;
 
-const useNativeDriver = Platform.OS !== 'web';
+const GLIDE = { duration: 160, useNativeDriver: Platform.OS !== 'web' };
 
 function SwipeAction({ title, icon, destructive, run }) {
     const styles = useStyles();
@@ -32,27 +33,6 @@ function SwipeAction({ title, icon, destructive, run }) {
     );
 }
 
-/** The card's place, from 0 to `-reach`: where it rests, plus the finger's drag. */
-function createSlide(reach) {
-    const rest = new Animated.Value(0);
-    const drag = new Animated.Value(0);
-    const range = [-reach, 0];
-    return {
-        translateX: Animated.add(rest, drag).interpolate({
-            inputRange: range,
-            outputRange: range,
-            extrapolate: 'clamp',
-        }),
-        onDrag: Animated.event([{ nativeEvent: { translationX: drag } }], { useNativeDriver }),
-        letGoAt(place) {
-            drag.setValue(0);
-            rest.setValue(place);
-        },
-        glideTo: (toValue, onEnd) =>
-            Animated.timing(rest, { toValue, duration: 160, useNativeDriver }).start(onEnd),
-    };
-}
-
 /**
  * A card that a swipe to the left moves off its `actions`. `onOpen` and `onClose` ask to change `isOpen`.
  * `children` draws the card's content, given whether the card is at rest over its actions.
@@ -60,34 +40,33 @@ function createSlide(reach) {
 export function SwipeRow({ actions, isOpen, onOpen, onClose, children }) {
     const styles = useStyles();
     const reach = actions.length * ACTION_WIDTH;
-    const slide = useMemo(() => createSlide(reach), [reach]);
+    const restingPlace = isOpen ? -reach : 0;
+    const [translateX] = useState(() => new Animated.Value(restingPlace));
     // 'covered', or how the actions are in sight: under a 'dragged' card, or one 'let go'.
     const [phase, setPhase] = useState(isOpen ? 'let go' : 'covered');
 
     useEffect(() => {
         if (phase !== 'let go') return;
-        slide.glideTo(isOpen ? -reach : 0, ({ finished }) => finished && !isOpen && setPhase('covered'));
-    }, [phase, isOpen, slide, reach]);
+        Animated.timing(translateX, { toValue: restingPlace, ...GLIDE }).start(
+            ({ finished }) => finished && !isOpen && setPhase('covered'),
+        );
+    }, [phase, isOpen, restingPlace, translateX]);
 
-    function followGesture({ nativeEvent: { state, oldState, translationX, velocityX } }) {
-        if (state === State.ACTIVE) setPhase('dragged');
-        if (oldState !== State.ACTIVE) return;
-        const place = (isOpen ? -reach : 0) + translationX;
-        slide.letGoAt(place);
-        setPhase('let go');
-        if (place + FLICK_SECONDS * velocityX < -reach / 2) onOpen();
-        else onClose();
-    }
+    const swipe = Gesture.Pan()
+        .runOnJS(true)
+        .activeOffsetX(SWIPE_START)
+        .onStart(() => setPhase('dragged'))
+        .onUpdate(({ translationX }) => translateX.setValue(clamp(restingPlace + translationX, -reach, 0)))
+        .onEnd(({ translationX, velocityX }) => {
+            setPhase('let go');
+            if (restingPlace + translationX + FLICK_SECONDS * velocityX < -reach / 2) onOpen();
+            else onClose();
+        });
 
     const isCovered = phase === 'covered';
     return (
-        <PanGestureHandler
-            activeOffsetX={SWIPE_START}
-            touchAction="pan-y"
-            onGestureEvent={slide.onDrag}
-            onHandlerStateChange={followGesture}
-        >
-            <Animated.View style={styles.frame}>
+        <GestureDetector gesture={swipe} touchAction="pan-y">
+            <View collapsable={false} style={styles.frame}>
                 {!isCovered && (
                     <View style={styles.actions}>
                         {actions.map((action) => (
@@ -95,7 +74,7 @@ export function SwipeRow({ actions, isOpen, onOpen, onClose, children }) {
                         ))}
                     </View>
                 )}
-                <Animated.View style={[styles.card, { transform: [{ translateX: slide.translateX }] }]}>
+                <Animated.View style={[styles.card, { transform: [{ translateX }] }]}>
                     {children(isCovered)}
                     {!isCovered && (
                         <Tappable
@@ -105,8 +84,8 @@ export function SwipeRow({ actions, isOpen, onOpen, onClose, children }) {
                         />
                     )}
                 </Animated.View>
-            </Animated.View>
-        </PanGestureHandler>
+            </View>
+        </GestureDetector>
     );
 }
 

@@ -1,7 +1,8 @@
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { Appearance, DeviceEventEmitter, Modal, Platform, TextInput, UIManager } from 'react-native';
-import { PanGestureHandler, State } from 'react-native-gesture-handler';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { fireGestureHandler } from 'react-native-gesture-handler/jest-utils';
 
 import { createMemoryStorage } from '../../storage/memory_storage';
 import {
@@ -138,10 +139,8 @@ describe('on a phone', () => {
     test('a long swipe shows the actions until the row is tapped, and a short one does not', async () => {
         await launchAndSave('Test');
         async function swipe(translationX) {
-            const row = screen.UNSAFE_getAllByType(PanGestureHandler).at(-1);
-            const send = (nativeEvent) => fireEvent(row, 'handlerStateChange', { nativeEvent });
-            send({ oldState: State.BEGAN, state: State.ACTIVE });
-            send({ oldState: State.ACTIVE, state: State.END, translationX, velocityX: 0 });
+            const { gesture } = screen.UNSAFE_getAllByType(GestureDetector).at(-1).props;
+            act(() => fireGestureHandler(gesture, [{ translationX: -10 }, { translationX }]));
             await wait(600);
         }
         await swipe(-40);
