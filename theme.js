@@ -2,8 +2,6 @@ import { DefaultTheme as NavigationTheme } from '@react-navigation/native';
 import memoize from 'lodash/memoize';
 import { Platform, StyleSheet } from 'react-native';
 import { configureFonts, useTheme } from 'react-native-paper';
-// By their path, because Paper's Babel plugin does not know them and would bundle all of Paper.
-import { MD3DarkTheme, MD3LightTheme } from 'react-native-paper/lib/module/styles/themes';
 
 // The only colours in the app. Text keeps 4.5:1 on `page` and `card`, and bars and outlines 3:1.
 export const PALETTES = {
@@ -85,6 +83,9 @@ export const CARD_RADIUS = 16;
 export const CONTROL_RADIUS = 12;
 export const TOUCH_SIZE = 44;
 
+/** What a notice of one line takes from the foot of a page. */
+export const NOTICE_ROOM = TOUCH_SIZE + PAGE_GAP;
+
 /** How far large text may grow in the bars whose labels must share one line. */
 export const BAR_TEXT_SCALE = 1.3;
 
@@ -94,7 +95,7 @@ export const COLUMN = { width: '100%', maxWidth: 680, alignSelf: 'center' };
 // Each weight is a family of its own, so no style may ask for a weight as well.
 const font = (fontFamily) => ({ fontFamily, fontWeight: '400' });
 
-function paperTheme(base, palette) {
+function paperTheme(dark, palette) {
     const {
         page,
         card,
@@ -117,11 +118,10 @@ function paperTheme(base, palette) {
     ]);
     const fonts = configureFonts({ config: { ...font(FONTS.regular), letterSpacing: 0 } });
     return {
-        ...base,
+        dark,
         palette,
         fonts: { ...fonts, labelLarge: { ...fonts.labelLarge, ...font(FONTS.bold) } },
         colors: {
-            ...base.colors,
             ...Object.fromEntries(accentRoles),
             background: page,
             onBackground: text,
@@ -133,13 +133,16 @@ function paperTheme(base, palette) {
             onSurfaceDisabled: outline,
             inverseSurface: text,
             inverseOnSurface: page,
-            inversePrimary: PALETTES[base.dark ? 'light' : 'dark'].accent,
+            inversePrimary: PALETTES[dark ? 'light' : 'dark'].accent,
             outline,
             outlineVariant: rule,
             error: danger,
+            onError: page,
             errorContainer: dangerWash,
             onErrorContainer: text,
             backdrop: scrim,
+            scrim,
+            shadow: PALETTES.dark.page,
             elevation: {
                 level0: 'transparent',
                 level1: card,
@@ -159,11 +162,11 @@ function navigationTheme(dark, { page, card, text, rule, accent, danger }) {
 
 export const THEMES = {
     light: {
-        paper: paperTheme(MD3LightTheme, PALETTES.light),
+        paper: paperTheme(false, PALETTES.light),
         navigation: navigationTheme(false, PALETTES.light),
     },
     dark: {
-        paper: paperTheme(MD3DarkTheme, PALETTES.dark),
+        paper: paperTheme(true, PALETTES.dark),
         navigation: navigationTheme(true, PALETTES.dark),
     },
 };

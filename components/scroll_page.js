@@ -1,4 +1,4 @@
-import { createContext, useCallback, useContext, useRef } from 'react';
+import { createContext, useCallback, useContext, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -9,11 +9,11 @@ export const KeepInView = createContext(() => {});
 
 const Reveal = createContext(() => {});
 
-/** Gives `[ref, reveal]`: `reveal()` scrolls the page just enough to show the view that has the ref. */
-export function useReveal() {
+/** Gives `[ref, reveal]`: `reveal()` scrolls the page just enough to show the view that has the ref, and `roomBelow` it. */
+export function useReveal({ roomBelow } = {}) {
     const target = useRef(null);
     const reveal = useContext(Reveal);
-    return [target, useCallback(() => reveal(target.current), [reveal])];
+    return [target, useCallback(() => reveal(target.current, roomBelow), [reveal, roomBelow])];
 }
 
 /** A scrolling column of cards that keeps the field in use on screen when the keyboard takes its room. */
@@ -21,12 +21,18 @@ export function ScrollPage({ children, reachesBottom = true }) {
     const { bottom } = useSafeAreaInsets();
     const scroller = useRef(null);
     const content = useRef(null);
-    const view = useRef({ top: 0, height: 0, field: null });
+    const view = useRef({ top: 0, height: 0, contentHeight: 0, field: null });
+    // Half-typed text may fold a card away, and a page that got shorter would jump under the caret.
+    const [minHeight, setMinHeight] = useState(0);
+    const holdHeight = useCallback(
+        () => setMinHeight(view.current.field ? view.current.contentHeight : 0),
+        [],
+    );
 
-    const reveal = useCallback((target) => {
+    const reveal = useCallback((target, roomBelow = SMALL_GAP) => {
         target?.measureLayout(content.current, (_x, targetTop, _width, targetHeight) => {
             const { top, height } = view.current;
-            const showingBottom = Math.max(top, targetTop + targetHeight + SMALL_GAP - height);
+            const showingBottom = Math.max(top, targetTop + targetHeight + roomBelow - height);
             const y = Math.max(0, Math.min(showingBottom, targetTop - SMALL_GAP));
             if (y !== top) scroller.current?.scrollTo({ y });
         });
@@ -35,14 +41,20 @@ export function ScrollPage({ children, reachesBottom = true }) {
     const keepInView = useCallback(
         (field) => {
             view.current.field = field;
+            holdHeight();
             reveal(field);
         },
-        [reveal],
+        [holdHeight, reveal],
     );
 
     function handleLayout({ nativeEvent }) {
         view.current.height = nativeEvent.layout.height;
         reveal(view.current.field);
+    }
+
+    function handleContentSize(_width, height) {
+        view.current.contentHeight = height;
+        holdHeight();
     }
 
     return (
@@ -52,6 +64,8 @@ export function ScrollPage({ children, reachesBottom = true }) {
             scrollEventThrottle={32}
             onScroll={({ nativeEvent }) => (view.current.top = nativeEvent.contentOffset.y)}
             onLayout={handleLayout}
+            onContentSizeChange={handleContentSize}
+            contentContainerStyle={{ minHeight }}
         >
             <View
                 ref={content}

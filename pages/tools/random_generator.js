@@ -11,7 +11,7 @@ import { generate, GENERATOR_FIELDS, GENERATOR_TYPES, readRequest } from '../../
 import { copyText } from '../../state/clipboard';
 import { sendKeyToCipher } from '../../state/draft';
 import { secureRandom } from '../../state/secure_random';
-import { CONTROL_RADIUS, SMALL_GAP, themedStyles } from '../../theme';
+import { CONTROL_RADIUS, NOTICE_ROOM, SMALL_GAP, themedStyles } from '../../theme';
 import { FieldRow } from './field_row';
 
 const TYPE_OPTIONS = optionsFrom({
@@ -53,7 +53,8 @@ function Result({ text, uses }) {
 
 function Results({ results }) {
     const styles = useStyles();
-    const [list, reveal] = useReveal();
+    // So that “Copied” hides no value.
+    const [list, reveal] = useReveal({ roomBelow: NOTICE_ROOM + SMALL_GAP });
     useEffect(reveal, [reveal, results]);
     return (
         <View ref={list} collapsable={false} style={styles.results}>

@@ -2,9 +2,10 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { hideAsync } from 'expo-splash-screen';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { BackHandler, KeyboardAvoidingView, Platform, useColorScheme } from 'react-native';
+import { MD3DarkTheme } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { PALETTES } from '../../theme';
+import { PALETTES, THEMES } from '../../theme';
 import { control, field, freshInstallForEachTest, launch, press, relaunch } from '../support/app_driver';
 
 freshInstallForEachTest();
@@ -37,6 +38,9 @@ test.each(Object.entries(PALETTES))(
         ).toEqual([]);
     },
 );
+
+test('every colour role of Paper has a colour of the app', () =>
+    expect(Object.keys(THEMES.dark.paper.colors).sort()).toEqual(Object.keys(MD3DarkTheme.colors).sort()));
 
 test('check 12: every tab is dark, and a dark start never turns light', async () => {
     await launch();
