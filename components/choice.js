@@ -1,58 +1,89 @@
-import { View } from 'react-native';
+import clamp from 'lodash/clamp';
+import { useState } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 
-import { CONTROL_RADIUS, SMALL_GAP, themedStyles } from '../theme';
+import { CONTROL_RADIUS, SMALL_GAP, themedStyles, TYPE } from '../theme';
 import { AppText } from './app_text';
 import { Tappable } from './tappable';
 
+const PADDING = 4;
+// The width of a letter in a wide word, such as “Coincidence”, as a share of the type's size.
+const LETTER_ADVANCE = 0.58;
+
+// A hair under an equal share, so that rounding wraps nothing.
+const shareOf = (columns) => `${99.99 / columns}%`;
+
+function Option({ option: { value, label, spoken = label }, chosen, onChange, style }) {
+    const styles = useStyles();
+    const isChosen = value === chosen;
+    return (
+        <Tappable
+            role="radio"
+            aria-checked={isChosen}
+            aria-label={spoken}
+            onPress={() => onChange(value)}
+            style={[styles.option, style, isChosen && styles.chosen]}
+        >
+            <AppText kind="label" tone={isChosen ? 'onAccent' : 'text'} style={styles.text}>
+                {label}
+            </AppText>
+        </Tappable>
+    );
+}
+
+/** Equal columns: `perRow` of them, or as many as leave each word whole. */
+function Grid({ label, options, perRow = options.length, onPage, ...choice }) {
+    const styles = useStyles();
+    const { fontScale } = useWindowDimensions();
+    const [columns, setColumns] = useState(perRow);
+
+    function fitColumns({ nativeEvent: { layout } }) {
+        const longest = Math.max(
+            ...options.flatMap(({ label }) => label.split(' ').map(({ length }) => length)),
+        );
+        const needed = longest * LETTER_ADVANCE * TYPE.label.fontSize * fontScale + 2 * PADDING + SMALL_GAP;
+        setColumns(clamp(Math.floor(layout.width / needed), 1, perRow));
+    }
+
+    return (
+        <View role="radiogroup" aria-label={label} style={styles.grid} onLayout={fitColumns}>
+            {options.map((option) => (
+                <View key={option.value} style={[styles.slot, { width: shareOf(columns) }]}>
+                    <Option option={option} style={onPage ? styles.onPage : styles.onCard} {...choice} />
+                </View>
+            ))}
+        </View>
+    );
+}
+
+/** Equal parts of one switch. A part that outgrows its share takes a line of its own. */
+function Joined({ label, options, ...choice }) {
+    const styles = useStyles();
+    return (
+        <View role="radiogroup" aria-label={label} style={[styles.joined, styles.onCard]}>
+            {options.map((option) => (
+                <Option
+                    key={option.value}
+                    option={option}
+                    style={{ minWidth: shareOf(options.length) }}
+                    {...choice}
+                />
+            ))}
+        </View>
+    );
+}
+
 /**
- * One out of a few options, each `{ value, label, spoken }`, in rows of `perRow` where they fit.
+ * One out of a few options, each `{ value, label, spoken }`, in rows of `perRow`.
  * `onPage` is for a choice that does not sit on a card, and `joined` draws it as one switch.
  */
-export function Choice({
-    label,
-    showsLabel,
-    options,
-    value,
-    onChange,
-    perRow = options.length,
-    onPage,
-    joined,
-}) {
+export function Choice({ showsLabel, joined, value, ...choice }) {
     const styles = useStyles();
-    const ground = onPage ? styles.onPage : styles.onCard;
-    // Just under an equal share, which leaves room for the gaps. A long label takes more, or wraps.
-    const share = { minWidth: `${100 / perRow - 3}%` };
+    const Options = joined ? Joined : Grid;
     return (
         <View style={styles.field}>
-            {showsLabel && <AppText kind="label">{label}</AppText>}
-            <View
-                role="radiogroup"
-                aria-label={label}
-                style={[styles.options, joined && [styles.joined, ground]]}
-            >
-                {options.map((option) => {
-                    const isChosen = option.value === value;
-                    return (
-                        <View key={option.value} style={[styles.slot, share]}>
-                            <Tappable
-                                role="radio"
-                                aria-checked={isChosen}
-                                aria-label={option.spoken ?? option.label}
-                                onPress={() => onChange(option.value)}
-                                style={[styles.option, ground, isChosen && styles.chosen]}
-                            >
-                                <AppText
-                                    kind="label"
-                                    tone={isChosen ? 'onAccent' : 'text'}
-                                    style={styles.text}
-                                >
-                                    {option.label}
-                                </AppText>
-                            </Tappable>
-                        </View>
-                    );
-                })}
-            </View>
+            {showsLabel && <AppText kind="label">{choice.label}</AppText>}
+            <Options chosen={value} {...choice} />
         </View>
     );
 }
@@ -62,11 +93,11 @@ export const optionsFrom = (labels) => Object.entries(labels).map(([value, label
 
 const useStyles = themedStyles((palette) => ({
     field: { gap: 6 },
-    options: { flexDirection: 'row', flexWrap: 'wrap', gap: SMALL_GAP },
-    slot: { flexGrow: 1, maxWidth: '100%' },
+    grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -SMALL_GAP / 2 },
+    slot: { padding: SMALL_GAP / 2 },
+    joined: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: CONTROL_RADIUS },
+    option: { flexGrow: 1, maxWidth: '100%', paddingHorizontal: PADDING, borderRadius: CONTROL_RADIUS },
     text: { textAlign: 'center' },
-    option: { alignItems: 'center', paddingHorizontal: 6, borderRadius: CONTROL_RADIUS },
-    joined: { gap: 0, borderRadius: CONTROL_RADIUS },
     onCard: { backgroundColor: palette.page },
     onPage: { backgroundColor: palette.card },
     chosen: { backgroundColor: palette.accent },
