@@ -23,7 +23,11 @@ export function AppDialog({ title, onCancel, action, children }) {
             onRequestClose={onCancel}
         >
             <Dialog visible onDismiss={guardTap(onCancel)} style={styles.dialog}>
-                <ScrollView style={styles.scroller} contentContainerStyle={styles.content}>
+                <ScrollView
+                    keyboardShouldPersistTaps="handled"
+                    style={styles.scroller}
+                    contentContainerStyle={styles.content}
+                >
                     <AppText kind="title" role="heading" aria-level={2} style={styles.title}>
                         {title}
                     </AppText>

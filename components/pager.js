@@ -1,9 +1,10 @@
-import { useState } from 'react';
+import { Children, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { isAnotherText } from '../core/text/change';
 import { AppText } from './app_text';
 import { IconButton } from './buttons';
+import { useSpoken } from './spoken';
 
 /** The page on show of a text, as `[page, turnTo]`. A correction keeps the page, and a new text starts at its first. */
 export function usePage(text, pageCount) {
@@ -14,6 +15,7 @@ export function usePage(text, pageCount) {
 
 /** Steps back and forth through `count` things, with words for the one on show. `names` label the two buttons. */
 export function Pager({ index, count, onChange, names: [earlier, later], children }) {
+    const spoken = useSpoken(Children.toArray(children).join(''), index);
     return (
         <View style={styles.pager}>
             <IconButton
@@ -23,7 +25,7 @@ export function Pager({ index, count, onChange, names: [earlier, later], childre
                 disabled={index === 0}
                 onPress={() => onChange(index - 1)}
             />
-            <AppText kind="hint" aria-live="polite" style={styles.words}>
+            <AppText kind="hint" {...spoken} style={styles.words}>
                 {children}
             </AppText>
             <IconButton

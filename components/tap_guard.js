@@ -1,7 +1,7 @@
 // A double tap does one thing. For a moment after a tap, its spot is covered, so that a second tap reaches
 // neither the same control nor whatever has appeared beneath: a button, a text field or a scrim.
 import { useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Dimensions, StyleSheet, View } from 'react-native';
 import { create } from 'zustand';
 
 // The longest pause that Android takes for a double tap.
@@ -36,7 +36,10 @@ export function guardTap(onPress, { repeats } = {}) {
 }
 
 /** For a tap on one of the platform's own views, which does not say where it was. */
-export const coverWindow = () => cover({ left: 0, top: 0, width: '100%', height: '100%' });
+export function coverWindow() {
+    const { width, height } = Dimensions.get('screen');
+    cover({ left: 0, top: 0, width, height });
+}
 
 /** Takes the touches on the covered area. Each window has one, as its last child: the app's, and a dialog's. */
 export function TapShield() {

@@ -10,10 +10,13 @@ import { AppText } from './app_text';
 import { Message } from './message';
 import { KeepInView } from './scroll_page';
 
+// Any other keyboard of iOS curls quotes and joins two hyphens into a dash, and no prop turns that off.
+const AS_TYPED = Platform.select({ ios: { keyboardType: 'ascii-capable' } });
+
 const KEYPADS = {
-    text: { autoCapitalize: 'none' },
+    text: { autoCapitalize: 'none', ...AS_TYPED },
     title: { autoCapitalize: 'sentences' },
-    letters: { autoCapitalize: 'characters' },
+    letters: { autoCapitalize: 'characters', ...AS_TYPED },
     digits: { inputMode: 'numeric' },
     // The digit pads of iOS and of browsers have no minus sign.
     signed: Platform.select({
@@ -25,9 +28,8 @@ const KEYPADS = {
 // A line height pushes a single line off centre on iOS.
 const typeOf = (kind, isMultiline) => (isMultiline ? TYPE[kind] : omit(TYPE[kind], 'lineHeight'));
 
-/** Takes typing that fits the limit. After typing that does not, puts the caret back where it was. */
-function useLimitedTyping(value, onChange) {
-    const caret = useRef(0);
+/** Gives the `selection` prop, and `select(start, end)`. */
+function useSelection() {
     const [selection, setSelection] = useState();
     // Held for one frame only, or the user could not move it.
     useEffect(() => {
@@ -35,15 +37,20 @@ function useLimitedTyping(value, onChange) {
         const frame = requestAnimationFrame(() => setSelection(undefined));
         return () => cancelAnimationFrame(frame);
     }, [selection]);
+    return [selection, (start, end = start) => setSelection({ start, end })];
+}
+
+/** Takes typing that fits the limit. After typing that does not, puts the caret back where it was. */
+function useLimitedTyping(value, onChange, select) {
+    const caret = useRef(0);
     return {
-        selection,
         // A phone gives the caret with the event, and a browser on the element.
         onChange: ({ nativeEvent, target }) =>
             (caret.current = nativeEvent.selection?.end ?? target.selectionEnd),
         onChangeText(text) {
             const accepted = acceptText(text);
             const place = caret.current - (text.length - value.length);
-            if (accepted === null) setSelection({ start: place, end: place });
+            if (accepted === null) select(place);
             else onChange(accepted);
         },
     };
@@ -71,7 +78,14 @@ export function TextField({
     const keepInView = useContext(KeepInView);
     const field = useRef(null);
     const [hasFocus, setHasFocus] = useState(false);
-    const typing = useLimitedTyping(String(value), onChange);
+    const [selection, select] = useSelection();
+    const typing = useLimitedTyping(String(value), onChange, select);
+
+    function handleFocus() {
+        setHasFocus(true);
+        // iOS honours the prop only in `focus()`, and its own handling of a tap may come last.
+        if (inputProps.selectTextOnFocus) select(0, String(value).length);
+    }
 
     // Again when an error appears, so that it does not open behind the keyboard.
     useEffect(() => {
@@ -93,8 +107,9 @@ export function TextField({
                     aria-label={label}
                     aria-invalid={Boolean(error)}
                     value={String(value)}
+                    selection={selection}
                     {...typing}
-                    onFocus={() => setHasFocus(true)}
+                    onFocus={handleFocus}
                     onBlur={() => setHasFocus(false)}
                     error={Boolean(error)}
                     autoCorrect={false}

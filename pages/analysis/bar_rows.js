@@ -1,7 +1,13 @@
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AppText } from '../../components/app_text';
-import { MONO_ADVANCE, SMALL_GAP, themedStyles, TYPE } from '../../theme';
+import { SMALL_GAP, themedStyles } from '../../theme';
+
+// Padding lines up monospace columns at any text size. Widths could not: Android scales each size by its own factor.
+function ofOneLength(texts) {
+    const longest = Math.max(...texts.map(({ length }) => length));
+    return texts.map((text) => text.padStart(longest, '\u00a0'));
+}
 
 /**
  * A bar chart on its side, so that each `{ label, value }` can be read in full on the narrowest phone.
@@ -9,23 +15,19 @@ import { MONO_ADVANCE, SMALL_GAP, themedStyles, TYPE } from '../../theme';
  */
 export function BarRows({ bars, formatValue, highlighted, description }) {
     const styles = useStyles();
-    const characterWidth = MONO_ADVANCE * TYPE.data.fontSize * useWindowDimensions().fontScale;
-    const columnFor = (texts) => ({
-        width: Math.ceil(characterWidth * Math.max(...texts.map(({ length }) => length))) + 1,
-    });
-    const labelColumn = columnFor(bars.map(({ label }) => label));
-    const valueColumn = columnFor(bars.map(({ value }) => formatValue(value)));
+    const labels = ofOneLength(bars.map(({ label }) => label));
+    const values = ofOneLength(bars.map(({ value }) => formatValue(value)));
     const highest = Math.max(...bars.map(({ value }) => value)) || 1;
 
     return (
         <View accessible role="img" aria-label={description}>
-            {bars.map(({ label, value }) => {
+            {bars.map(({ label, value }, row) => {
                 const isHighlighted = label === highlighted;
                 const tone = isHighlighted ? 'accent' : 'text';
                 return (
                     <View key={label} style={[styles.row, isHighlighted && styles.highlighted]}>
-                        <AppText kind="data" tone={tone} style={[styles.figure, labelColumn]}>
-                            {label}
+                        <AppText kind="data" tone={tone}>
+                            {labels[row]}
                         </AppText>
                         <View style={styles.track}>
                             <View
@@ -36,8 +38,8 @@ export function BarRows({ bars, formatValue, highlighted, description }) {
                                 ]}
                             />
                         </View>
-                        <AppText kind="data" tone={tone} style={[styles.figure, valueColumn]}>
-                            {formatValue(value)}
+                        <AppText kind="data" tone={tone}>
+                            {values[row]}
                         </AppText>
                     </View>
                 );
@@ -56,7 +58,6 @@ const useStyles = themedStyles((palette) => ({
         borderColor: palette.accent,
         backgroundColor: palette.accentWash,
     },
-    figure: { textAlign: 'right' },
     track: { flex: 1 },
     bar: { height: 12, borderRadius: 2, backgroundColor: palette.accent },
     faded: { backgroundColor: palette.outline },

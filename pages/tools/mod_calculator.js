@@ -5,6 +5,7 @@ import { Choice } from '../../components/choice';
 import { Figure } from '../../components/figure';
 import { NO_VALUE } from '../../components/format';
 import { Message } from '../../components/message';
+import { useSpoken } from '../../components/spoken';
 import { calculate, OPERATIONS } from '../../core/modular';
 import { FieldRow } from './field_row';
 
@@ -21,6 +22,7 @@ export function ModCalculator() {
     // A field that has never been typed in is undefined: empty, but not yet an error.
     const [sum, setSum] = useState({ operation: 'add', m: '26' });
     const { result, error, fieldErrors } = calculate(sum);
+    const spoken = useSpoken(result && `Result: ${result}`);
     const { usesB } = OPERATIONS[sum.operation];
     const change = (name) => (value) => setSum((before) => ({ ...before, [name]: value }));
     const field = (name, label) => ({
@@ -46,7 +48,7 @@ export function ModCalculator() {
             {error ? (
                 <Message text={error} />
             ) : (
-                <Figure label="Result" value={result ?? NO_VALUE} tone="accent" aria-live="polite" />
+                <Figure label="Result" value={result ?? NO_VALUE} tone="accent" {...spoken} />
             )}
         </Card>
     );

@@ -1,6 +1,6 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
-import { TapShield } from '../../components/tap_guard';
+import { coverWindow, TapShield } from '../../components/tap_guard';
 import { Tappable } from '../../components/tappable';
 
 const onPress = jest.fn();
@@ -33,4 +33,13 @@ test.each([
     pause(ms);
     tap(second, secondX);
     expect(onPress).toHaveBeenCalledTimes(count);
+});
+
+test('after a tap on a view of the platform, a tap anywhere waits its turn', () => {
+    act(coverWindow);
+    tap('once', 300);
+    expect(onPress).not.toHaveBeenCalled();
+    pause(300);
+    tap('once', 300);
+    expect(onPress).toHaveBeenCalledTimes(1);
 });
