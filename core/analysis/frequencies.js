@@ -1,5 +1,6 @@
 import LETTER_FREQUENCIES from '../../assets/english/letter_frequencies.json';
 import { ALPHABET, countLetters, toLetters } from '../text/alphabet';
+import { fold } from '../text/fold';
 import { capitalsOf, wordsOf } from '../text/message';
 import { alphabetically, tally, topItems } from './top_items';
 
@@ -40,4 +41,13 @@ export function ngramFrequencies(text, size) {
     );
 }
 
-export const wordFrequencies = (text) => frequencyTable(wordsOf(text));
+/** The commonest words. One that holds digits, such as 2nd, stays whole, and a bare number is no word. */
+export function wordFrequencies(text) {
+    const withDigits = [];
+    const rest = fold(text).replace(/[a-z\d]+(?:['’][a-z]+)*/gi, (word) => {
+        if (!/\d/.test(word)) return word;
+        if (/\D/.test(word)) withDigits.push(word.toUpperCase().replace(/’/g, "'"));
+        return ' ';
+    });
+    return frequencyTable([...wordsOf(rest), ...withDigits]);
+}

@@ -90,6 +90,17 @@ test('words keep inner apostrophes of either kind', () => {
     ]);
 });
 
+test('a word with digits stays whole, and a number is no word', () => {
+    const { rows } = wordFrequencies('The 2nd, the 2ND of 1990’s B2B: 42.');
+    expect(rows.map(({ item, count }) => `${item} ${count}`)).toEqual([
+        '2ND 2',
+        'THE 2',
+        "1990'S 1",
+        'B2B 1',
+        'OF 1',
+    ]);
+});
+
 test('the index of coincidence agrees with its formula in every column', () => {
     fc.assert(
         fc.property(capitals, (text) => {
