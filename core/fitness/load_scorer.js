@@ -2,18 +2,18 @@ import { loadOnce } from '../load_once';
 import { runInSlices } from '../slices';
 import { addToLookup, emptyLookup, scorerOn } from './scorer';
 
+// Four letters and a space.
+const STRIDE = 5;
 const QUADGRAMS_PER_STEP = 1000;
 
-function* fillLookup(parts) {
+// The table ships turned round, as `{ "-2.31": "TION …", … }`: Hermes registers every key of an object at launch.
+function* fillLookup(quadgramsByScore) {
     const lookup = emptyLookup();
-    for (const readPart of parts) {
-        yield;
-        const table = readPart();
-        yield;
-        const quadgrams = Object.keys(table);
-        for (let start = 0; start < quadgrams.length; start += QUADGRAMS_PER_STEP) {
+    for (const [score, quadgrams] of Object.entries(quadgramsByScore)) {
+        for (let start = 0; start < quadgrams.length; start += STRIDE * QUADGRAMS_PER_STEP) {
             yield;
-            addToLookup(lookup, table, quadgrams.slice(start, start + QUADGRAMS_PER_STEP));
+            const part = quadgrams.slice(start, start + STRIDE * QUADGRAMS_PER_STEP - 1);
+            addToLookup(lookup, part.split(' '), Number(score));
         }
     }
     return lookup;
@@ -21,6 +21,6 @@ function* fillLookup(parts) {
 
 /** The scorer on the bundled English table. */
 export const loadScorer = loadOnce(async () => {
-    const { QUADGRAM_PARTS } = await import('../../assets/english/quadgrams');
-    return scorerOn(await runInSlices(fillLookup(QUADGRAM_PARTS)));
+    const { default: quadgramsByScore } = await import('../../assets/english/quadgrams.json');
+    return scorerOn(await runInSlices(fillLookup(quadgramsByScore)));
 });

@@ -1,13 +1,13 @@
 // Counts the corpora and writes assets/english. The same corpora always give the same bytes.
 import { writeFileSync } from 'node:fs';
 
-import { ALPHABET } from '../../core/text/alphabet';
 import { wordsOf } from '../../core/text/message';
 import { CORPORA } from './corpora';
-import { letterFrequencies, quadgramTables, spacedQuadgrams } from './letter_tables';
+import { letterFrequencies, quadgramsByScore, spacedQuadgrams } from './letter_tables';
 import { wordTables } from './word_tables';
 
-const write = (name, data) => writeFileSync(`assets/english/${name}.json`, `${JSON.stringify(data)}\n`);
+const write = (name, data, indent) =>
+    writeFileSync(`assets/english/${name}.json`, `${JSON.stringify(data, null, indent)}\n`);
 
 // A set, because the sources repeat many sentences.
 const distinctSentences = new Set();
@@ -28,5 +28,6 @@ for (const [name, readSentences] of Object.entries(CORPORA)) {
 const words = [...distinctSentences].flatMap((line) => line.split(' '));
 
 write('letter_frequencies', letterFrequencies(words));
-quadgramTables(words).forEach((table, i) => write(`quadgrams/${ALPHABET[i].toLowerCase()}`, table));
+// A line for each score, so that a search of the file finds any quadgram's.
+write('quadgrams', quadgramsByScore(words), 1);
 write('word_model', { spacedQuadgrams: spacedQuadgrams(words), ...wordTables(words, firstWords) });

@@ -19,17 +19,18 @@ export function letterFrequencies(words) {
     return Object.fromEntries(rows.sort((a, b) => b[1] - a[1]));
 }
 
-/** One `{ TION: -2.5, … }` of log10 probabilities for each first letter. */
-export function quadgramTables(words) {
+/** `{ "-2.5": "TION …", … }`: the quadgrams under each log10 probability, likeliest first. */
+export function quadgramsByScore(words) {
     const counts = countQuadgrams(toLetters(words.join('')));
     const total = sum(counts);
-    const tables = Array.from(ALPHABET, () => ({}));
+    const rows = {};
     counts.forEach((count, index) => {
         if (count === 0) return;
         const letters = [3, 2, 1, 0].map((place) => Math.floor(index / SYMBOLS ** place) % SYMBOLS);
-        tables[letters[0]][toCapitals(letters)] = toHundredths(Math.log10(count / total));
+        (rows[toHundredths(Math.log10(count / total))] ??= []).push(toCapitals(letters));
     });
-    return tables;
+    const scores = Object.keys(rows).sort((a, b) => b - a);
+    return Object.fromEntries(scores.map((score) => [score, rows[score].join(' ')]));
 }
 
 /** Quadgrams that count the word break as a symbol: for each one seen, the gap to its index, then its cost. */
