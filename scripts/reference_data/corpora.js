@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-const NLTK = '.corpora/nltk/lib/nltk_data/corpora';
+export const NLTK = '.corpora/nltk/lib/nltk_data/corpora';
 const PACKAGES = '.corpora/node_modules';
 
 // The benchmark draws its passages from the first three books. The rest are too old to be like today's English.
@@ -9,7 +9,7 @@ const BOOKS_LEFT_OUT = /carroll|thursday|bryant|bible|shakespeare|milton|README/
 const MASC_KINDS_LEFT_OUT = ['jokes', 'spam', 'twitter', 'email'];
 const FIRST_YEAR_OF_ADDRESSES = 1900;
 
-const readFolder = (folder, wanted = () => true, encoding = 'utf8') =>
+export const readFolder = (folder, wanted = () => true, encoding = 'utf8') =>
     readdirSync(folder)
         .sort()
         .filter(wanted)
@@ -18,7 +18,7 @@ const readFolder = (folder, wanted = () => true, encoding = 'utf8') =>
 const sentencesOfProse = (text) => text.split(/(?<=[.!?]["']?)\s+|\n\s*\n/);
 
 /** Tagged corpora write "do n't" and "it 's". */
-const rejoinContractions = (text) => text.replace(/ (n't|'s|'re|'ve|'ll|'d|'m)\b/gi, '$1');
+export const rejoinContractions = (text) => text.replace(/ (n't|'s|'re|'ve|'ll|'d|'m)\b/gi, '$1');
 
 function gutenberg() {
     return readFolder(`${NLTK}/gutenberg`, (name) => !BOOKS_LEFT_OUT.test(name), 'latin1').flatMap(
@@ -26,15 +26,18 @@ function gutenberg() {
     );
 }
 
-function masc() {
+/** The sentences of MASC's texts whose kind is wanted. */
+export function mascOf(isWanted) {
     return readFileSync(`${NLTK}/masc_tagged/categories.txt`, 'utf8')
         .trim()
         .split('\n')
         .map((line) => line.trim().split(' '))
-        .filter(([, kind]) => !MASC_KINDS_LEFT_OUT.includes(kind))
+        .filter(([, kind]) => isWanted(kind))
         .flatMap(([file]) => readFileSync(`${NLTK}/masc_tagged/${file}`, 'utf8').split('\n'))
         .map((line) => rejoinContractions(line.replace(/_\S+/g, '')));
 }
+
+const masc = () => mascOf((kind) => !MASC_KINDS_LEFT_OUT.includes(kind));
 
 function frameNet() {
     return readdirSync(`${NLTK}/framenet_v17/lu`)
