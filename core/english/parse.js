@@ -1,7 +1,7 @@
 // What letters cost as a run of English words. Slower than quadgrams, and much harder to fool.
 
 import { UNKNOWN } from './word_model';
-import { beginParse, OUTLOOK, STATE_SIZE, WORD_END, wordEndingAt } from './parse_step';
+import { beginParse, OUTLOOK, SPACER, STATE_SIZE, WORD_END, wordEndingAt } from './parse_step';
 
 // A changed letter seldom moves the split further on than this.
 const REACH = 8;
@@ -35,10 +35,10 @@ export function createParse(model, { marks, surcharge = 0 }) {
     }
 
     /** The same with pauses. It gives up once the mean cost of a letter passes `ceiling`, and says how far it got. */
-    function* followInSteps(letters, ceiling = Infinity) {
+    function* followInSteps(letters, ceiling = Infinity, step = LETTERS_PER_STEP) {
         let done = 0;
         while (done < length && !(costTo(done) > ceiling * done)) {
-            follow(letters, done, (done = Math.min(length, done + LETTERS_PER_STEP)));
+            follow(letters, done, (done = Math.min(length, done + step)));
             yield;
         }
         return done;
@@ -74,6 +74,10 @@ export function createParse(model, { marks, surcharge = 0 }) {
     function words() {
         const found = [];
         for (let end = length, next = UNKNOWN; end > 0;) {
+            if (marks[end - 1] === SPACER) {
+                end--;
+                continue;
+            }
             const { id, length: size } = wordEndingAt(model, states, end * STATE_SIZE, next);
             found.push({ start: end - size, end, id });
             [end, next] = [end - size, id];
@@ -81,7 +85,7 @@ export function createParse(model, { marks, surcharge = 0 }) {
         return found.reverse();
     }
 
-    return { follow, cost, costTo, followInSteps, riseOf, words };
+    return { surcharge, follow, cost, costTo, followInSteps, riseOf, words };
 }
 
 /** What letters cost as words, wherever their breaks may be. */

@@ -2,10 +2,11 @@
 import { BREAK } from '../fitness/quadgram_index';
 import { START, UNKNOWN } from './word_model';
 
-/** What follows a letter: it is not known, the same word goes on, or the word ends. */
+/** What follows a letter: it is not known, the same word goes on, or the word ends. Or the letter is itself a space. */
 export const UNMARKED = 0;
 export const JOINED = 1;
 export const WORD_END = 2;
+export const SPACER = 3;
 
 // A state is a run of integers in a shared array, since a search makes millions of them. It starts with the
 // outlook: the best guess at the cost so far, with the open words priced by their beginnings.
@@ -53,6 +54,7 @@ export function wordEndingAt({ costAfter, wordLengths }, states, at, next) {
 export function createParseStep({ children, wordAt, prefixCosts, costAfter, spellingCosts }) {
     // One function, since a call costs Hermes as much as several of these lines.
     return function advance(states, from, to, letter, mark) {
+        if (mark === SPACER) return states.copyWithin(to, from, from + STATE_SIZE)[to + OUTLOOK];
         const limit = states[from + OUTLOOK] + SLACK;
         let spelling = states[from + SPELLING];
         let spelled = states[from + SPELLED] + spellingCosts[spelling * 27 + letter];

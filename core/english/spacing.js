@@ -1,5 +1,6 @@
 import { isInsideWord } from '../text/message';
 import { costOf } from './costs';
+import { noBreaks } from './parse';
 import { JOINED, WORD_END } from './parse_step';
 
 const LONGEST_MEAN_WORD = 12;
@@ -19,7 +20,7 @@ function areBlocks(gaps) {
 
 /**
  * What a text's gaps say about its words: a mark after each letter, whether those `mayBeWords`, and the
- * `chanceCost` of the breaks if they fell at random, which a reading that ignores them has still to pay.
+ * `chanceCost` of the breaks if they fell at random, which a spacing that ignores them has still to pay.
  */
 export function readSpacing(gaps) {
     const length = gaps.length - 1;
@@ -37,4 +38,10 @@ export function readSpacing(gaps) {
         mayBeWords: length <= LONGEST_MEAN_WORD * words && !areBlocks(gaps),
         chanceCost: words === 0 ? 0 : length * (rate * costOf(rate) + (1 - rate) * costOf(1 - rate)),
     };
+}
+
+/** The ways to take a text's gaps: as word breaks, where they may be, and as chance. */
+export function spacingsOf({ marks, mayBeWords, chanceCost }) {
+    const unspaced = { isSpaced: false, marks: noBreaks(marks.length), surcharge: chanceCost };
+    return mayBeWords ? [{ isSpaced: true, marks, surcharge: 0 }, unspaced] : [unspaced];
 }

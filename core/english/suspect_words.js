@@ -1,6 +1,5 @@
-import { createParse } from './parse';
-import { spacingsOf } from './plaintext_cost';
-import { readSpacing } from './spacing';
+import { runAtOnce } from '../slices';
+import { createParser } from './cheapest_parse';
 import { UNKNOWN } from './word_model';
 
 // A word is suspect if changing one letter makes it this much cheaper between its neighbours.
@@ -26,14 +25,7 @@ function wordsNear(model, letters, { start, end }) {
 
 /** The words of a text, each `{ start, end }`, that are unknown or a slip away from a far likelier one. */
 export function findSuspectWords(model, { letters, gaps }) {
-    const [{ judge }] = spacingsOf(readSpacing(gaps))
-        .map((spacing) => {
-            const each = createParse(model, spacing);
-            each.follow(letters);
-            return { judge: each, cost: each.cost() };
-        })
-        .sort((a, b) => a.cost - b.cost);
-    const words = judge.words();
+    const words = runAtOnce(createParser(model)({ letters, gaps })).parse.words();
     return words.filter((word, i) => {
         if (word.id === UNKNOWN) return true;
         const [before, after] = [words[i - 1], words[i + 1]].map((neighbour) => neighbour?.id ?? UNKNOWN);

@@ -1,30 +1,45 @@
 // The quadgram label cannot tell whether a solve worked: a search bends any short text until its quadgrams look
-// English. A claim needs three things. docs/fitness.md has the reasons and the calibration.
+// English. Whether the key is right and whether the text is English are two questions. docs/fitness.md has the
+// reasons, and `npm run tune` shows what each limit rests on.
 
-// 1. The reading, with the cost of naming its key, beats chance by a wide margin.
-const SURE_MARGIN = 30;
-const LEAST_MARGIN = 10;
-// 2. It costs about what English costs, since French beats chance too. A short text strays further.
-const ENGLISH_MEAN = 8.2;
-const STRAY = 8;
-const DOUBTFUL_EXCESS = 1;
-// 3. No clearly different reading comes close, and few of its letters are in doubt.
-const MOST_RISK = 0.1;
-const MOST_ERROR = 0.05;
+// A sure key beats chance by a wide margin, with the cost of naming it.
+export const SURE_MARGIN = 30;
+export const LEAST_MARGIN = 10;
+// No clearly different reading comes close, and few of its letters are in doubt.
+export const MOST_RISK = 0.1;
+export const MOST_ERROR = 0.05;
+// English costs about this for each letter at most. A short text strays further.
+export const ENGLISH_MEAN = 8.2;
+export const STRAY = 8;
+export const DOUBTFUL_EXCESS = 1;
+// A stretch that costs this much more than random letters is broken, or a code.
+export const MOST_NOISE = 50;
+// The letters of any language cost this much less in their order than out of it. Those under a wrong key do not.
+export const LANGUAGE_ORDER = 0.5;
+export const LANGUAGE_MARGIN = 60;
 
-const excessOf = ({ mean, letters }) => mean - ENGLISH_MEAN - STRAY / Math.sqrt(letters);
+const excessOf = ({ mean, count }) => mean - ENGLISH_MEAN - STRAY / Math.sqrt(count);
+
+export const hasNoise = ({ noise }) => noise.excess > MOST_NOISE;
+
+export const isClaimed = (verdict) => verdict === 'english' || verdict === 'keyFound';
 
 /**
- * 'english', 'doubtful' or 'notEnglish', for a reading that costs `mean` for each of its `letters`, beats chance by
- * `margin`, runs the `risk` that another is the true one, and can be expected to have the share `error` wrong.
+ * The verdict on a reading with the judge's figures, which beats chance by `margin`, runs the `risk` that another
+ * is the true one, and can be expected to have the share `error` wrong. A key that `bendsText` can make any
+ * language look a little like English, so only English words prove it.
  */
 export function verdictOn(reading) {
-    const { margin, risk = 0, error = 0 } = reading;
+    const { margin, order, risk = 0, error = 0, bendsText = false } = reading;
     const excess = excessOf(reading);
-    if (margin < LEAST_MARGIN || excess > DOUBTFUL_EXCESS) return 'notEnglish';
-    return margin >= SURE_MARGIN && excess <= 0 && risk <= MOST_RISK && error <= MOST_ERROR
-        ? 'english'
-        : 'doubtful';
+    if (margin < LEAST_MARGIN) return 'notEnglish';
+    const isUnrivalled = margin >= SURE_MARGIN && risk <= MOST_RISK && error <= MOST_ERROR;
+    if (excess <= 0) {
+        if (!isUnrivalled) return 'doubtful';
+        return hasNoise(reading) ? 'keyFound' : 'english';
+    }
+    if (bendsText) return excess <= DOUBTFUL_EXCESS ? 'doubtful' : 'notEnglish';
+    return isUnrivalled && margin >= LANGUAGE_MARGIN && order >= LANGUAGE_ORDER ? 'keyFound' : 'doubtful';
 }
 
 /** Whether a reading is so good that a search can ease off. */

@@ -7,8 +7,8 @@ import { splitMessage } from '../text/message';
  * What every search needs to know of a text. `chanceCost` is what its new letters and its breaks cost with no
  * English in them: as random letters, or as English ones in any order if that is less.
  */
-export function* readCiphertext(text) {
-    const message = splitMessage(text);
+export function* readCiphertext(text, clear) {
+    const message = splitMessage(text, clear);
     const { letters } = message;
     yield;
     const spacing = readSpacing(message.gaps);

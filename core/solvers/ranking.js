@@ -1,78 +1,70 @@
-// Judges every search's proposals on one scale: the cost of the plaintext, plus that of naming the key.
-import { runOnCharacters, runOnLetters } from '../ciphers';
-import { createPlaintextJudge, oddityCost } from '../english/plaintext_cost';
+// Keeps the readings of every search in order, on the one scale.
 import { chanceOfRival } from '../english/verdict';
-import { splitMessage } from '../text/message';
+import { createScale, decipher } from './reading';
 
 // Readings that differ in fewer of their letters than this are the same one, with a slip.
 const CLEARLY_DIFFERENT = 0.1;
 const COMPARED_LETTERS = 2000;
 
-const NO_READING = { margin: -Infinity, mean: Infinity };
+export const NO_READING = { margin: -Infinity, mean: Infinity, order: -Infinity };
 
-function differingShare({ letters: a }, { letters: b }) {
-    const count = Math.min(a.length, COMPARED_LETTERS);
+/** In what share of the letters that `reading` deciphers the other one differs. */
+function differingShare({ letters, view: { first, count } }, other) {
+    const end = first + Math.min(count, COMPARED_LETTERS);
     let differing = 0;
-    for (let i = 0; i < count; i++) if (a[i] !== b[i]) differing++;
-    return differing / count;
+    for (let i = first; i < end; i++) if (letters[i] !== other.letters[i]) differing++;
+    return differing / (end - first);
 }
 
 const areSame = (a, b) => a === b || a.every((item, i) => item === b[i]);
 
-const areAlike = (a, b) => areSame(a.letters, b.letters) && areSame(a.gaps, b.gaps);
-
-function* decipher(job, ciphertext) {
-    if (job.key.moves !== 'all') return runOnLetters(job, ciphertext);
-    const plain = runOnCharacters(job, ciphertext.text);
-    yield;
-    return splitMessage(plain);
+/** Whether two readings give the same letters, with the same gaps between them. */
+function areTwins(a, b) {
+    const [gaps, others] = [a.message.gaps, b.message.gaps];
+    return (
+        areSame(a.letters, b.letters) &&
+        (gaps === others || gaps.length !== others.length || areSame(gaps.slice(1, -1), others.slice(1, -1)))
+    );
 }
 
-export function createRanking(ciphertext, model) {
-    const judge = createPlaintextJudge(model, ciphertext.isNew);
-    const seen = new Set();
+export function createRanking(whole, model) {
+    const weigh = createScale(whole, model);
     /** Cheapest first. */
     const readings = [];
+    const keyCosts = new Map();
 
-    function* weigh(message, keyCost) {
-        const { cost, mean } = yield* judge(message.letters, message.gaps, readings[0]?.mean);
+    function* addOne({ cipher, view }, proposal) {
+        const { key, keyCost } = proposal;
+        const name = JSON.stringify([cipher, key, view.id]);
+        if (keyCosts.get(name) <= keyCost) return;
+        keyCosts.set(name, keyCost);
+        const message = yield* decipher(cipher, key, view);
         yield;
-        const margin = ciphertext.chanceCost - cost - keyCost;
-        return {
-            message,
-            mean,
-            margin,
-            letters: ciphertext.newLetters,
-            total: cost + keyCost + oddityCost(message),
-        };
-    }
-
-    function* addOne(cipher, { key, keyCost, error = 0, findDoubts }) {
-        const name = cipher + JSON.stringify(key);
-        if (seen.has(name)) return;
-        seen.add(name);
-        const message = yield* decipher({ cipher, key, mode: 'decrypt' }, ciphertext);
+        // To leave a part clear and the rest unchanged is only to leave the whole unchanged.
+        if (view.clear && areSame(message.letters, view.folded.letters)) return;
+        const figures = yield* weigh(message, view, keyCost, readings[0]?.mean);
+        if (!figures) return;
+        const reading = { ...figures, cipher, proposal };
         yield;
-        const reading = { cipher, key, error, findDoubts, ...(yield* weigh(message, keyCost)) };
-        yield;
-        const twin = readings.findIndex((other) => areAlike(other.message, message));
+        const twin = readings.findIndex((other) => areTwins(other, reading));
         if (readings[twin]?.total <= reading.total) return;
         if (twin >= 0) readings.splice(twin, 1);
         readings.push(reading);
         readings.sort((a, b) => a.total - b.total);
     }
 
-    /** Judges a search's proposals, and gives that search's best reading so far. */
-    function* add(cipher, proposals) {
-        for (const proposal of proposals) yield* addOne(cipher, proposal);
-        return readings.find((reading) => reading.cipher === cipher) ?? NO_READING;
+    /** Judges the proposals of a `job`, which is a cipher and a view, and gives that job's best reading so far. */
+    function* add(job, proposals) {
+        for (const proposal of proposals) yield* addOne(job, proposal);
+        return readings.find(({ cipher, view }) => cipher === job.cipher && view === job.view) ?? NO_READING;
     }
 
     /** The chance that the true reading is a better or a clearly different one: among those ranked, or `other`. */
     function riskOf(reading, other) {
-        const isRival = ({ message, total }) =>
-            (total < reading.total && !areAlike(message, reading.message)) ||
-            differingShare(message, reading.message) > CLEARLY_DIFFERENT;
+        const isRival = (rival) =>
+            rival &&
+            ((rival.total < reading.total && !areTwins(rival, reading)) ||
+                differingShare(reading, rival) > CLEARLY_DIFFERENT);
         const totals = [readings.find(isRival), [other].find(isRival)].map(
             (rival) => rival?.total ?? Infinity,
         );

@@ -1,53 +1,34 @@
 import { loadEnglish } from '../english/model';
-import { verdictOn } from '../english/verdict';
+import { isClaimed } from '../english/verdict';
 import { createRandom, createSearchStream } from '../random';
 import { runInSlices } from '../slices';
-import { fitsLimit, joinMessage, TOO_LONG } from '../text/message';
+import { toLetters } from '../text/alphabet';
+import { capitalsOf, fitsLimit, TOO_LONG } from '../text/message';
+import { createBudget, TIME_LIMIT_MS } from './budget';
+import { conclude, openingOf } from './candidates';
 import { readCiphertext } from './ciphertext';
+import { fewestToTry, jobsFor, openView } from './jobs';
+import { cribRefusal } from './known_words';
 import { createRanking } from './ranking';
 import { SEARCHES } from './searches';
-import { findTitle } from './title_line';
 import { takeTurns } from './turns';
+import { viewsOf } from './views';
 
-const TIME_LIMIT_MS = 10000;
-// Judging the last keys also falls within the limit.
-const CLOSING_MS = 500;
-const MOST_CANDIDATES = 5;
-const OPENING_LETTERS = 40;
+const failure = (error, more) => ({ state: 'failed', error, canTryAnyway: false, candidates: [], ...more });
 
-const withoutResult = (state, error) => ({ state, error, candidates: [], title: null });
-
-/** How a plaintext begins, in one line. */
-const openingOf = ({ letters, ...parts }) =>
-    joinMessage({ ...parts, letters: letters.subarray(0, OPENING_LETTERS) })
-        .replace(/\s+/g, ' ')
-        .trim();
-
-/** The best readings, each with its own verdict. The text as it stands is a rival of them all. */
-function* conclude(ranking, ciphertext, scorer) {
-    const asTyped = yield* ranking.weigh(ciphertext, 0);
-    const candidates = [];
-    for (const reading of ranking.readings.slice(0, MOST_CANDIDATES)) {
-        const { cipher, key, message, findDoubts } = reading;
-        const { error = reading.error, ...doubts } = findDoubts ? yield* findDoubts() : {};
-        const risk = ranking.riskOf(reading, asTyped);
-        const verdict = verdictOn({ ...reading, error, risk });
-        const fitness = scorer.scoreLetters(message.letters);
-        candidates.push({ cipher, key, opening: openingOf(message), fitness, verdict, ...doubts });
-        yield;
-    }
-    const isAlreadyEnglish = asTyped.total <= ranking.readings[0].total && verdictOn(asTyped) === 'english';
-    return { candidates, isAlreadyEnglish };
+function lengthRefusal(cipher, ciphers, count, tryAnyway) {
+    const fewestOfAll = Math.min(...ciphers.map(fewestToTry));
+    const fewest = cipher === 'unknown' || tryAnyway ? fewestOfAll : SEARCHES[cipher].fewestLetters;
+    if (count < fewest)
+        return failure(`Need at least ${fewest} letters to solve`, { canTryAnyway: count >= fewestOfAll });
 }
 
-function* run(ciphers, ciphertext, context, clock) {
-    const ranking = createRanking(ciphertext, context.model);
-    const searches = ciphers.map((cipher) => {
-        const propose = (proposals) => ranking.add(cipher, proposals);
-        return { cipher, steps: SEARCHES[cipher].search(ciphertext, { ...context, propose }) };
-    });
-    const ranOutOfTime = yield* takeTurns(searches, ranking.readings, clock);
-    return { ranOutOfTime, ...(yield* conclude(ranking, ciphertext, context.scorer)) };
+function noKeyFits({ locked, known }, ranOutOfTime) {
+    if (ranOutOfTime) return failure('Time ran out before any key gave the known words');
+    const knowsParts = Object.values(known).some((part) => part.length > 0);
+    const besides =
+        Object.keys(locked).length > 0 ? ' with these locks' : knowsParts ? ' with the known parts' : '';
+    return failure(`No key${besides} gives the known words`);
 }
 
 /**
@@ -60,31 +41,71 @@ export async function solve({
     scorer,
     getRandomValues,
     locked = {},
+    crib: knownWords = '',
+    known = {},
+    tryAnyway = false,
+    timeLimitMs,
     isCancelled = () => false,
+    isStopped = () => false,
     onProgress,
-    timeLimitMs = TIME_LIMIT_MS,
 }) {
-    const asked = Object.keys(SEARCHES).filter((id) => cipher === 'unknown' || id === cipher);
-    if (asked.length === 0) return withoutResult('failed', 'This cipher cannot be solved without its key');
-    if (!fitsLimit(text)) return withoutResult('failed', TOO_LONG);
+    const isNamed = cipher !== 'unknown';
+    const ciphers = Object.keys(SEARCHES).filter((id) => !isNamed || id === cipher);
+    if (ciphers.length === 0) return failure(`Unknown cipher: ${cipher}`);
+    if (!fitsLimit(text)) return failure(TOO_LONG);
     const whole = await runInSlices(readCiphertext(text));
-    const fewest = Math.min(...asked.map((id) => SEARCHES[id].fewestLetters));
-    if (whole.letters.length < fewest)
-        return withoutResult('failed', `Need at least ${fewest} letters to solve`);
+    const letterCount = whole.letters.length;
+    const tooShort = lengthRefusal(cipher, ciphers, letterCount, tryAnyway);
+    if (tooShort) return tooShort;
+    const crib = toLetters(capitalsOf(knownWords));
+    const badCrib = cribRefusal(knownWords, crib, letterCount);
+    if (badCrib) return failure(badCrib);
 
     const model = await loadEnglish(scorer);
-    const { title = null, ciphertext = whole } = (await runInSlices(findTitle(whole, model, fewest))) ?? {};
-    const refusal = SEARCHES[cipher]?.refusal?.(ciphertext, locked);
-    if (refusal) return withoutResult('failed', refusal);
+    const hints = isNamed ? { locked, known, crib } : { locked: {}, known: {}, crib };
+    const views = await runInSlices(viewsOf(whole, model, Math.min(...ciphers.map(fewestToTry))));
+    const likeliest = await runInSlices(openView(views[0], whole, crib));
+    /** What the named cipher's search says of the likeliest view. */
+    const ask = (part) =>
+        SEARCHES[cipher]?.[part]?.(likeliest.ciphertext, { ...hints, crib: likeliest.crib });
+    const refusal = ask('refusal');
+    if (refusal) return failure(refusal);
 
-    const ciphers = asked.filter((id) => SEARCHES[id].fewestLetters <= ciphertext.letters.length);
+    const ranking = createRanking(whole, model);
+    const { readings } = ranking;
+    const budget = createBudget(timeLimitMs ?? ask('timeLimitMs') ?? TIME_LIMIT_MS, {
+        isStopped,
+        // Without known words a first key is never far off, and is worth the wait.
+        canEnd: () => readings.length > 0 || crib.length > 0,
+    });
     const draw = createSearchStream(createRandom(getRandomValues).integer(1, 2 ** 31 - 1));
-    const context = { model, scorer, draw, locked: cipher === 'unknown' ? {} : locked };
-    const clock = { cipher: ciphers[0], isOut: false };
-    const result = await runInSlices(run(ciphers, ciphertext, context, clock), (workedMs) => {
-        clock.isOut = workedMs >= timeLimitMs - CLOSING_MS;
-        onProgress?.({ cipher: clock.cipher, share: Math.min(1, workedMs / timeLimitMs) });
+    const jobs = jobsFor(ciphers, views, { whole, ranking, budget, hints, model, scorer, draw, isNamed });
+
+    function* run() {
+        const wasCutShort = yield* takeTurns(jobs, readings, budget);
+        const unsplit = yield* openView(
+            views.find(({ clear }) => !clear),
+            whole,
+            crib,
+        );
+        const asTyped = yield* ranking.weigh(whole, unsplit, 0, readings[0]?.mean);
+        return { wasCutShort, ...(yield* conclude(ranking, asTyped, scorer)) };
+    }
+    const result = await runInSlices(run(), (workedMs) => {
+        budget.spend(workedMs);
+        const opening = readings.length > 0 ? openingOf(readings[0]) : '';
+        onProgress?.({ cipher: budget.cipher, opening, ...budget.progress() });
         return isCancelled();
     });
-    return isCancelled() ? withoutResult('cancelled') : { state: 'done', title, ...result };
+    if (isCancelled()) return { state: 'cancelled', candidates: [] };
+
+    const { wasCutShort, candidates, isAlreadyEnglish } = result;
+    const wasStopped = wasCutShort && isStopped();
+    const ranOutOfTime = wasCutShort && !wasStopped;
+    if (candidates.length === 0 && !wasStopped) return noKeyFits(hints, ranOutOfTime);
+    const adviceOf = (id) =>
+        SEARCHES[id].advice?.(likeliest.ciphertext, { ...hints, crib: likeliest.crib }, isNamed);
+    const needsAdvice = !isAlreadyEnglish && !isClaimed(candidates[0]?.verdict);
+    const advice = (needsAdvice && ciphers.map(adviceOf).find(Boolean)) || null;
+    return { state: 'done', candidates, isAlreadyEnglish, ranOutOfTime, wasStopped, letterCount, advice };
 }

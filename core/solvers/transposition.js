@@ -98,7 +98,7 @@ function searchOf(cipher, keyCostOf) {
             yield END_OF_TURN;
         }
     }
-    return { fewestLetters: 8, search };
+    return { fewestLetters: 8, movesCharacters: true, search };
 }
 
 /** Few lines are commoner than many, and half of all fences have no offset. */

@@ -1,27 +1,38 @@
-import { isConvincing } from '../english/verdict';
+import { isConvincing, SURE_MARGIN } from '../english/verdict';
+import { WORST_LAG } from './views';
 
 /** A search yields this where the others may have their turn. Any other `yield` is only a chance to pause. */
 export const END_OF_TURN = 'endOfTurn';
 
+// A view that is at most this much less likely than the first is searched in full. Any other has one turn to show more.
+const FULL_SEARCH_LAG = 20;
+
+function deservesTurn({ cipher, view }, leader, isFirstTurn) {
+    const [hasCipher, hasView] = [cipher === leader?.cipher, view === leader?.view];
+    if (hasCipher && hasView) return true;
+    if (view.lag > WORST_LAG && leader?.margin >= SURE_MARGIN && !hasView) return false;
+    if (leader && isConvincing(leader)) return isFirstTurn && (hasCipher || hasView);
+    return isFirstTurn || hasView || view.lag <= FULL_SEARCH_LAG;
+}
+
 /**
- * Gives each `{ cipher, steps }` a turn in order, round after round, until they end or another's reading convinces.
- * `clock` tells when time is out, and learns whose turn it is. Gives whether time ran out.
+ * Gives each job `{ cipher, view, steps }` a turn in order, round after round, until all have ended or the best
+ * reading makes them pointless. Gives whether the `budget` ended them first.
  */
-export function* takeTurns(searches, readings, clock) {
-    while (searches.length > 0) {
+export function* takeTurns(jobs, readings, budget) {
+    for (let round = 0; jobs.length > 0; round++) {
         const going = [];
-        for (const search of searches) {
-            clock.cipher = search.cipher;
+        for (const job of jobs) {
+            if (!deservesTurn(job, readings[0], round === 0)) continue;
+            budget.cipher = job.cipher;
             let step;
-            while (!(step = search.steps.next()).done && step.value !== END_OF_TURN) {
+            while (!(step = job.steps.next()).done && step.value !== END_OF_TURN) {
                 yield;
-                if (clock.isOut && readings.length > 0) return true;
+                if (budget.isSpent()) return true;
             }
-            if (!step.done) going.push(search);
+            if (!step.done) going.push(job);
         }
-        const [leader] = readings;
-        searches =
-            leader && isConvincing(leader) ? going.filter(({ cipher }) => cipher === leader.cipher) : going;
+        jobs = going;
     }
     return false;
 }

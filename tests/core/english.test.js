@@ -1,7 +1,8 @@
 import packed from '../../assets/english/word_model.json';
 import { splitWords } from '../../core';
 import { loadWords } from '../../core/english/model';
-import { createPlaintextJudge, oddityCost } from '../../core/english/plaintext_cost';
+import { createJudge } from '../../core/english/judge';
+import { oddityCost } from '../../core/english/oddities';
 import { findNewLetters } from '../../core/english/repetition';
 import { verdictOn } from '../../core/english/verdict';
 import { costAsWords, createParse, noBreaks } from '../../core/english/parse';
@@ -13,8 +14,8 @@ let words;
 beforeAll(async () => (words = await loadWords()));
 
 function judged(text) {
-    const { letters, gaps } = splitMessage(text);
-    return runAtOnce(createPlaintextJudge(words, runAtOnce(findNewLetters(letters)))(letters, gaps));
+    const message = splitMessage(text);
+    return runAtOnce(createJudge(words)(message, runAtOnce(findNewLetters(message.letters))));
 }
 
 test('the last word of the vocabulary is known', () => {
@@ -74,12 +75,14 @@ test.each([
     [{ margin: 25 }, 'doubtful'],
     [{ margin: 5 }, 'notEnglish'],
     [{ mean: 9.5 }, 'doubtful'],
-    [{ mean: 9.5, letters: 16 }, 'english'],
-    [{ mean: 10.5 }, 'notEnglish'],
+    [{ mean: 9.5, count: 16 }, 'english'],
+    [{ mean: 10.5, bendsText: true }, 'notEnglish'],
     [{ risk: 0.2 }, 'doubtful'],
     [{ error: 0.08 }, 'doubtful'],
 ])('a good reading but for %j is %s', (flaw, verdict) => {
-    expect(verdictOn({ margin: 200, mean: 6, letters: 100, ...flaw })).toBe(verdict);
+    expect(verdictOn({ margin: 200, mean: 6, count: 100, order: 0, noise: { excess: 0 }, ...flaw })).toBe(
+        verdict,
+    );
 });
 
 test.each([

@@ -47,7 +47,7 @@ describe.each(KEYS)('%s with %j', (cipher, key) => {
             output: plain,
             verdict: 'english',
             isAlreadyEnglish: false,
-            title: null,
+            clear: null,
         });
         if (cipher !== 'substitution') expect(run.key).toEqual(key);
         const outputs = run.candidates.map((each) => decrypt(each.cipher, each.key, text));
@@ -55,11 +55,10 @@ describe.each(KEYS)('%s with %j', (cipher, key) => {
         expect(outputs.length).toBeLessThanOrEqual(5);
     });
 
-    test('is read under a title line, which is named', async () => {
+    test('is read under a title line, which stays as it is', async () => {
         const rest = encrypt(cipher, key, PLAIN);
         const run = await solved('unknown', `Puzzle of the week\r\n${rest}`);
-        expect(run).toMatchObject({ verdict: 'english', title: { line: 'Puzzle of the week', rest } });
-        expect(decrypt(run.cipher, run.key, rest)).toBe(PLAIN);
+        expect(run).toMatchObject({ verdict: 'english', output: `Puzzle of the week\r\n${PLAIN}` });
     });
 });
 
@@ -104,6 +103,6 @@ test.each(['unknown', 'caesar', 'scytale', 'vigenere'])(
     '%s notices a text that is English already',
     async (cipher) => {
         const run = await solved(cipher, `Dear friends\n${firstLetters(ENGLISH, 200)}`);
-        expect(run).toMatchObject({ isAlreadyEnglish: true, title: null });
+        expect(run).toMatchObject({ isAlreadyEnglish: true });
     },
 );

@@ -1,9 +1,11 @@
 import PASSAGES from '../../benchmarks/passages.json';
-import { loadScorer, solve } from '../../core';
-import { decrypt, seededValues, shareRight, wordsUpTo } from './samples';
+import { applyCipher, loadScorer, solve } from '../../core';
+import { seededValues, shareRight, wordsUpTo } from './samples';
 
 /** The openings of the first `count` passages. */
 export const openings = (count, letters) => PASSAGES.slice(0, count).map((text) => wordsUpTo(text, letters));
+
+export const outputOf = (candidate, text) => applyCipher({ ...candidate, mode: 'decrypt', text }).output;
 
 /** A seeded run, with its best candidate and that one's `output`. Work bounds it, never the machine's speed. */
 export async function solved(cipher, text, options) {
@@ -17,7 +19,7 @@ export async function solved(cipher, text, options) {
         ...options,
     });
     const [best] = run.candidates;
-    return { ...run, ...best, output: best && decrypt(best.cipher, best.key, text) };
+    return { ...run, ...best, output: best && outputOf(best, text) };
 }
 
 /** The share of wrong letters in each solve of `[plain, ciphertext]`. */

@@ -1,5 +1,5 @@
 import { costOf } from '../../english/costs';
-import { spacingsOf } from '../../english/plaintext_cost';
+import { spacingsOf } from '../../english/spacing';
 import { chanceOfRival } from '../../english/verdict';
 import { WORD_END } from '../../english/parse_step';
 import { BREAK } from '../../fitness/quadgram_index';
@@ -55,7 +55,7 @@ function readingsOf(excerpt, model) {
     }));
 }
 
-function* search(ciphertext, { model, draw, locked, propose }) {
+function* search(ciphertext, { model, draw, hints: { locked }, propose }) {
     const counts = countLetters(ciphertext.letters);
     const freeLetters = freeLettersOf(locked);
     const used = freeLetters.filter((letter) => counts[letter] > 0);
@@ -90,11 +90,11 @@ function* search(ciphertext, { model, draw, locked, propose }) {
     });
 }
 
-function refusal({ letters }, locked) {
+function refusal({ letters }, { locked }) {
     const counts = countLetters(letters);
     const freeLetters = freeLettersOf(locked);
     const isAnyLeft = freeLetters.length > 1 && freeLetters.some((letter) => counts[letter] > 0);
     return isAnyLeft ? null : 'Every letter is locked, so nothing is left to find';
 }
 
-export const substitutionSearch = { fewestLetters: FEWEST_LETTERS, search, refusal };
+export const substitutionSearch = { fewestLetters: FEWEST_LETTERS, bendsText: true, search, refusal };

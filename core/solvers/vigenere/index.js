@@ -1,6 +1,6 @@
 import { periodCost } from '../../analysis/period_evidence';
 import { MAX_KEYWORD_LENGTH } from '../../ciphers/vigenere';
-import { spacingsOf } from '../../english/plaintext_cost';
+import { spacingsOf } from '../../english/spacing';
 import { isConvincing } from '../../english/verdict';
 import { END_OF_TURN } from '../turns';
 import { beamKeys } from './beam';

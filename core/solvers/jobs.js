@@ -1,0 +1,53 @@
+// A job is one cipher's search on one view.
+import { isConvincing } from '../english/verdict';
+import { readCiphertext } from './ciphertext';
+import { placeOfCrib } from './known_words';
+import { NO_READING } from './ranking';
+import { SEARCHES } from './searches';
+
+const NO_CRIB = new Uint8Array(0);
+
+export const fewestToTry = (cipher) => SEARCHES[cipher].fewestAnyway ?? SEARCHES[cipher].fewestLetters;
+
+/**
+ * Takes a view's hidden text apart, once: as the `ciphertext` to search, and `folded` as the judge sees it.
+ * Its `crib` is empty if a clear part holds the known words.
+ */
+export function* openView(view, whole, crib) {
+    if (view.ciphertext) return view;
+    const { hidden, clear, first, count } = view;
+    view.folded = hidden === whole.text ? whole : yield* readCiphertext(hidden);
+    view.ciphertext = clear?.skipsAccents ? yield* readCiphertext(hidden, clear) : view.folded;
+    const clearLetters = [whole.letters.subarray(0, first), whole.letters.subarray(first + count)];
+    view.crib = clearLetters.some((letters) => placeOfCrib(letters, crib) >= 0) ? NO_CRIB : crib;
+    return view;
+}
+
+/** The jobs for some ciphers and views, likeliest view first. */
+export function jobsFor(ciphers, views, { whole, ranking, budget, hints, ...context }) {
+    function* steps(job) {
+        const { cipher, view } = job;
+        const { search, refusal } = SEARCHES[cipher];
+        const { ciphertext, crib } = yield* openView(view, whole, hints.crib);
+        const viewHints = { ...hints, crib };
+        const { length } = ciphertext.letters;
+        if (length < Math.max(fewestToTry(cipher), crib.length) || refusal?.(ciphertext, viewHints)) return;
+
+        // A key that convinces under one view may do better still under this one.
+        const [leader] = ranking.readings;
+        if (leader?.cipher === cipher && isConvincing(leader)) yield* ranking.add(job, [leader.proposal]);
+        yield* search(ciphertext, {
+            ...context,
+            hints: viewHints,
+            propose: (proposals) => ranking.add(job, proposals),
+            leader: () => ranking.readings[0] ?? NO_READING,
+            report: (share) => view === views[0] && ciphers.length === 1 && budget.report(share),
+        });
+    }
+
+    return views.flatMap((view) =>
+        ciphers
+            .filter((cipher) => !view.repeatsLetters || SEARCHES[cipher].movesCharacters)
+            .map((cipher) => ({ cipher, view, steps: steps({ cipher, view }) })),
+    );
+}

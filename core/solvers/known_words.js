@@ -1,0 +1,26 @@
+// The crib: letters that the user knows the plaintext to hold.
+import { costOf } from '../english/costs';
+
+// Half of all known words open their text.
+const AT_START = 1 / 2;
+
+/** What it costs to say where in `count` letters the crib stands. */
+export const placeCost = (place, count) => costOf(place === 0 ? AT_START : (1 - AT_START) / count);
+
+/** Where `letters` first hold the crib, or −1. No crib stands at 0. */
+export function placeOfCrib(letters, crib) {
+    if (crib.length === 0) return 0;
+    for (let at = letters.indexOf(crib[0]); at >= 0; at = letters.indexOf(crib[0], at + 1)) {
+        let i = 1;
+        while (i < crib.length && letters[at + i] === crib[i]) i++;
+        if (i === crib.length) return at;
+    }
+    return -1;
+}
+
+/** Why the known words as `typed` cannot serve for a text of `count` letters, if so. */
+export function cribRefusal(typed, crib, count) {
+    if (typed.trim() !== '' && crib.length === 0) return 'The known words hold no letters from A to Z';
+    if (crib.length > count)
+        return `The known words have ${crib.length} letters, but the text has only ${count}`;
+}
