@@ -13,7 +13,7 @@ export const ENGLISH_MEAN = 8.2;
 export const STRAY = 8;
 export const DOUBTFUL_EXCESS = 1;
 // A stretch that costs this much more than random letters is broken, or a code.
-export const MOST_NOISE = 50;
+export const MOST_NOISE = 70;
 // The letters of any language cost this much less in their order than out of it. Those under a wrong key do not.
 export const LANGUAGE_ORDER = 0.5;
 export const LANGUAGE_MARGIN = 60;

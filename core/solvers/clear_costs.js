@@ -15,6 +15,7 @@ const LETTERS_PER_STEP = 50;
  */
 export function* priceEdges(edges, { text, letters, isNew }, model) {
     const judge = createJudge(model);
+    const everyLetter = new Uint8Array(letters.length).fill(1);
     const pieces = [];
 
     function* price(i, firstOf) {
@@ -22,10 +23,16 @@ export function* priceEdges(edges, { text, letters, isNew }, model) {
         const { length } = message.letters;
         if (length === 0) return { letters: 0, cost: 0, gain: 0 };
         const first = firstOf(length);
-        const evidence = isNew.subarray(first, first + length);
-        const { cost, count } = yield* judge(message, evidence, RANDOM_LETTER_COST, LETTERS_PER_STEP);
-        const chance = count * (RANDOM_LETTER_COST + readSpacing(message.gaps).chanceCost / length);
-        return { letters: length, cost: cost + (oddityCost(message) * count) / length, gain: chance - cost };
+        const { cost } = yield* judge(
+            message,
+            everyLetter.subarray(0, length),
+            RANDOM_LETTER_COST,
+            LETTERS_PER_STEP,
+        );
+        const chance = length * RANDOM_LETTER_COST + readSpacing(message.gaps).chanceCost;
+        // A repeat costs nothing under any view, but is no clearer than what it repeats.
+        const newShare = isNew.subarray(first, first + length).reduce((sum, flag) => sum + flag) / length;
+        return { letters: length, cost: (cost + oddityCost(message)) * newShare, gain: chance - cost };
     }
 
     for (const [side, first, step] of [

@@ -14,7 +14,6 @@ describe('claims', () => {
         ['random letters', seededRandom(5).letters(120)],
         ['one letter', 'Z'.repeat(200)],
         ['one word', 'abca '.repeat(30)],
-        ['French', encrypt('caesar', { shift: 4 }, FRENCH)],
         ['German', encrypt('substitution', ALPHABET_KEY, GERMAN)],
         ['Enigma', encrypt('enigma', CIPHERS.enigma.defaultKey, firstLetters(ENGLISH, 150))],
     ])('no cipher reads %s', async (_, text) => {
@@ -25,6 +24,11 @@ describe('claims', () => {
             isAlreadyEnglish: false,
             ranOutOfTime: false,
         });
+    });
+
+    test('another language gets its key, and is not called English', async () => {
+        const run = await solved('unknown', encrypt('caesar', { shift: 4 }, FRENCH));
+        expect(run).toMatchObject({ key: { shift: 4 }, verdict: 'keyFound' });
     });
 
     test('Caesar calls at most 1 in 100 short random strings English', async () => {
