@@ -1,5 +1,6 @@
 import { takeMoving } from '../text/characters';
-import { fold } from '../text/fold';
+import { partsOf } from '../text/clear_parts';
+import { foldUnlessClear } from '../text/fold';
 import { capitalsOf } from '../text/message';
 import { enigmaScene } from './enigma';
 import { caesarScene, substitutionScene, vigenereScene } from './lined_up';
@@ -17,10 +18,11 @@ const SCENES = {
 /** A whole band of the alphabet fits this many. */
 export const FEWEST_COLUMNS = 13;
 
-/** What a picture steps through: a text's letters, or all its characters if they move. */
-export function itemsOf(text, { mode, movesAll }) {
-    if (!movesAll) return capitalsOf(text).split('');
-    return takeMoving(mode === 'encrypt' ? fold(text) : text).characters;
+/** What a picture steps through: the letters outside a text's clear parts, or all the characters there if they move. */
+export function itemsOf(text, { mode, movesAll, clear }) {
+    const { hidden } = partsOf(text, clear);
+    if (!movesAll) return capitalsOf(hidden, clear).split('');
+    return takeMoving(mode === 'encrypt' ? foldUnlessClear(hidden, clear) : hidden).characters;
 }
 
 /**

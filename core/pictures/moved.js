@@ -1,10 +1,12 @@
 // The transpositions. Their pictures follow the plaintext's order in both modes.
 import { CIPHERS } from '../ciphers';
 import { placesOf } from '../ciphers/transposition';
-import { NAME_COLUMNS, pageOf, strip } from './scene';
+import { caption, label, marksAround, more, NAME_COLUMNS, pageOf, pageSizeIn, strip } from './scene';
 
 const SCYTALE_ROWS = 5;
 const RAIL_HEIGHT = 0.9;
+// The ciphertext's strip, with the chosen item's number under it.
+const STRIP_ROWS = 2;
 
 const shown = (item) => (/\s/.test(item) ? '␣' : item);
 const named = (item) => (/\s/.test(item) ? 'A space' : item);
@@ -28,8 +30,8 @@ function follow({ cipher, mode, key, items, place, columns }) {
             side: encrypts ? 'input' : 'output',
             place: i,
         }),
-        stripAt: (y) =>
-            strip({
+        stripAt: (y) => [
+            ...strip({
                 y,
                 name: encrypts ? 'Output' : 'Input',
                 side: encrypts ? 'output' : 'input',
@@ -38,6 +40,8 @@ function follow({ cipher, mode, key, items, place, columns }) {
                 count: items.length,
                 columns,
             }),
+            label(NAME_COLUMNS + (target % pageSizeIn(columns)), y + STRIP_ROWS - 1, target + 1),
+        ],
         explain: (spot, filling, reading) =>
             encrypts
                 ? `${item} is written ${spot}, and reading ${filling} makes it number ${target + 1} of the output.`
@@ -45,14 +49,12 @@ function follow({ cipher, mode, key, items, place, columns }) {
     };
 }
 
-const label = (x, y, text) => ({ x, y, text: String(text), kind: 'label' });
-
 export function railFenceScene(view) {
     const { key, items, place, columns } = view;
     if (items.length === 0) return null;
     const { layout, cellAt, stripAt, explain } = follow(view);
     const { lineOf, lineCount, skipped } = layout;
-    const size = Math.floor(columns - NAME_COLUMNS);
+    const size = pageSizeIn(columns);
     // The offset's steps come before the first item, so their places are below 0.
     const places = pageOf(place + skipped, size, items.length + skipped).map((step) => step - skipped);
     const railCount = Math.min(lineCount, size);
@@ -60,21 +62,22 @@ export function railFenceScene(view) {
     const rails = Array.from({ length: railCount }, (_, i) => firstRail + i);
     const yOf = (rail) => RAIL_HEIGHT * (rail - firstRail);
     const points = places.map((i, x) => [NAME_COLUMNS + x, yOf(lineOf(i))]);
+    const zigzag = points.map(([x, y], n) =>
+        places[n] < 0 ? { x, y, text: '○', kind: 'faint', place: places[n] } : cellAt(places[n], x, y),
+    );
     const bottom = RAIL_HEIGHT * railCount + 0.6;
     return {
-        rows: bottom + 1,
+        rows: bottom + STRIP_ROWS,
         cells: [
-            ...rails.map((rail) => ({ x: 0, y: yOf(rail), text: `Rail ${rail + 1}`, kind: 'caption' })),
-            ...places.map((i, n) => {
-                const [x, y] = points[n];
-                return i < 0 ? { x, y, text: '○', kind: 'faint' } : cellAt(i, x, y);
-            }),
+            ...rails.map((rail) => caption(yOf(rail), `Rail ${rail + 1}`)),
+            ...zigzag,
+            ...marksAround(zigzag[0], zigzag.at(-1), items.length),
             ...stripAt(bottom),
         ],
         lines: [
             { points },
             {
-                points: [NAME_COLUMNS - 0.4, columns - 0.6].map((x) => [x, yOf(lineOf(place))]),
+                points: [NAME_COLUMNS - 0.4, columns - 1.6].map((x) => [x, yOf(lineOf(place))]),
                 isChosen: true,
             },
         ],
@@ -92,24 +95,28 @@ export function scytaleScene(view) {
     const { lineOf, lineCount, period } = layout;
     const [row, line] = [Math.floor(place / period), lineOf(place)];
     const rowCount = Math.ceil(items.length / period);
-    const lines = pageOf(line, Math.floor(columns - NAME_COLUMNS), Math.min(lineCount, items.length));
+    const columnCount = Math.min(lineCount, items.length);
+    const lines = pageOf(line, pageSizeIn(columns), columnCount);
     const rows = pageOf(row, SCYTALE_ROWS, rowCount);
-    const width = Math.min(1.6, (columns - NAME_COLUMNS) / lines.length);
+    const width = Math.min(1.6, pageSizeIn(columns) / lines.length);
     const xOf = (column) => NAME_COLUMNS + width * (column - lines[0]);
-    const bottom = Math.min(SCYTALE_ROWS, rowCount) + 1.7;
+    const heads = lines.map((column) => ({ ...label(xOf(column), 0, column + 1), place: column }));
+    const bottom = Math.min(SCYTALE_ROWS, rowCount) + 1.9;
     const [x, tip] = [xOf(line) + 0.6, rows.length + 0.5];
     return {
-        rows: bottom + 1,
+        rows: bottom + STRIP_ROWS,
         cells: [
-            { x: 0, y: 0, text: 'Order', kind: 'caption' },
-            ...lines.map((column) => label(xOf(column), 0, column + 1)),
+            caption(0, 'Order'),
+            ...heads,
+            ...marksAround(heads[0], heads.at(-1), columnCount),
             ...rows.flatMap((each, n) => [
-                { x: 0, y: n + 1, text: each < 99 ? `Row ${each + 1}` : String(each + 1), kind: 'caption' },
+                caption(n + 1, each < 999 ? `Row ${each + 1}` : String(each + 1)),
                 ...lines
                     .map((column) => each * period + column)
                     .filter((i) => i < items.length)
                     .map((i) => cellAt(i, xOf(lineOf(i)), n + 1)),
             ]),
+            ...(rows.at(-1) < rowCount - 1 ? heads.map((head) => more(head.x, rows.length + 0.65)) : []),
             ...stripAt(bottom),
         ],
         lines: [

@@ -1,5 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
+import { changeDraft } from '../../state/draft';
 import {
     chooseCipher,
     control,
@@ -8,6 +10,7 @@ import {
     launch,
     press,
     type,
+    wait,
 } from '../support/app_driver';
 
 freshInstallForEachTest();
@@ -24,6 +27,33 @@ test('the picture steps through the text in both modes, and folds away', async (
     expect(control('button', 'Next letter')).toBeDisabled();
     await press('button', 'Hide how it works');
     expect(screen.queryByText('5 of 5')).toBeNull();
+});
+
+test('the picture keeps its place through a correction, and starts afresh on another text', async () => {
+    await type('Input', 'Hello there');
+    await press('button', 'Next letter');
+    await type('Input', 'Hello there, you');
+    expectText('2 of 13');
+    await type('Input', 'Goodbye');
+    expectText('1 of 7');
+});
+
+test('a screen reader hears each step, and nothing while the text or the key is typed', async () => {
+    AccessibilityInfo.announceForAccessibility.mockClear();
+    await type('Input', 'Hi');
+    await type('Shift', '1');
+    await press('button', 'Next letter');
+    expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual([
+        ['I moves 1 place on in the alphabet, to J.'],
+    ]);
+});
+
+test('the picture leaves out the clear parts', async () => {
+    const clear = { before: 'Title: ', after: '', skipsAccents: false };
+    act(() => changeDraft({ inputText: 'Title: abc', clear }));
+    await wait();
+    expectText('1 of 3');
+    expectText(/^A moves/);
 });
 
 test('a bad key shows its message in place of the picture', async () => {

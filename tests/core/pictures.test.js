@@ -1,11 +1,13 @@
 import * as fc from 'fast-check';
+import { groupBy, sortBy } from 'lodash';
 
 import { applyCipher, CIPHERS, MODES } from '../../core/ciphers';
 import { itemsOf, sceneOf } from '../../core/pictures';
-import { ENGLISH, seededRandom } from '../support/samples';
+import { ALPHABET } from '../../core/text/alphabet';
+import { ALPHABET_KEY, ENGLISH, seededRandom } from '../support/samples';
 
 function viewOf(job, text, place = 0, columns = 13) {
-    const items = itemsOf(text, { mode: job.mode, movesAll: job.key.moves === 'all' });
+    const items = itemsOf(text, { ...job, movesAll: job.key.moves === 'all' });
     return { ...job, items, place: place % items.length, columns };
 }
 
@@ -42,6 +44,47 @@ describe.each(Object.keys(CIPHERS))('the %s picture', (cipher) => {
                 if (CIPHERS[cipher].layoutOf) expect(chosen[0].text).toBe(chosen[1].text);
             }),
         );
+    });
+
+    test('marks each end of a row past which the text goes on, and no other', () => {
+        fc.assert(
+            fc.property(views, ({ view }) => {
+                const { cells } = sceneOf(view);
+                const names = cells.filter(({ text }) => ['Input', 'Key', 'Output'].includes(text));
+                expect(names).not.toEqual([]);
+                for (const name of names) {
+                    const row = sortBy(
+                        cells.filter((cell) => cell.y === name.y && cell !== name),
+                        'x',
+                    );
+                    const places = row.map(({ place }) => place).filter(Number.isInteger);
+                    expect([row[0], row.at(-1)].map(({ text }) => text === '…')).toEqual([
+                        places[0] > 0,
+                        places.at(-1) < view.items.length - 1,
+                    ]);
+                }
+            }),
+        );
+    });
+
+    test('follows the text between its clear parts, and passes over its accents', () => {
+        const clear = { before: 'Title: ', after: ' (Ann)', skipsAccents: true };
+        const job = { cipher, mode: 'decrypt', key: CIPHERS[cipher].defaultKey, clear };
+        const text = 'Title: CAFÉ OPEN (Ann)';
+        const { cells } = sceneOf(viewOf(job, text));
+        const shown = (side) =>
+            sortBy(
+                cells.filter((cell) => cell.side === side),
+                'place',
+            )
+                .map((cell) => cell.text)
+                .join('');
+        expect(shown('input')).toBe('CAFOPEN');
+        expect(
+            applyCipher({ ...job, text })
+                .output.slice(7)
+                .replace(/[É ]/g, ''),
+        ).toMatch(new RegExp(`^${shown('output')}`));
     });
 
     test('stays within its grid, however long the text', () => {
@@ -87,3 +130,59 @@ test('the fence begins with a mark for each step of the offset', () => {
     expect(zigzag.map(({ text }) => text).join('')).toBe('○○HELLO');
     expect(zigzag.map(({ y }) => Math.round(y / zigzag[1].y))).toEqual([0, 1, 2, 1, 0, 1, 2]);
 });
+
+/** The texts of a scene's cells of some kinds, as one line for each row. */
+function linesOf({ cells }, kinds) {
+    const rows = groupBy(
+        cells.filter(({ kind }) => kinds.includes(kind)),
+        'y',
+    );
+    return sortBy(Object.values(rows), '0.y').map((row) =>
+        sortBy(row, 'x')
+            .map(({ text }) => text)
+            .join(''),
+    );
+}
+
+describe.each([
+    ['caesar', { shift: 3 }, 'DEFGHIJKLMNOPQRSTUVWXYZABC', { encrypt: ['H', 'K'], decrypt: ['E', 'H'] }],
+    ['substitution', ALPHABET_KEY, ALPHABET_KEY.alphabet, { encrypt: ['H', 'E'], decrypt: ['B', 'H'] }],
+])('the %s alphabets', (cipher, key, cipherAlphabet, pairs) => {
+    test.each(MODES)('stand plain over cipher in %s mode, with the chosen pair lit', (mode) => {
+        const scene = sceneOf(viewOf({ cipher, mode, key }, 'Hello', 0, 26));
+        expect(linesOf(scene, ['faint', 'key', 'chosen']).slice(-2)).toEqual([ALPHABET, cipherAlphabet]);
+        expect(linesOf(scene, ['chosen']).slice(-2)).toEqual(pairs[mode]);
+    });
+});
+
+test('the rotor windows are those under which the chosen letter is enciphered', () => {
+    const job = { cipher: 'enigma', mode: 'encrypt', key: ENIGMA };
+    const windows = [0, 1, 2, 3].flatMap((place) =>
+        linesOf(sceneOf(viewOf(job, 'Hello', place)), ['window']),
+    );
+    expect(windows).toEqual(['ADV', 'AEW', 'BFX', 'BFY']);
+});
+
+test('a transposition numbers the lit item of its ciphertext as the sentence does', () => {
+    const view = viewOf({ cipher: 'scytale', mode: 'encrypt', key: { diameter: 3 } }, ENGLISH, 1);
+    const { cells, sentence } = sceneOf(view);
+    const lit = cells.find(({ kind, side }) => kind === 'chosen' && side === 'output');
+    expect(sentence).toContain('number 141 ');
+    expect(cells.filter(({ x, y }) => x === lit.x && y > lit.y)).toMatchObject([{ text: '141' }]);
+});
+
+test.each([
+    ['railFence', { rails: 3, offset: 0 }, 'ABCDEFGHI', 0, 0],
+    ['railFence', { rails: 3, offset: 0 }, ALPHABET, 0, 1],
+    ['railFence', { rails: 3, offset: 0 }, ALPHABET, 9, 2],
+    ['scytale', { diameter: 2 }, 'ABCDEFGHIJ', 0, 0],
+    ['scytale', { diameter: 2 }, ALPHABET, 0, 2],
+    ['scytale', { diameter: 20 }, ALPHABET, 9, 2],
+])(
+    '%s with %j on %s at place %d has %d marks where its plaintext goes on',
+    (cipher, key, text, place, count) => {
+        const { cells } = sceneOf(viewOf({ cipher, mode: 'encrypt', key }, text, place));
+        const strip = cells.find(({ side }) => side === 'output');
+        expect(cells.filter(({ text, y }) => text === '…' && y < strip.y)).toHaveLength(count);
+    },
+);

@@ -4,6 +4,8 @@ import { useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../../components/app_text';
 import { ActionButton } from '../../../components/buttons';
 import { Card } from '../../../components/card';
+import { usePage } from '../../../components/pager';
+import { useSpoken } from '../../../components/spoken';
 import { readKey } from '../../../core/ciphers';
 import { FEWEST_COLUMNS, itemsOf, sceneOf } from '../../../core/pictures';
 import { useDraft } from '../../../state/draft';
@@ -15,6 +17,15 @@ import { SceneDrawing } from './scene_drawing';
 const CELL_WIDTH = 21;
 const PADDING = 6;
 
+// Said at each step, and not as the key changes: that would talk over typing, or over a verdict.
+function Sentence({ text, place }) {
+    return (
+        <AppText kind="hint" {...useSpoken(text, place)}>
+            {text}
+        </AppText>
+    );
+}
+
 function Picture() {
     const styles = useStyles();
     const cipher = useDraft((draft) => draft.cipher);
@@ -22,16 +33,16 @@ function Picture() {
     const typedKey = useDraft((draft) => draft.keys[cipher]);
     // The output's own input, which trails typing as the output does.
     const text = useOutput((shown) => shown.inputText);
+    const clear = useDraft((draft) => draft.clear);
     const { fontScale } = useWindowDimensions();
-    const [width, setWidth] = useState(FEWEST_COLUMNS * CELL_WIDTH);
-    const [wantedPlace, setPlace] = useState(0);
+    const [width, setWidth] = useState(0);
 
     const { key, error } = readKey(cipher, typedKey);
     const movesAll = key?.moves === 'all';
-    const items = useMemo(() => itemsOf(text, { mode, movesAll }), [text, mode, movesAll]);
+    const items = useMemo(() => itemsOf(text, { mode, movesAll, clear }), [text, mode, movesAll, clear]);
+    const [place, setPlace] = usePage(text, Math.max(1, items.length));
     if (error) return <AppText kind="hint">No picture. {error}.</AppText>;
 
-    const place = wantedPlace < items.length ? wantedPlace : 0;
     const columns = Math.max(FEWEST_COLUMNS, Math.floor(width / CELL_WIDTH / fontScale));
     const scene = sceneOf({ cipher, mode, key, items, place, columns });
     if (!scene)
@@ -52,11 +63,9 @@ function Picture() {
                 style={styles.ground}
                 onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width - 2 * PADDING)}
             >
-                <SceneDrawing scene={scene} columns={columns} width={width} />
+                <SceneDrawing scene={scene} columns={columns} />
             </View>
-            <AppText kind="hint" aria-live="polite">
-                {scene.sentence}
-            </AppText>
+            <Sentence text={scene.sentence} place={place} />
         </>
     );
 }

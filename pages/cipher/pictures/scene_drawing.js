@@ -1,4 +1,5 @@
 import { Fragment } from 'react';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Polyline, Rect, Text } from 'react-native-svg';
 
 import { FONTS, usePalette } from '../../../theme';
@@ -51,54 +52,62 @@ function looksIn({ text, muted, accent, onAccent, page, outline }, liesOnLines) 
             type: { ...letter, fill: text, fontWeight: '700' },
             ground: { fill: page, stroke: outline, size: 23 },
         },
+        more: { type: { ...small, textAnchor: 'middle', fontFamily: FONTS.bold, fontSize: 14 } },
         label: { type: { ...small, textAnchor: 'middle' } },
         caption: { type: { ...small, dx: -CELL / 2 } },
     };
 }
 
-/** Draws a scene from `core/pictures`, scaled to `width`. */
-export function SceneDrawing({ scene: { rows, cells, lines = [], boxes = [] }, columns, width }) {
+/** Draws a scene from `core/pictures`, as wide as its place allows. */
+export function SceneDrawing({ scene: { rows, cells, lines = [], boxes = [] }, columns }) {
     const palette = usePalette();
     const looks = looksIn(palette, lines.length > 0);
     return (
-        <Svg width={width} height={(width * rows) / columns} viewBox={`0 0 ${columns * CELL} ${rows * CELL}`}>
-            {boxes.map(({ x, top, bottom }) => (
-                <Rect
-                    key={x}
-                    x={centreOf(x) - BOX_WIDTH / 2}
-                    y={centreOf(top)}
-                    width={BOX_WIDTH}
-                    height={(bottom - top) * CELL}
-                    rx={4}
-                    fill={palette.card}
-                    stroke={palette.outline}
-                />
-            ))}
-            {lines.map((line, i) => (
-                <Stroke key={i} {...line} />
-            ))}
-            {cells.map((cell, i) => {
-                const { type, ground } = looks[cell.kind];
-                const { size, ...paint } = ground || {};
-                const [x, y] = [cell.x, cell.y].map(centreOf);
-                return (
-                    <Fragment key={i}>
-                        {ground && (
-                            <Rect
-                                x={x - size / 2}
-                                y={y - size / 2}
-                                width={size}
-                                height={size}
-                                rx={5}
-                                {...paint}
-                            />
-                        )}
-                        <Text x={x} y={y + 0.36 * type.fontSize} {...type}>
-                            {cell.text}
-                        </Text>
-                    </Fragment>
-                );
-            })}
-        </Svg>
+        <View style={{ aspectRatio: columns / rows }}>
+            <Svg
+                style={StyleSheet.absoluteFill}
+                width="100%"
+                height="100%"
+                viewBox={`0 0 ${columns * CELL} ${rows * CELL}`}
+            >
+                {boxes.map(({ x, top, bottom }) => (
+                    <Rect
+                        key={x}
+                        x={centreOf(x) - BOX_WIDTH / 2}
+                        y={centreOf(top)}
+                        width={BOX_WIDTH}
+                        height={(bottom - top) * CELL}
+                        rx={4}
+                        fill={palette.card}
+                        stroke={palette.outline}
+                    />
+                ))}
+                {lines.map((line, i) => (
+                    <Stroke key={i} {...line} />
+                ))}
+                {cells.map((cell, i) => {
+                    const { type, ground } = looks[cell.kind];
+                    const { size, ...paint } = ground || {};
+                    const [x, y] = [cell.x, cell.y].map(centreOf);
+                    return (
+                        <Fragment key={i}>
+                            {ground && (
+                                <Rect
+                                    x={x - size / 2}
+                                    y={y - size / 2}
+                                    width={size}
+                                    height={size}
+                                    rx={5}
+                                    {...paint}
+                                />
+                            )}
+                            <Text x={x} y={y + 0.36 * type.fontSize} {...type}>
+                                {cell.text}
+                            </Text>
+                        </Fragment>
+                    );
+                })}
+            </Svg>
+        </View>
     );
 }
