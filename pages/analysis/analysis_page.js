@@ -139,5 +139,6 @@ export function AnalysisPage() {
 }
 
 const styles = StyleSheet.create({
-    button: { flexGrow: 1 },
+    // Two to a row where their labels fit.
+    button: { flexGrow: 1, minWidth: '48.5%' },
 });

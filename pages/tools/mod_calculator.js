@@ -14,7 +14,7 @@ const OPERATION_OPTIONS = [
     { value: 'subtract', label: 'a − b', spoken: 'a minus b' },
     { value: 'multiply', label: 'a × b', spoken: 'a times b' },
     { value: 'power', label: 'a ^ b', spoken: 'a to the power b' },
-    { value: 'inverse', label: 'Inverse of a' },
+    { value: 'inverse', label: 'Inverse of\u00a0a', spoken: 'Inverse of a' },
     { value: 'gcd', label: 'gcd(a, m)' },
 ];
 
