@@ -19,6 +19,15 @@ export function placeRotor(rotors, slot, name) {
     });
 }
 
+/** A ring setting or a start as far as it is typed, in letters or a key sheet's numbers. A slip is undefined. */
+export function lettersTyped(typed) {
+    const marks = readCapitals(typed)
+        .normalize('NFKC')
+        .replace(/^(\d\d)(\d\d)(\d\d)$/, '$1 $2 $3')
+        .match(/\d+|[^-–—\s,;./]/gu);
+    return (marks ?? []).map((mark) => (/^[A-Z]$/.test(mark) ? mark : ALPHABET[mark - 1]));
+}
+
 function readPlugs(typed) {
     const groups = readCapitals(plugsAsText(typed))
         .replace(/([A-Z])\s*[-–—]\s*(?=[A-Z])/g, '$1')
@@ -33,37 +42,72 @@ function readPlugs(typed) {
 
     const unpaired = groups.find((group) => group.length % 2 === 1);
     if (unpaired) return { error: `Plug ${unpaired[unpaired.length - 1]} needs a second letter` };
-    return { pairs: letters.match(/../g) ?? [] };
+    return { value: letters.match(/../g) ?? [] };
 }
 
-const areThreeRotors = (rotors) =>
-    Array.isArray(rotors) &&
-    rotors.length === 3 &&
-    ROTOR_NAMES.filter((n) => rotors.includes(n)).length === 3;
+function readRotors(typed) {
+    const value = Array.isArray(typed) ? typed.map(readCapitals) : [];
+    const areThree = value.length === 3 && ROTOR_NAMES.filter((name) => value.includes(name)).length === 3;
+    return areThree ? { value } : { error: 'Choose three different rotors from I–V' };
+}
+
+function readReflector(typed) {
+    const value = readCapitals(typed);
+    return REFLECTOR_NAMES.includes(value) ? { value } : { error: 'Reflector must be B or C' };
+}
+
+function readThreeLetters(typed, name) {
+    const letters = lettersTyped(typed);
+    if (letters.length === 3 && letters.every(Boolean)) return { value: letters.join('') };
+    return { error: `${name} need three letters, or numbers 01–26` };
+}
+
+const READERS = {
+    rotors: readRotors,
+    reflector: readReflector,
+    rings: (typed) => readThreeLetters(typed, 'Rings'),
+    positions: (typed) => readThreeLetters(typed, 'Positions'),
+    plugs: readPlugs,
+};
+
+function readFields(typedKey, fields) {
+    const key = {};
+    for (const field of fields) {
+        const { value, ...fault } = READERS[field](typedKey[field]);
+        if (!value) return { ...fault, field };
+        key[field] = value;
+    }
+    return { key };
+}
+
+const MARKED_PARTS = ['rotors', 'reflector', 'rings', 'positions'];
+
+/** The parts of a typed key that are marked known, as a search takes them. The others may hold anything. */
+function readKnown(typedKey, marks) {
+    const marked = MARKED_PARTS.filter((part) => marks[part]);
+    const { key, ...fault } = readFields(typedKey, [...marked, 'plugs']);
+    if (!key) return fault;
+    // Were one search's guesses taken as known, they would mislead the next. Typing in the field adopts them.
+    const guesses = marks.morePlugs && Array.isArray(typedKey.plugs) ? [typedKey.guessedPlugs].flat() : [];
+    const plugs = key.plugs.filter((pair) => !guesses.includes(pair));
+    return { known: { ...key, plugs, morePlugs: marks.morePlugs } };
+}
+
+/** A key that a search found from what was `known`, as the key panel holds it. */
+const asFound = (key, known) => ({
+    ...key,
+    guessedPlugs: key.plugs.filter(([letter]) => !known?.plugs.join('').includes(letter)),
+});
 
 export const enigma = {
     id: 'enigma',
     name: 'Enigma',
     defaultKey: { rotors: ['I', 'II', 'III'], reflector: 'B', rings: 'AAA', positions: 'AAA', plugs: [] },
-    pickedFields: ['rotors', 'reflector', 'rings', 'positions'],
+    pickedFields: ['rotors', 'reflector'],
 
-    readKey(typedKey) {
-        const rotors = Array.isArray(typedKey.rotors) && typedKey.rotors.map(readCapitals);
-        const reflector = readCapitals(typedKey.reflector);
-        const rings = readCapitals(typedKey.rings);
-        const positions = readCapitals(typedKey.positions);
-        const { pairs, ...plugFault } = readPlugs(typedKey.plugs);
-
-        if (!areThreeRotors(rotors))
-            return { error: 'Choose three different rotors from I–V', field: 'rotors' };
-        if (!REFLECTOR_NAMES.includes(reflector))
-            return { error: 'Reflector must be B or C', field: 'reflector' };
-        if (!/^[A-Z]{3}$/.test(rings)) return { error: 'Rings need three letters', field: 'rings' };
-        if (!/^[A-Z]{3}$/.test(positions))
-            return { error: 'Positions need three letters', field: 'positions' };
-        if (!pairs) return { ...plugFault, field: 'plugs' };
-        return { key: { rotors, reflector, rings, positions, plugs: pairs } };
-    },
+    readKey: (typedKey) => readFields(typedKey, Object.keys(READERS)),
+    readKnown,
+    asFound,
 
     describeKey: ({ rotors, reflector, rings, positions, plugs }) =>
         `${rotors.join(' ')}, reflector ${reflector}, rings ${rings}, start ${positions}, ${plugs.join(' ') || 'no plugs'}`,

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { CIPHERS, readKey } from '../../core/ciphers';
+import { CIPHERS, isEditableKey, readKey } from '../../core/ciphers';
 import { randomKey } from '../../core/ciphers/random_key';
 import { placeRotor } from '../../core/ciphers/enigma';
 import { traceLetter } from '../../core/ciphers/enigma_machine';
@@ -81,6 +81,56 @@ test('no letter maps to itself', () => {
 
 test.each(['ab cd', 'AB,CD', 'A-B C-D', 'ABCD', ' AB-CD '])('plugs may be typed %j', (plugs) => {
     expect(readKey('enigma', enigma({ plugs })).key.plugs).toEqual(['AB', 'CD']);
+});
+
+describe.each(['rings', 'positions'])('%s', (field) => {
+    test.each([
+        'BUL',
+        ' b u l',
+        'B-U-L',
+        '02 21 12',
+        '2,21,12',
+        '02-21-12',
+        '022112',
+        'B 21 L',
+        '０２ ２１ １２',
+    ])('may be typed %j', (typed) =>
+        expect(readKey('enigma', enigma({ [field]: typed })).key[field]).toBe('BUL'),
+    );
+
+    test.each(['', 'BU', 'BULL', '02 21', '00 21 12', '02 27 12', '22112', 'BU?', 'BUЛ'])(
+        'typed %j is named as the fault, and is no damage',
+        (typed) => {
+            const key = enigma({ [field]: typed });
+            expect(readKey('enigma', key)).toEqual({ field, error: expect.stringMatching(/three letters/) });
+            expect(isEditableKey('enigma', key)).toBe(true);
+        },
+    );
+});
+
+describe('what a search may rely on', () => {
+    const { readKnown, asFound } = CIPHERS.enigma;
+    const typed = enigma({ rings: '02 21 12', positions: 'B?', plugs: 'ab' });
+
+    test('is the parts marked, made clean, and the plugs', () => {
+        expect(readKnown(typed, { reflector: true, rings: true, positions: false, morePlugs: true })).toEqual(
+            {
+                known: { reflector: 'B', rings: 'BUL', plugs: ['AB'], morePlugs: true },
+            },
+        );
+    });
+
+    test('names a bad value in a part marked', () => {
+        expect(readKnown(typed, { positions: true }).error).toMatch(/^Positions need/);
+    });
+
+    test('leaves out the plugs that a search added, until they are edited or called complete', () => {
+        const found = asFound(enigma({ plugs: ['BA', 'CD'] }), { plugs: ['AB'] });
+        const plugsOf = (key, morePlugs) => readKnown(key, { morePlugs }).known.plugs;
+        expect(plugsOf(found, true)).toEqual(['BA']);
+        expect(plugsOf(found, false)).toEqual(['BA', 'CD']);
+        expect(plugsOf({ ...found, plugs: 'CD' }, true)).toEqual(['CD']);
+    });
 });
 
 test('a rotor in use changes places', () => {

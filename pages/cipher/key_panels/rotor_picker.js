@@ -1,16 +1,24 @@
 import { useState } from 'react';
+import { Keyboard, View } from 'react-native';
 
 import { AppDialog } from '../../../components/app_dialog';
 import { AppText } from '../../../components/app_text';
 import { Choice } from '../../../components/choice';
+import { NO_VALUE } from '../../../components/format';
 import { Tappable } from '../../../components/tappable';
 import { CONTROL_RADIUS, themedStyles } from '../../../theme';
 
-/** One setting of one rotor: a button that shows its value, and opens the options. */
-export function RotorPicker({ label, options, perRow, value, onChange }) {
+const SIDES = ['Left', 'Middle', 'Right'];
+
+function RotorPicker({ label, options, perRow, value, onChange }) {
     const styles = useStyles();
     const [isOpen, setOpen] = useState(false);
-    const shown = options.find((option) => option.value === value)?.label ?? value;
+    const shown = options.find((option) => option.value === value)?.label ?? NO_VALUE;
+
+    function open() {
+        Keyboard.dismiss();
+        setOpen(true);
+    }
 
     function choose(chosen) {
         setOpen(false);
@@ -19,7 +27,7 @@ export function RotorPicker({ label, options, perRow, value, onChange }) {
 
     return (
         <>
-            <Tappable aria-label={`${label}: ${shown}`} onPress={() => setOpen(true)} style={styles.button}>
+            <Tappable aria-label={`${label}: ${shown}`} onPress={open} style={styles.button}>
                 <AppText kind="label" style={styles.value}>
                     {shown}
                 </AppText>
@@ -33,7 +41,26 @@ export function RotorPicker({ label, options, perRow, value, onChange }) {
     );
 }
 
+/** One setting of the three rotors: for each, a button that shows its value and opens the options. */
+export function RotorPickers({ name, values, onPick, style, ...choice }) {
+    const styles = useStyles();
+    return (
+        <View style={[styles.sides, style]}>
+            {SIDES.map((side, slot) => (
+                <RotorPicker
+                    key={side}
+                    label={`${side} ${name}`}
+                    value={values[slot]}
+                    onChange={(chosen) => onPick(slot, chosen)}
+                    {...choice}
+                />
+            ))}
+        </View>
+    );
+}
+
 const useStyles = themedStyles((palette) => ({
+    sides: { flexDirection: 'row', gap: 4 },
     button: {
         flex: 1,
         backgroundColor: palette.page,
