@@ -1,18 +1,28 @@
 import findKey from 'lodash/findKey';
 import omit from 'lodash/omit';
 
-import { readKey } from '../core/ciphers';
+import { CIPHERS, readKey } from '../core/ciphers';
 import { reassign } from '../core/ciphers/substitution';
 import { changeDraft, showingKey, useDraft } from './draft';
-import { notify } from './notices';
+
+/** Whether a draft is one that can be worked by hand. */
+export const isWorkedByHand = ({ cipher, mode }) => mode === 'decrypt' && Boolean(CIPHERS[cipher].takesLocks);
+
+/** The cipher alphabet of such a draft, unless it is half typed. */
+export const alphabetOf = ({ cipher, keys }) => readKey(cipher, keys[cipher]).key?.alphabet;
 
 /** Says what a cipher letter stands for, and locks it. A letter locked to the same one is released. */
 export function lockLetter(letter, plain) {
-    const { keys, locks } = useDraft.getState();
-    const alphabet = reassign(readKey('substitution', keys.substitution).key.alphabet, letter, plain);
-    const released = findKey(omit(locks, letter), (other) => other === plain);
-    changeDraft({ ...showingKey('substitution', { alphabet }), locks: { ...locks, [letter]: plain } });
-    if (released) notify(`${letter} now stands for ${plain}, so ${released} is unlocked`);
+    const draft = useDraft.getState();
+    const alphabet = reassign(alphabetOf(draft), letter, plain);
+    const released = findKey(omit(draft.locks, letter), (other) => other === plain);
+    changeDraft(
+        {
+            ...showingKey(draft.cipher, { alphabet }),
+            locks: { ...omit(draft.locks, released), [letter]: plain },
+        },
+        released && `${letter} now stands for ${plain}, so ${released} is unlocked`,
+    );
 }
 
 export const unlockLetter = (letter) => changeDraft({ locks: omit(useDraft.getState().locks, letter) });

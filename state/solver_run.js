@@ -1,102 +1,122 @@
 import { getRandomValues } from 'expo-crypto';
 import isEqual from 'lodash/isEqual';
+import omit from 'lodash/omit';
 import { create } from 'zustand';
 
-import { readKey } from '../core/ciphers';
+import { CIPHERS } from '../core/ciphers';
 import { loadScorer } from '../core/fitness/load_scorer';
-import { solve } from '../core/solvers';
+import { runsLong, solve } from '../core/solvers';
 import { changeDraft, showingKey, useDraft } from './draft';
 import { describeFailure } from './failures';
-import { showTab } from './tabs';
+import { notify, refuse } from './notices';
+import { showTab, useTabs } from './tabs';
 
-const IDLE = { state: 'idle' };
+const IDLE = { state: 'idle', job: null, progress: null, isStopping: false, failure: null, result: null };
 
-/** The last keyless run: a `state`, with the solver's progress, or its result and the `text` it was for. */
-export const useSolverRun = create(() => IDLE);
+/**
+ * The last keyless run: its `state`, and its `progress`, `failure` or `result`. A `job` is `{ asked, draft, known }`:
+ * a cipher or 'unknown', the draft as the run found it, and the known parts of its key. A result holds its job's
+ * fields too. `waiting` is the result of a long run that ended after the draft had moved on, and `unread` is the last
+ * draft in which no cipher was found.
+ */
+export const useSolverRun = create(() => ({ ...IDLE, waiting: null, unread: null }));
 
-// Stands for the run in progress. A run that no longer finds itself here stops, and its result is dropped.
-let activeRun = null;
+const setRun = (run) => useSolverRun.setState({ ...IDLE, ...run });
 
-function endRun(run) {
-    activeRun = null;
-    useSolverRun.setState(run, true);
+export const isLongRun = ({ job }) => job !== null && runsLong(job.asked);
+
+// A long run is work, and outlives a change. So does a result, for Undo and Redo may bring its text back.
+useDraft.subscribe(() => {
+    const run = useSolverRun.getState();
+    if (run.state !== 'done' && !isLongRun(run)) setRun({});
+});
+
+export const cancelSolving = () => setRun({ state: 'cancelled' });
+
+export const stopSolving = () => useSolverRun.setState({ isStopping: true });
+
+function showingCandidate({ cipher, key, keyword, clear }, { known }) {
+    const found = CIPHERS[cipher].asFound?.(key, known) ?? key;
+    return { ...showingKey(cipher, keyword ? { ...found, keyword } : found), clear };
 }
 
-// A result is kept, for Undo and Redo may bring its text back.
-useDraft.subscribe(() => useSolverRun.getState().state !== 'done' && endRun(IDLE));
+export const takeCandidate = (candidate) =>
+    changeDraft(showingCandidate(candidate, useSolverRun.getState().result));
 
-export const cancelSolving = () => endRun({ state: 'cancelled' });
+/** Whether Find the cipher came up with nothing better than chance. */
+export const foundNoCipher = ({ asked, candidates: [best] }) =>
+    asked === 'unknown' && best.verdict === 'notEnglish';
 
-export const takeCandidate = ({ cipher, key }) => changeDraft(showingKey(cipher, key));
-
-export const dropTitleLine = () => changeDraft({ inputText: useSolverRun.getState().solvedText });
-
-/** The best try at a named cipher is always shown. But a text that no cipher reads, or that needs none, keeps its key. */
-function offersKeys(asked, { candidates: [best], isAlreadyEnglish }) {
-    if (isAlreadyEnglish) return best.verdict === 'english';
-    return asked !== 'unknown' || best.verdict !== 'notEnglish';
+function showResult(result) {
+    setRun({ state: 'done', result });
+    if (!result.isAlreadyEnglish && !foundNoCipher(result)) takeCandidate(result.candidates[0]);
 }
 
-async function solveAs(asked) {
-    const { inputText: text, locks } = useDraft.getState();
-    const thisRun = (activeRun = {});
-    const isCancelled = () => activeRun !== thisRun;
-    useSolverRun.setState({ state: 'running' }, true);
+export const dismissWaiting = () => useSolverRun.setState({ waiting: null });
 
-    // In whole hundredths, so that most slices redraw nothing.
-    function onProgress({ cipher, share }) {
-        if (!isCancelled()) useSolverRun.setState({ trying: cipher, percent: Math.floor(100 * share) });
-    }
+/** Brings back the text of the waiting result with its best key, as one step. */
+export function showWaiting() {
+    const { waiting: result } = useSolverRun.getState();
+    const puzzle = omit(result.draft, 'keys');
+    changeDraft({
+        ...puzzle,
+        ...(!result.isAlreadyEnglish && showingCandidate(result.candidates[0], result)),
+    });
+    setRun({ state: 'done', result, waiting: null });
+}
 
-    const job = { cipher: asked, text, locked: locks, getRandomValues, isCancelled, onProgress };
+function conclude(job, run) {
+    if (run.state === 'failed') return setRun({ state: 'failed', failure: run });
+    if (run.candidates.length === 0) return setRun({ state: 'stopped' });
+    const result = { ...run, ...job };
+    if (foundNoCipher(result)) useSolverRun.setState({ unread: job.draft });
+    const hasMovedOn = !isEqual(job.draft, useDraft.getState());
+    if (hasMovedOn) setRun({ waiting: result });
+    else showResult(result);
+    const isElsewhere = useTabs.getState().current !== 'cipher';
+    if (runsLong(job.asked) && isElsewhere) notify('The search in Cipher has ended');
+}
+
+async function solveAs(asked, { tryAnyway = false } = {}) {
+    const draft = useDraft.getState();
+    const { known, ...fault } = CIPHERS[asked]?.readKnown?.(draft.keys[asked], draft.knownParts) ?? {};
+    if (fault.error) return setRun({ state: 'failed', failure: fault });
+
+    const job = { asked, draft, known };
+    setRun({ state: 'running', job });
+    // A run that no longer finds its job in the store stops, and its result is dropped.
+    const isCancelled = () => useSolverRun.getState().job !== job;
     const run = await loadScorer()
-        .then((scorer) => solve({ ...job, scorer }))
+        .then((scorer) =>
+            solve({
+                cipher: asked,
+                text: draft.inputText,
+                locked: draft.locks,
+                crib: draft.crib,
+                known,
+                tryAnyway,
+                scorer,
+                getRandomValues,
+                isCancelled,
+                isStopped: () => useSolverRun.getState().isStopping,
+                onProgress: (progress) => isCancelled() || useSolverRun.setState({ progress }),
+            }),
+        )
         .catch((error) => ({ state: 'failed', error: describeFailure('The solver', error) }));
-    if (isCancelled()) return;
-    if (run.state !== 'done') return endRun(run);
-
-    const candidates = offersKeys(asked, run) ? run.candidates : [];
-    endRun({ ...run, candidates, asked, text, solvedText: run.title?.rest ?? text });
-    if (candidates.length > 0) takeCandidate(candidates[0]);
+    if (!isCancelled()) conclude(job, run);
 }
 
 export const solveWithoutKey = () => solveAs(useDraft.getState().cipher);
+
+export const solveAnyway = () => solveAs(useDraft.getState().cipher, { tryAnyway: true });
 
 export const solveUnknownCipher = () => solveAs('unknown');
 
 /** Brings a text to Cipher, and looks for its cipher there. */
 export function solveInCipher(inputText) {
+    if (isLongRun(useSolverRun.getState()))
+        return refuse('A search is running in Cipher. Stop it there first.');
     changeDraft({ inputText, mode: 'decrypt' });
     showTab('cipher');
     solveUnknownCipher();
-}
-
-const speaksOf = (run, { cipher, inputText }) =>
-    run.state === 'done' &&
-    [run.text, run.solvedText].includes(inputText) &&
-    (run.asked === cipher || run.asked === 'unknown');
-
-function findInUse({ candidates }, { cipher, keys }) {
-    const { key } = readKey(cipher, keys[cipher]);
-    return candidates.find((candidate) => candidate.cipher === cipher && isEqual(candidate.key, key));
-}
-
-/**
- * The last result, if it is for the text and cipher on show. `inUse` is the candidate whose key the draft has,
- * if any, and `title` is set only while the input still holds that line.
- */
-export function useSolveResult() {
-    const run = useSolverRun((last) => (last.state === 'done' ? last : IDLE));
-    const applies = useDraft((draft) => speaksOf(run, draft));
-    const inUse = useDraft((draft) => (applies ? findInUse(run, draft) : undefined));
-    const hasTitle = useDraft(({ inputText }) => inputText === run.text);
-    return applies ? { ...run, inUse, title: hasTitle ? run.title : null } : null;
-}
-
-/** The cipher letters that the solver was unsure of. They stay marked while its key is mended by hand. */
-export function useDoubtfulLetters() {
-    const result = useSolveResult();
-    const isMended = useDraft(({ locks }) => Object.keys(locks).length > 0);
-    const candidate = result?.inUse ?? (isMended ? result?.candidates[0] : undefined);
-    return candidate?.doubtfulLetters ?? '';
 }

@@ -36,7 +36,7 @@ export function CipherPage() {
 
     const workings = (
         <Deferred>
-            {mode === 'decrypt' && cipher === 'substitution' && <ByHandCard />}
+            <ByHandCard />
             <CipherPicture />
         </Deferred>
     );
@@ -46,7 +46,7 @@ export function CipherPage() {
                 {!isCramped && <CipherBar cipher={cipher} />}
                 <ScrollPage reachesBottom={!isUpright}>
                     <InputCard mode={mode} />
-                    {mode === 'decrypt' && <SolveSection cipher={cipher} />}
+                    <SolveSection />
                     <KeyCard cipher={cipher} />
                     {layout !== 'tablet' && workings}
                 </ScrollPage>

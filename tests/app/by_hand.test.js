@@ -1,5 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { changeDraft } from '../../state/draft';
 import {
     chooseCipher,
     control,
@@ -65,6 +66,20 @@ test('locks outlast a correction, and end with their text or with a key that con
     expect(hasLocks()).toBe(true);
     await type('Cipher alphabet', 'ABCDEFGHIJKLMNOPQRSTUVWXYZ');
     expect(hasLocks()).toBe(false);
+});
+
+test('spaces between words are kept, and those between blocks are dropped', async () => {
+    await type('Input', 'Zit eqz lqz gf zit dqz');
+    expect(field('ZIT EQZ LQZ GF ZIT DQZ reads as the cat sat on the mat')).toBeOnTheScreen();
+    await type('Input', 'ZITEQ ZLQZG FZITD QZ');
+    expect(field('ZITEQZLQZGFZITDQZ reads as thecatsatonthemat')).toBeOnTheScreen();
+});
+
+test('clear parts are left out, and accented letters that are passed over stand for nothing', async () => {
+    const clear = { before: 'Puzzle 3: ', after: ' — Anon', skipsAccents: true };
+    act(() => changeDraft({ inputText: 'Puzzle 3: Eqyé gk ztq — Anon', clear }));
+    await wait();
+    expect(field('EQYé GK ZTQ reads as café or tea')).toBeOnTheScreen();
 });
 
 test('as few letters are drawn at 20,000 characters as at 1,000, and a new text starts at its first page', async () => {

@@ -5,6 +5,7 @@ import { CIPHERS } from '../../core/ciphers';
 import { loadScorer } from '../../core/fitness/load_scorer';
 import { ReferenceDataError } from '../../core/load_once';
 import { solve } from '../../core/solvers';
+import { useDraft } from '../../state/draft';
 import { useSolverRun } from '../../state/solver_run';
 import {
     chooseCipher,
@@ -19,7 +20,7 @@ import {
     type,
     wait,
 } from '../support/app_driver';
-import { ANSWER, PUZZLES } from '../support/puzzles';
+import { ANSWER, NOISE, PUZZLES } from '../support/puzzles';
 import { ALPHABET_KEY, encrypt, ENGLISH, firstLetters, shareRight } from '../support/samples';
 import { query } from '../support/sqlite_on_sql_js';
 
@@ -48,7 +49,7 @@ async function startSlowSolve() {
     let now = Date.now();
     jest.spyOn(Date, 'now').mockImplementation(() => (now += 0.05));
     fireEvent.press(control('button', 'Solve without key'));
-    while (!useSolverRun.getState().trying) await act(() => jest.advanceTimersToNextTimerAsync());
+    while (!useSolverRun.getState().progress) await act(() => jest.advanceTimersToNextTimerAsync());
     expect(control('button', 'Cancel')).toBeOnTheScreen();
 }
 
@@ -72,7 +73,7 @@ test('the verdict belongs to the key in use', async () => {
     fireEvent.press(screen.getAllByRole('radio', { name: /^Shift \d+/ })[1]);
     expectText('Does not read as English');
     await type('Shift', '');
-    expectText('The key has changed');
+    expectText('This output was not judged');
     await type('Shift', '11');
     expectText('Reads as English');
     await type('Input', 'another text');
@@ -123,34 +124,58 @@ test("Analysis solves its own text in Cipher, and Cipher's text can be had back"
     expect(field('Input')).toHaveDisplayValue('my draft');
 });
 
-test('a text that nothing reads keeps its cipher, and gets the likely causes', async () => {
-    await chooseCipher('Enigma');
-    expect(screen.queryByRole('button', { name: 'Solve without key' })).toBeNull();
-    await type('Input', encrypt('enigma', CIPHERS.enigma.defaultKey, firstLetters(ENGLISH, 40)));
-    await press('button', 'Find the cipher');
-    expectText('No cipher here reads this text');
-    expectText(/too short, in another language, or in Enigma/);
-    expect(control('button', 'Cipher: Enigma')).toBeOnTheScreen();
+describe('a text that nothing reads', () => {
+    const key = { keyword: NOISE };
+    beforeEach(async () => {
+        await chooseCipher('Vigenère');
+        await type('Input', encrypt('vigenere', key, firstLetters(ENGLISH, 60)));
+        await press('button', 'Find the cipher');
+    });
+
+    test('keeps its cipher and key, with the best guesses a tap away', async () => {
+        expectText('No cipher here reads this text');
+        expect(field('Keyword')).toHaveDisplayValue(CIPHERS.vigenere.defaultKey.keyword);
+        expect(screen.queryByRole('radio', { name: /−\d/, checked: true })).toBeNull();
+        fireEvent.press(screen.getAllByRole('radio', { name: /−\d/ })[0]);
+        expectText('Does not read as English');
+    });
+
+    test('is no longer called so once its key is typed', async () => {
+        await type('Keyword', key.keyword);
+        expect(output()).toBe(firstLetters(ENGLISH, 60));
+        expectText('This output was not judged');
+        expect(screen.queryByText(/No cipher here|may be in/)).toBeNull();
+    });
+
+    test('is not sent back to Find the cipher', async () => {
+        await chooseCipher('Caesar');
+        await press('button', 'Solve without key');
+        expectText('Does not read as English');
+        expect(screen.queryByText(/try Find the cipher/)).toBeNull();
+    });
 });
 
-test('a text that is already English is called so', async () => {
-    await type('Input', ANSWER);
-    await press('button', 'Find the cipher');
-    expectText('The input is already English');
-    expect(output()).toBe(ANSWER);
-});
+test.each(['Solve without key', 'Find the cipher'])(
+    '%s changes nothing for a text that is English',
+    async (button) => {
+        await chooseCipher('Vigenère');
+        await type('Keyword', 'LEMON');
+        await type('Input', `Puzzle of the week\n\n${ANSWER}`);
+        const draft = useDraft.getState();
+        await press('button', button);
+        expectText('The input is already English');
+        expect(useDraft.getState()).toBe(draft);
+    },
+);
 
-test('a title line is noticed, and no claim is made for the output until it is dropped', async () => {
-    await chooseCipher('Vigenère');
-    await type('Input', `Puzzle of the week\n\n${encrypt('vigenere', { keyword: 'SECRET' }, ANSWER)}`);
+test('a lone key is named once, and can be taken again', async () => {
+    await type('Input', encrypt('caesar', { shift: 11 }, ANSWER));
+    alterNextRun((run) => ({ ...run, candidates: run.candidates.slice(0, 1) }));
     await press('button', 'Solve without key');
-    expectText(/^“Puzzle of the week” is not ciphertext/);
-    expect(screen.queryByText('Reads as English')).toBeNull();
-    await press('button', 'Drop the title line');
-    expectText('Reads as English');
+    expect(screen.getAllByText(/Shift 11/)).toHaveLength(1);
+    await type('Shift', '4');
+    await press('button', 'Take the key found');
     expect(output()).toBe(ANSWER);
-    await press('button', 'Undo');
-    expect(control('button', 'Drop the title line')).toBeOnTheScreen();
 });
 
 test('word breaks are shown and copied, but Swap and Save keep the true output', async () => {
@@ -178,6 +203,30 @@ test('a solve keeps a locked letter, even a wrong one', async () => {
     expectText('Cipher C stands for Z, locked');
 });
 
+test('a solve that fails under locks names them, for as long as they stand', async () => {
+    await chooseCipher('Substitution');
+    await type('Input', encrypt('substitution', ALPHABET_KEY, ANSWER));
+    for (const plain of 'ZQXJ') {
+        await press('button', `Lock as ${plain}`);
+        await press('button', 'Next cipher letter');
+    }
+    await press('button', 'Solve without key');
+    expectText(/^A locked letter may be wrong\.$/);
+    await press('button', 'Unlock all');
+    expect(screen.queryByText(/locked letter/)).toBeNull();
+});
+
+test('Find the cipher says so when its key releases a lock', async () => {
+    await chooseCipher('Substitution');
+    await type('Input', encrypt('substitution', ALPHABET_KEY, ANSWER));
+    await press('button', 'Lock as Z');
+    await press('button', 'Find the cipher');
+    expect(output()).toBe(ANSWER);
+    expectText(/released/);
+    await press('button', 'Undo');
+    expectText('Cipher C stands for Z, locked');
+});
+
 /** Makes the next run end as the real one does, but for these changes. */
 function alterNextRun(alter) {
     const { solve: realSolve } = jest.requireActual('../../core/solvers');
@@ -191,6 +240,8 @@ test('doubtful letters are named, and stay marked while the key is mended', asyn
     await press('button', 'Solve without key');
     expectText('Doubtful cipher letters, marked below: C E');
     expectText('Cipher C stands for T, doubtful');
+    await press('button', 'Lock as T');
+    expectText('Doubtful cipher letters, marked below: E');
     await press('button', 'Lock as Z');
     await press('button', 'Next cipher letter');
     expectText('Cipher E stands for H, doubtful');
@@ -221,13 +272,6 @@ test('check 7: keyless Substitution, with the fitness that Analysis gives', asyn
     await press('radio', 'Fitness');
     expect(field(`Total: ${total}`)).toBeOnTheScreen();
     expect(field('Fitness: English-like')).toBeOnTheScreen();
-});
-
-test('a short text is refused', async () => {
-    await chooseCipher('Substitution');
-    await type('Input', 'too short');
-    await press('button', 'Solve without key');
-    expectText('Need at least 50 letters to solve');
 });
 
 test('Cancel keeps the old key', async () => {

@@ -7,10 +7,8 @@ test('an unknown cipher is found under a title line, and Undo takes it all back'
     await app.press('radio', 'Decrypt');
     await app.type('Input', `Puzzle of the week\n\n${ciphertextOf('Vigenère')}`);
     await app.press('button', 'Find the cipher');
-    await app.press('button', 'Drop the title line');
     await app.sees('Reads as English');
-    await expect(app.output).toHaveText(ANSWER);
-    await app.press('button', 'Undo');
+    await expect(app.output).toHaveText(`Puzzle of the week ${ANSWER}`);
     await app.press('button', 'Undo');
     await expect(app.control('textbox', 'Shift')).toHaveValue('3');
 });
@@ -34,7 +32,7 @@ test('stepping the key after a solve does not move the stepper', async ({ app })
     await stepper.scrollIntoViewIfNeeded();
     const place = await stepper.boundingBox();
     await stepper.click();
-    await app.sees('The key has changed');
+    await app.sees('This output was not judged');
     expect(await stepper.boundingBox()).toEqual(place);
 });
 
@@ -64,6 +62,35 @@ test('a letter is mended by hand, and its uses are highlighted', async ({ app, p
     await app.press('button', 'Lock as L');
     await expect(app.output).toHaveText('Good morning, world');
     await app.sees('Cipher A stands for L, locked');
+});
+
+test('on the smallest phone, a tapped letter stays in view with the pad', async ({ app, page }) => {
+    await page.setViewportSize({ width: 320, height: 568 });
+    await app.chooseCipher('Substitution');
+    await app.press('radio', 'Decrypt');
+    await app.type('Input', ciphertextOf('Substitution'));
+    await expect(page.getByText(/^Page 1 of/)).toBeVisible();
+    const letter = page.getByTestId(/^letter-/).first();
+    await letter.evaluate((cell) => cell.scrollIntoView({ block: 'end' }));
+    await letter.click();
+    await expect(app.control('button', 'Lock as X')).toBeInViewport({ ratio: 0.98 });
+    await expect(letter).toBeInViewport({ ratio: 0.98 });
+});
+
+test('the page and the output hold still while plugs are typed', async ({ app, page }) => {
+    await app.chooseCipher('Enigma');
+    await app.type('Input', ANSWER);
+    const plugs = app.control('textbox', 'Plugboard pairs');
+    await plugs.click();
+    await plugs.evaluate((box) => box.scrollIntoView({ block: 'start' }));
+    const places = () =>
+        Promise.all([plugs, app.control('button', 'Copy')].map((control) => control.boundingBox()));
+    await page.keyboard.type('AB');
+    await expect(app.control('button', 'Copy')).toBeEnabled();
+    const before = await places();
+    await page.keyboard.type(' C');
+    await app.sees('No output. Plug C needs a second letter.');
+    expect(await places()).toEqual(before);
 });
 
 test('after a keystroke refused at the limit, Backspace deletes the character before the caret', async ({

@@ -11,40 +11,45 @@ import { BAR_TEXT_SCALE, themedStyles, TOUCH_SIZE, usePalette } from '../../../t
 
 const MOST_KEYS_IN_ROW = 14;
 
-/** A–Z, to say what `letter` stands for. The key of a plain letter that is locked wears a lock. */
-export const LetterPad = memo(function LetterPad({ letter, plain, locks, width }) {
+/** On its own, so that a lock redraws only the keys that it changes. */
+const PadKey = memo(function PadKey({ letter, option, owner, isPresent, width }) {
     const styles = useStyles();
     const palette = usePalette();
+    const tone = owner === letter ? 'onAccent' : 'text';
+    return (
+        <Tappable
+            aria-label={`Lock as ${option}${owner ? `, now locked to ${owner}` : ''}`}
+            onPress={() => lockLetter(letter, option)}
+            style={{ width }}
+        >
+            <View style={[styles.key, isPresent && styles.present, owner === letter && styles.locked]}>
+                <AppText kind="label" tone={tone} maxFontSizeMultiplier={BAR_TEXT_SCALE}>
+                    {option}
+                </AppText>
+                {owner && <Icon name="lock" color={palette[tone]} size={12} />}
+            </View>
+        </Tappable>
+    );
+});
+
+/** A–Z, to say what `letter` stands for. The key of a plain letter that is locked wears a lock. */
+export function LetterPad({ letter, plain, locks, width }) {
+    const styles = useStyles();
     const lockedTo = invert(locks);
     const keyWidth = Math.floor(width / Math.min(MOST_KEYS_IN_ROW, Math.floor(width / TOUCH_SIZE)));
     const isLocked = letter in locks;
     return (
         <View role="group" aria-label={`What ${letter} stands for`} style={styles.pad}>
-            {Array.from(ALPHABET, (option) => {
-                const owner = lockedTo[option];
-                const tone = owner === letter ? 'onAccent' : 'text';
-                return (
-                    <Tappable
-                        key={option}
-                        aria-label={`Lock as ${option}${owner ? `, now locked to ${owner}` : ''}`}
-                        onPress={() => lockLetter(letter, option)}
-                        style={{ width: keyWidth }}
-                    >
-                        <View
-                            style={[
-                                styles.key,
-                                option === plain && styles.present,
-                                owner === letter && styles.locked,
-                            ]}
-                        >
-                            <AppText kind="label" tone={tone} maxFontSizeMultiplier={BAR_TEXT_SCALE}>
-                                {option}
-                            </AppText>
-                            {owner && <Icon name="lock" color={palette[tone]} size={12} />}
-                        </View>
-                    </Tappable>
-                );
-            })}
+            {Array.from(ALPHABET, (option) => (
+                <PadKey
+                    key={option}
+                    letter={letter}
+                    option={option}
+                    owner={lockedTo[option]}
+                    isPresent={option === plain}
+                    width={keyWidth}
+                />
+            ))}
             <Tappable
                 aria-label={`Unlock ${letter}`}
                 disabled={!isLocked}
@@ -59,7 +64,7 @@ export const LetterPad = memo(function LetterPad({ letter, plain, locks, width }
             </Tappable>
         </View>
     );
-});
+}
 
 const useStyles = themedStyles((palette) => ({
     pad: { flexDirection: 'row', flexWrap: 'wrap' },

@@ -4,56 +4,90 @@ import { AppText } from '../../../components/app_text';
 import { formatDecimal } from '../../../components/format';
 import { Tappable } from '../../../components/tappable';
 import { CIPHERS } from '../../../core/ciphers';
-import { takeCandidate } from '../../../state/solver_run';
+import { foundNoCipher, takeCandidate } from '../../../state/solver_run';
 import { CARD_PADDING, CONTROL_RADIUS, SMALL_GAP, themedStyles } from '../../../theme';
+import { describeKeyOf, isShort } from './result_words';
 
 const WIDTH = 204;
 
-/** The keys found, best first, each with its fitness per quadgram and how its output begins. A tap takes one. */
-export function Candidates({ candidates, inUse }) {
+function Option({ candidate, inUse, style, children }) {
+    const styles = useStyles();
+    return (
+        <Tappable
+            role="radio"
+            aria-checked={candidate === inUse}
+            onPress={() => takeCandidate(candidate)}
+            style={[styles.option, style, candidate === inUse && styles.inUse]}
+        >
+            {children}
+        </Tappable>
+    );
+}
+
+/** Each key with its fitness per quadgram and how its output begins. */
+function Keys({ candidates, inUse, namedCipher }) {
     const styles = useStyles();
     const { fontScale } = useWindowDimensions();
+    const nameOf = ({ cipher }) => (cipher === namedCipher ? '' : `${CIPHERS[cipher].name} · `);
     return (
         <ScrollView horizontal keyboardShouldPersistTaps="handled" style={styles.strip}>
-            <View role="radiogroup" aria-label="Keys found, best first" style={styles.list}>
-                {candidates.map((candidate, rank) => {
-                    const { name, describeKey } = CIPHERS[candidate.cipher];
-                    return (
-                        <Tappable
-                            key={rank}
-                            role="radio"
-                            aria-checked={candidate === inUse}
-                            onPress={() => takeCandidate(candidate)}
-                            style={[
-                                styles.candidate,
-                                { width: WIDTH * fontScale },
-                                candidate === inUse && styles.inUse,
-                            ]}
-                        >
-                            <View style={styles.header}>
-                                <AppText kind="caption" numberOfLines={1} style={styles.key}>
-                                    {`${candidate.cipher === candidates[0].cipher ? '' : `${name} · `}${describeKey(candidate.key)}`}
-                                </AppText>
-                                <AppText kind="caption" tone="muted">
-                                    {formatDecimal(candidate.fitness.perQuadgram, 2)}
-                                </AppText>
-                            </View>
-                            <AppText kind="data" numberOfLines={1}>
-                                {candidate.opening}
+            <View role="radiogroup" aria-label="Keys found, best first" style={styles.keys}>
+                {candidates.map((candidate, rank) => (
+                    <Option
+                        key={rank}
+                        candidate={candidate}
+                        inUse={inUse}
+                        style={{ width: WIDTH * fontScale }}
+                    >
+                        <View style={styles.header}>
+                            <AppText kind="caption" numberOfLines={1} style={styles.key}>
+                                {nameOf(candidate) + describeKeyOf(candidate)}
                             </AppText>
-                        </Tappable>
-                    );
-                })}
+                            <AppText kind="caption" tone="muted">
+                                {formatDecimal(candidate.fitness.perQuadgram, 2)}
+                            </AppText>
+                        </View>
+                        <AppText kind="data" numberOfLines={1}>
+                            {candidate.opening}
+                        </AppText>
+                    </Option>
+                ))}
             </View>
         </ScrollView>
     );
 }
 
+/** One under another, since they are chosen between by reading them, letter against letter. */
+function Readings({ candidates, inUse }) {
+    const styles = useStyles();
+    return (
+        <View role="radiogroup" aria-label="Readings found, best first" style={styles.readings}>
+            {candidates.map((candidate, rank) => (
+                <Option key={rank} candidate={candidate} inUse={inUse}>
+                    <AppText kind="data">{candidate.opening}</AppText>
+                </Option>
+            ))}
+        </View>
+    );
+}
+
+/** What a run found, best first: the close readings of a short text, or else the keys. A tap takes one. */
+export function Candidates({ result }) {
+    const { candidates, inUse } = result;
+    const close = candidates.filter(({ verdict }) => verdict === 'doubtful');
+    if (isShort(result) && close[0] === candidates[0] && close.length > 1)
+        return <Readings candidates={close} inUse={inUse} />;
+    // A key needs its cipher's name unless that stands above it.
+    const namedCipher = foundNoCipher(result) ? null : candidates[0].cipher;
+    return <Keys candidates={candidates} inUse={inUse} namedCipher={namedCipher} />;
+}
+
 const useStyles = themedStyles((palette) => ({
     // To the card's edges, so that the next key shows there.
     strip: { marginHorizontal: -CARD_PADDING },
-    list: { flexDirection: 'row', gap: SMALL_GAP, paddingHorizontal: CARD_PADDING },
-    candidate: {
+    keys: { flexDirection: 'row', gap: SMALL_GAP, paddingHorizontal: CARD_PADDING },
+    readings: { gap: 4 },
+    option: {
         backgroundColor: palette.page,
         borderRadius: CONTROL_RADIUS,
         borderWidth: 2,

@@ -7,57 +7,76 @@ import { Card } from '../../../components/card';
 import { formatDecimal } from '../../../components/format';
 import { Message } from '../../../components/message';
 import { CIPHERS } from '../../../core/ciphers';
-import { dropTitleLine } from '../../../state/solver_run';
+import { takeCandidate } from '../../../state/solver_run';
 import { Candidates } from './candidates';
-import { adviceOn, headlineOf } from './result_words';
+import { adviceOn, describeFlaw, describeKeyOf, headlineOf } from './result_words';
 
-function KeyFound({ candidate: { cipher, key, fitness, verdict, doubtfulLetters } }) {
-    const { name, describeKey } = CIPHERS[cipher];
+function KeyInUse({ candidate, doubts }) {
+    const { cipher, fitness } = candidate;
+    const flaw = describeFlaw(candidate);
     return (
         <>
-            <AppText kind="label" selectable>{`${name} · ${describeKey(key)}`}</AppText>
+            <AppText
+                kind="label"
+                selectable
+            >{`${CIPHERS[cipher].name} · ${describeKeyOf(candidate)}`}</AppText>
             <AppText kind="hint">
                 {`Fitness ${formatDecimal(fitness.perQuadgram, 2)} per quadgram, ${formatDecimal(fitness.total, 1)} in all`}
             </AppText>
-            {doubtfulLetters && verdict !== 'notEnglish' ? (
+            {flaw && (
                 <AppText kind="hint" tone="caution">
-                    {`Doubtful cipher letters, marked below: ${[...doubtfulLetters].join(' ')}`}
+                    {flaw}
                 </AppText>
-            ) : null}
+            )}
+            {doubts !== '' && (
+                <AppText kind="hint" tone="caution">
+                    {`Doubtful cipher letters, marked below: ${[...doubts].join(' ')}`}
+                </AppText>
+            )}
         </>
     );
 }
 
-const NotJudged = () => (
-    <>
-        <AppText kind="label">The key in use was not judged</AppText>
-        <AppText kind="hint">Tap a key found to go back to it.</AppText>
-    </>
-);
+function NoKeyInUse({ candidates }) {
+    if (candidates.length > 1) return <AppText kind="hint">Tap one of the keys below to take it.</AppText>;
+    return (
+        <ActionButton
+            kind="quiet"
+            label="Take the key found"
+            onPress={() => takeCandidate(candidates[0])}
+            style={styles.take}
+        />
+    );
+}
 
 /** The result of any solver: the verdict on the key in use, that key, and the others found. */
 export function ResultCard({ result }) {
-    const { candidates, inUse, title, isAlreadyEnglish } = result;
+    const { candidates, inUse, doubts, isAlreadyEnglish } = result;
     const [height, setHeight] = useState(0);
     const advice = adviceOn(result);
-    const showsKeys = candidates.length > 0 && !isAlreadyEnglish;
     return (
         <Card>
-            {/* It keeps its height, so that the controls below do not move under the finger that changes the key. */}
+            {/* It never shrinks, so that the controls below do not move under the finger that changes the key. */}
             <View
-                style={[styles.words, !inUse && { minHeight: height }]}
+                style={[styles.words, { minHeight: height }]}
                 onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
             >
                 <Message kind="heading" {...headlineOf(result)} />
-                {showsKeys && (inUse ? <KeyFound candidate={inUse} /> : <NotJudged />)}
-                {advice !== '' && <AppText kind="hint">{advice.trim()}</AppText>}
+                {!isAlreadyEnglish &&
+                    (inUse ? (
+                        <KeyInUse candidate={inUse} doubts={doubts} />
+                    ) : (
+                        <NoKeyInUse candidates={candidates} />
+                    ))}
+                {advice !== '' && <AppText kind="hint">{advice}</AppText>}
             </View>
-            {title && <ActionButton kind="main" label="Drop the title line" onPress={dropTitleLine} />}
-            {showsKeys && !title && <Candidates candidates={candidates} inUse={inUse} />}
+            {!isAlreadyEnglish && candidates.length > 1 && <Candidates result={result} />}
         </Card>
     );
 }
 
 const styles = StyleSheet.create({
     words: { gap: 2 },
+    // No higher than the two lines that it replaces.
+    take: { alignSelf: 'flex-start', marginLeft: -12, marginBottom: -6 },
 });

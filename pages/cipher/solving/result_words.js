@@ -1,35 +1,89 @@
-// What a result claims. A verdict is given only on the key in use.
+// What a result claims, and what it advises. Both are about the output on show, and end when that changes.
+import upperFirst from 'lodash/upperFirst';
+
+import { CIPHERS } from '../../../core/ciphers';
+import { isClaimed } from '../../../core/english/verdict';
+import { foundNoCipher } from '../../../state/solver_run';
+
 const VERDICTS = {
-    english: { tone: 'accent', text: 'Reads as English', clause: 'reads as English' },
-    doubtful: { tone: 'caution', text: 'May be partly right', clause: 'may be partly right' },
-    notEnglish: { tone: 'caution', text: 'Does not read as English', clause: 'does not read as English' },
+    english: { tone: 'accent', text: 'Reads as English' },
+    keyFound: { tone: 'accent', text: 'Key found' },
+    doubtful: { tone: 'caution', text: 'May be partly right' },
+    notEnglish: { tone: 'caution', text: 'Does not read as English' },
 };
 
+// From about this many letters nearly every text is read, so its length is no likely cause of a failure.
+const AMPLE_LETTERS = 50;
+
+export const isShort = ({ letterCount }) => letterCount < AMPLE_LETTERS;
+
+/** Whether the result still describes the screen: one of its keys is in use, or it changed nothing. */
+const stands = (result) => Boolean(result.inUse) || (result.isUntouched && foundNoCipher(result));
+
 /** The `Message` that heads a result. */
-export function headlineOf({ candidates, inUse, title, isAlreadyEnglish }) {
-    if (isAlreadyEnglish) return { tone: 'muted', text: 'The input is already English' };
-    if (title) {
-        const reading = inUse ? ` The rest ${VERDICTS[inUse.verdict].clause}.` : '';
-        return {
-            tone: 'caution',
-            text: 'The first line looks like a title',
-            detail: `“${title.line}” is not ciphertext.${reading}`,
-        };
-    }
-    if (candidates.length === 0) return { tone: 'caution', text: 'No cipher here reads this text' };
-    if (!inUse) return { tone: 'muted', text: 'The key has changed' };
-    const { tone, text } = VERDICTS[inUse.verdict];
-    return { tone, text };
+export function headlineOf(result) {
+    if (result.isAlreadyEnglish) return { tone: 'muted', text: 'The input is already English' };
+    if (!stands(result)) return { tone: 'muted', text: 'This output was not judged' };
+    if (result.isUntouched && foundNoCipher(result))
+        return { tone: 'caution', text: 'No cipher here reads this text' };
+    return VERDICTS[result.inUse.verdict];
+}
+
+/** A candidate's key in a line, by the name of its pattern if it has one. */
+export const describeKeyOf = ({ cipher, key, pattern }) => pattern ?? CIPHERS[cipher].describeKey(key);
+
+/** Why a candidate's text is not plain English, though its key may be right. */
+export function describeFlaw({ verdict, flaw }) {
+    if (verdict === 'notEnglish') return null;
+    if (flaw) return `Not English from letter ${flaw.letter}: “${flaw.excerpt}…”`;
+    return verdict === 'keyFound' ? 'Not plain English: names, codes or another language.' : null;
+}
+
+function suspectsOf({ candidates: [{ verdict }], hasLocks, hasCrib, hasKnownParts }) {
+    if (verdict === 'english') return [];
+    // A sure key bears out the words and parts that it was found from, but one wrong lock only misspells.
+    const isUnsure = !isClaimed(verdict);
+    return [
+        hasLocks && 'a locked letter',
+        isUnsure && hasCrib && 'a known word',
+        isUnsure && hasKnownParts && 'a known part of the key',
+    ].filter(Boolean);
+}
+
+const hasFailed = ({ candidates: [best] }) => best.verdict === 'notEnglish';
+
+/** Whether Find the cipher is the next thing to try. */
+export const suggestsOtherCipher = (result) =>
+    !result.isAlreadyEnglish &&
+    stands(result) &&
+    hasFailed(result) &&
+    result.mayBeOtherCipher &&
+    !result.wasStopped &&
+    suspectsOf(result).length === 0;
+
+/** What else would help, when the best key is not a sure one. */
+function remedyOf(result) {
+    const { asked, letterCount, hasCrib, advice } = result;
+    if (suggestsOtherCipher(result)) return [advice, 'If it may be in another cipher, try Find the cipher.'];
+    if (isShort(result) && (asked === 'unknown' || !advice))
+        return `${letterCount} letters are few. More text${hasCrib ? '' : ' or a known word'} would help.`;
+    const isUnexplained = hasFailed(result) && !result.wasStopped && suspectsOf(result).length === 0;
+    return advice ?? (isUnexplained && 'It may be in another language, or in a cipher that is not here.');
 }
 
 /** What to make of the run as a whole, and what to try next. */
-export function adviceOn({ candidates: [best], title, isAlreadyEnglish, ranOutOfTime }) {
-    if (isAlreadyEnglish) return 'It needs no key. To encipher it, choose Encrypt.';
-    const time = ranOutOfTime ? 'Time ran out before the search ended. ' : '';
-    if (title) return time;
-    if (!best) return `${time}It may be too short, in another language, or in Enigma or another cipher.`;
-    if (best.verdict === 'notEnglish') {
-        return `${time}The text may be too short or in another language. If it may be in another cipher, try Find the cipher.`;
-    }
-    return time;
+export function adviceOn(result) {
+    if (result.isAlreadyEnglish)
+        return 'It needs no key, so nothing was changed. To encipher it, choose Encrypt.';
+    if (!stands(result)) return '';
+    const suspects = suspectsOf(result).join(' or ');
+    return [
+        result.wasStopped && 'Stopped early, with the best key so far.',
+        result.ranOutOfTime && 'Time ran out before the search ended.',
+        suspects && `${upperFirst(suspects)} may be wrong.`,
+        !isClaimed(result.candidates[0].verdict) && remedyOf(result),
+    ]
+        .flat()
+        .filter(Boolean)
+        .join(' ');
 }

@@ -1,67 +1,72 @@
 import { useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/app_text';
 import { ActionButton } from '../../../components/buttons';
 import { Message } from '../../../components/message';
 import { Row } from '../../../components/row';
 import { useReveal } from '../../../components/scroll_page';
-import { Spinner } from '../../../components/spinner';
 import { CIPHERS } from '../../../core/ciphers';
-import { canSolve } from '../../../core/solvers';
-import {
-    cancelSolving,
-    solveUnknownCipher,
-    solveWithoutKey,
-    useSolveResult,
-    useSolverRun,
-} from '../../../state/solver_run';
-import { PAGE_GAP, SMALL_GAP } from '../../../theme';
+import { useDraft } from '../../../state/draft';
+import { useSolveResult } from '../../../state/solve_result';
+import { solveAnyway, solveUnknownCipher, solveWithoutKey, useSolverRun } from '../../../state/solver_run';
+import { PAGE_GAP } from '../../../theme';
+import { KnownWords } from './known_words';
+import { Progress } from './progress';
 import { ResultCard } from './result_card';
-import { TimeBar } from './time_bar';
+import { suggestsOtherCipher } from './result_words';
+import { WaitingCard } from './waiting_card';
 
-function Progress() {
-    const trying = useSolverRun((run) => run.trying);
-    return (
-        <Row style={styles.progress}>
-            <Spinner label="Solving" />
-            <View style={styles.status}>
-                <AppText kind="label">{trying ? `Trying ${CIPHERS[trying].name}…` : 'Solving…'}</AppText>
-                <TimeBar />
-            </View>
-            <ActionButton label="Cancel" onPress={cancelSolving} />
-        </Row>
-    );
-}
+const ENDINGS = {
+    cancelled: 'Cancelled. The key is unchanged.',
+    stopped: 'Stopped before any key was found. The key is unchanged.',
+};
 
-/** Which button is the next thing to do: 'named', 'unknown', or neither once there is something to read. */
-function mainAction(cipher, result) {
-    if (!result) return canSolve(cipher) ? 'named' : 'unknown';
-    const hasFailed = result.asked !== 'unknown' && result.candidates[0]?.verdict === 'notEnglish';
-    return hasFailed && !result.title ? 'unknown' : null;
-}
-
-function Actions({ cipher, result }) {
-    const button = (action) => ({
-        kind: action === mainAction(cipher, result) ? 'main' : 'outlined',
+/** The filled button is the next thing to do, so there is none once there is something to read. */
+function Actions() {
+    const result = useSolveResult();
+    const isNextElsewhere = useSolverRun(({ failure, waiting }) => Boolean(failure?.canTryAnyway || waiting));
+    const button = (solve, isNext) => ({
+        kind: isNext && !isNextElsewhere ? 'main' : 'outlined',
         compact: true,
         style: styles.button,
+        onPress() {
+            Keyboard.dismiss();
+            solve();
+        },
     });
     return (
         <Row>
-            {canSolve(cipher) && (
-                <ActionButton label="Solve without key" onPress={solveWithoutKey} {...button('named')} />
-            )}
-            <ActionButton label="Find the cipher" onPress={solveUnknownCipher} {...button('unknown')} />
+            <ActionButton label="Solve without key" {...button(solveWithoutKey, !result)} />
+            <ActionButton
+                label="Find the cipher"
+                {...button(solveUnknownCipher, result && suggestsOtherCipher(result))}
+            />
         </Row>
     );
 }
 
-/** Solving without a key: the two ways to start, the progress, and the result. */
-export function SolveSection({ cipher }) {
-    const state = useSolverRun((run) => run.state);
-    const error = useSolverRun((run) => run.error);
+function Outcome({ state }) {
+    const failure = useSolverRun((run) => run.failure);
     const result = useSolveResult();
+    if (result) return <ResultCard result={result} />;
+    if (!failure) return state in ENDINGS && <Message tone="muted" text={ENDINGS[state]} />;
+    return (
+        <Row>
+            <View style={styles.failure}>
+                <Message text={failure.error} detail={failure.detail} />
+            </View>
+            {failure.canTryAnyway && <ActionButton kind="main" label="Try anyway" onPress={solveAnyway} />}
+        </Row>
+    );
+}
+
+/** Solving without a key. It belongs to Decrypt, but a long run and its result stay in sight in either mode. */
+export function SolveSection() {
+    const isDecrypting = useDraft(({ mode }) => mode === 'decrypt');
+    const takesKnownParts = useDraft(({ cipher }) => 'readKnown' in CIPHERS[cipher]);
+    const state = useSolverRun((run) => run.state);
+    const waiting = useSolverRun((run) => run.waiting);
     const [section, reveal] = useReveal();
     // A frame later, when a phone too has laid the result out.
     useEffect(() => {
@@ -70,12 +75,21 @@ export function SolveSection({ cipher }) {
         return () => cancelAnimationFrame(frame);
     }, [state, reveal]);
 
+    const isRunning = state === 'running';
+    if (!isDecrypting && !isRunning && !waiting) return null;
     return (
         <View ref={section} collapsable={false} style={styles.section}>
-            {state === 'running' ? <Progress /> : <Actions cipher={cipher} result={result} />}
-            {state === 'failed' && <Message text={error} />}
-            {state === 'cancelled' && <Message tone="muted" text="Cancelled. The key is unchanged." />}
-            {result && <ResultCard result={result} />}
+            {isRunning ? <Progress /> : waiting && <WaitingCard result={waiting} />}
+            {isDecrypting && (
+                <>
+                    {!isRunning && <Actions />}
+                    {takesKnownParts && (
+                        <AppText kind="hint">First tick the parts of the key that you know.</AppText>
+                    )}
+                    <KnownWords />
+                    <Outcome state={state} />
+                </>
+            )}
         </View>
     );
 }
@@ -83,6 +97,5 @@ export function SolveSection({ cipher }) {
 const styles = StyleSheet.create({
     section: { gap: PAGE_GAP },
     button: { flexGrow: 1 },
-    progress: { gap: PAGE_GAP, paddingLeft: SMALL_GAP },
-    status: { flex: 1, gap: 4 },
+    failure: { flex: 1 },
 });
