@@ -22,7 +22,7 @@ function atEveryPosition(wiring, ring) {
     });
 }
 
-function mountRotor(name, ring) {
+export function mountRotor(name, ring) {
     const wiring = toLetters(ROTORS[name].wiring);
     return {
         inward: atEveryPosition(wiring, ring),
@@ -31,49 +31,50 @@ function mountRotor(name, ring) {
     };
 }
 
-function wirePlugboard(plugs) {
+export function wirePlugboard(plugs) {
     const board = toLetters(ALPHABET);
     for (const [a, b] of plugs.map(toLetters)) [board[a], board[b]] = [b, a];
     return board;
 }
 
-/** A machine set to a valid key. `step` turns the rotors, and `wirings` gives the nine stages that a letter passes. */
+/** Turns the rotors as a key press does. `at` has the letter in each one's window. */
+export function step(at, middleNotch, rightNotch) {
+    // The pawl that moves the left rotor pushes the middle one too: the double step.
+    const movesLeft = at.middle === middleNotch;
+    if (movesLeft) at.left = (at.left + 1) % 26;
+    if (movesLeft || at.right === rightNotch) at.middle = (at.middle + 1) % 26;
+    at.right = (at.right + 1) % 26;
+}
+
+/** A machine set to a valid key. `press` turns the rotors, and gives the nine stages that a letter then passes. */
 function createMachine({ rotors, reflector, rings, positions, plugs }) {
     const [left, middle, right] = rotors.map((name, slot) => mountRotor(name, toLetters(rings)[slot]));
-    const reflection = toLetters(REFLECTORS[reflector]);
     const board = wirePlugboard(plugs);
-    let [leftAt, middleAt, rightAt] = toLetters(positions);
+    const start = toLetters(positions);
+    const at = { left: start[0], middle: start[1], right: start[2] };
+    const stages = new Array(9).fill(board);
+    stages[4] = toLetters(REFLECTORS[reflector]);
 
-    function step() {
-        // The pawl that moves the left rotor pushes the middle one too: the double step.
-        const movesLeft = middleAt === middle.notch;
-        if (movesLeft) leftAt = (leftAt + 1) % 26;
-        if (movesLeft || rightAt === right.notch) middleAt = (middleAt + 1) % 26;
-        rightAt = (rightAt + 1) % 26;
+    function press() {
+        step(at, middle.notch, right.notch);
+        stages[1] = right.inward[at.right];
+        stages[2] = middle.inward[at.middle];
+        stages[3] = left.inward[at.left];
+        stages[5] = left.outward[at.left];
+        stages[6] = middle.outward[at.middle];
+        stages[7] = right.outward[at.right];
+        return stages;
     }
 
-    const wirings = () => [
-        board,
-        right.inward[rightAt],
-        middle.inward[middleAt],
-        left.inward[leftAt],
-        reflection,
-        left.outward[leftAt],
-        middle.outward[middleAt],
-        right.outward[rightAt],
-        board,
-    ];
-
-    return { step, wirings, windows: () => [leftAt, middleAt, rightAt] };
+    return { press, windows: () => [at.left, at.middle, at.right] };
 }
 
 /** Types the letters into a machine set to a valid key. */
 export function runMachine(letters, key) {
-    const { step, wirings } = createMachine(key);
+    const { press } = createMachine(key);
     return letters.map((letter) => {
-        step();
-        const stages = wirings();
-        for (let stage = 0; stage < stages.length; stage++) letter = stages[stage][letter];
+        const stages = press();
+        for (let stage = 0; stage < 9; stage++) letter = stages[stage][letter];
         return letter;
     });
 }
@@ -83,11 +84,10 @@ export function runMachine(letters, key) {
  * the letter's `path`, from the key through each of the nine stages.
  */
 export function traceLetter(letter, place, key) {
-    const { step, wirings, windows } = createMachine(key);
-    for (let typed = 0; typed < place; typed++) step();
+    const { press, windows } = createMachine(key);
+    for (let typed = 0; typed < place; typed++) press();
     const before = windows();
-    step();
     const path = [letter];
-    for (const wiring of wirings()) path.push(wiring[path[path.length - 1]]);
+    for (const wiring of press()) path.push(wiring[path[path.length - 1]]);
     return { before, windows: windows(), path };
 }
