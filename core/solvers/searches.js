@@ -1,4 +1,5 @@
 import { caesarSearch } from './caesar';
+import { enigmaSearch } from './enigma';
 import { substitutionSearch } from './substitution';
 import { railFenceSearch, scytaleSearch } from './transposition';
 import { vigenereSearch } from './vigenere';
@@ -10,4 +11,5 @@ export const SEARCHES = {
     railFence: railFenceSearch,
     vigenere: vigenereSearch,
     substitution: substitutionSearch,
+    enigma: enigmaSearch,
 };

@@ -1,0 +1,96 @@
+import { topItems } from '../../analysis/top_items';
+import { isConvincing, LEAST_MARGIN } from '../../english/verdict';
+import { END_OF_TURN } from '../turns';
+import { looksFlat } from './limits';
+import { keyOf, rigOf } from './machine';
+import { planPasses } from './plan';
+import { anneal } from './plugboard';
+import { nameCostOf, polish } from './polish';
+import { puzzleOf } from './puzzle';
+import { byCost, rank, settingsOf, withPlainestRings } from './stepping';
+import { PARTS } from './trigrams';
+
+// So many of the best settings so far are worth the words' opinion.
+const CONTENDERS = 6;
+// Chance gives a margin like this once in a million searches. Some plugs may still be wrong, so the search then goes
+// on for a little more work, unless the words are convinced.
+const SURE_MARGIN = 60;
+const LAST_WORK = 5e7;
+
+/** The best settings that a pass finds for a rig, each with its `cost` by the fine trigrams. */
+function* settingsFrom(puzzle, pass, leads) {
+    const { length, moves } = pass;
+    const fitted = [];
+    for (const lead of leads.length > pass.fits ? topItems(leads, byCost, pass.fits) : leads) {
+        const [best] = yield* rank(puzzle, settingsOf(puzzle, lead, pass.steppings), length, pass.costOf);
+        if (best) fitted.push({ ...best, place: lead.place });
+        yield;
+    }
+    const climbed = [];
+    for (const setting of fitted.sort(byCost).slice(0, pass.climbs))
+        climbed.push(puzzle.known.spare > 0 ? yield* anneal(puzzle, setting, length, moves) : setting);
+    return yield* rank(puzzle, climbed, length, puzzle.fineCost);
+}
+
+/** Gives `placeOf(setting, length)`: its place from 0 among the best of those priced alike, or −1. */
+function createRecords() {
+    const records = {};
+    return ({ cost, cribPlace }, length) => {
+        const kind = [length, cribPlace === undefined];
+        const costs = records[kind] ?? [];
+        if (costs.includes(cost)) return -1;
+        records[kind] = topItems([...costs, cost], (a, b) => a - b, CONTENDERS);
+        return records[kind].indexOf(cost);
+    };
+}
+
+export function* search(ciphertext, context) {
+    const { isNamed, propose, report, leader } = context;
+    if (!isNamed) {
+        if (!looksFlat(ciphertext.letters)) return;
+        yield END_OF_TURN;
+    }
+    const isOutdone = () => !isNamed && leader().cipher !== 'enigma' && leader().margin >= LEAST_MARGIN;
+    if (isOutdone()) return;
+
+    const puzzle = yield* puzzleOf(ciphertext, context);
+    const { known } = puzzle;
+    const passes = yield* planPasses(puzzle, isNamed);
+    const placeOf = createRecords();
+    let [done, total] = [0, passes.reduce((sum, { work }) => sum + work, 0)];
+    let bestMargin = SURE_MARGIN;
+
+    function* offer(setting, length) {
+        const place = placeOf(setting, length);
+        const beatsChance = setting.cost < 0;
+        // Noise is proposed only so that there is a best key to show, and to keep at a Stop.
+        if (place < 0 || (!beatsChance && (place > 0 || !isNamed))) return;
+        const finalists = beatsChance ? yield* polish(puzzle, setting) : [setting];
+        const ownMargin = -finalists[0].cost / PARTS;
+        if (!isNamed && ownMargin < 0) return;
+        const standing = yield* propose(
+            finalists.map((each) => ({
+                key: keyOf(withPlainestRings(puzzle, each), known),
+                keyCost: nameCostOf(puzzle, each),
+            })),
+        );
+        const margin = Math.max(standing.margin, ownMargin);
+        if (isConvincing(standing)) total = done;
+        else if (margin > bestMargin)
+            [bestMargin, total] = [margin, done + (known.spare > 0 ? LAST_WORK : 0)];
+    }
+
+    for (const pass of passes) {
+        const scan = pass.createScan();
+        for (const order of known.orders) {
+            const leads = yield* scan(rigOf(order));
+            for (const setting of yield* settingsFrom(puzzle, pass, leads)) {
+                yield* offer(setting, pass.length);
+                if (done >= total) return;
+            }
+            report(Math.min(1, (done += pass.work / known.orders.length) / total));
+        }
+        yield END_OF_TURN;
+        if (isOutdone()) return;
+    }
+}
