@@ -13,9 +13,14 @@ export function usePage(text, pageCount) {
     return [Math.min(shown.page, pageCount - 1), (page) => setShown({ text, page })];
 }
 
+const textOf = (children) =>
+    Children.toArray(children)
+        .map((child) => (child.props ? textOf(child.props.children) : child))
+        .join('');
+
 /** Steps back and forth through `count` things, with words for the one on show. `names` label the two buttons. */
 export function Pager({ index, count, onChange, names: [earlier, later], children }) {
-    const spoken = useSpoken(Children.toArray(children).join(''), index);
+    const spoken = useSpoken(textOf(children), index);
     return (
         <View style={styles.pager}>
             <IconButton

@@ -1,6 +1,6 @@
 // What a phone needs of the shared controls, and a browser cannot show.
 import { fireEvent, render, screen } from '@testing-library/react-native';
-import { AccessibilityInfo, Platform, ScrollView, StyleSheet } from 'react-native';
+import { AccessibilityInfo, Platform, ScrollView, StyleSheet, Text } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 
 import { Pager } from '../../components/pager';
@@ -18,7 +18,7 @@ beforeEach(() => say.mockClear());
 test('a pager says the page that it turns to, and not its first', () => {
     const pagerAt = (index) => (
         <Pager index={index} count={3} names={['Earlier', 'Later']}>
-            Page {index + 1}
+            <Text>Page</Text> {index + 1}
         </Pager>
     );
     render(pagerAt(0), { wrapper });
