@@ -1,27 +1,50 @@
 import { useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '../../components/app_text';
+import { formatCount } from '../../components/format';
 import { Icon } from '../../components/icon';
 import { LongText } from '../../components/long_text';
 import { Tappable } from '../../components/tappable';
-import { shownOutput, useOutput } from '../../state/output';
+import { copyOutput, shownOutput, useOutput } from '../../state/output';
 import { BAR_TEXT_SCALE, CARD_RADIUS, GAP, SMALL_GAP, themedStyles, TYPE, usePalette } from '../../theme';
 import { OutputActions } from './output_actions';
 
 const SHARE_OF_PAGE = { resting: 0.125, expanded: 0.6 };
 
-const Title = (props) => (
-    <AppText kind="heading" maxFontSizeMultiplier={BAR_TEXT_SCALE} {...props}>
-        Output
-    </AppText>
-);
+// What the cipher's bar, the dock's own head and a field with its label and hint take of the page.
+const ROOM_BESIDE_TEXT = 240;
 
-function OutputText({ style }) {
+/** The text's height in lines. The half line shows, cut through, that the text goes on. */
+function linesThatFit(pageHeight, isExpanded, line) {
+    const resting = pageHeight * SHARE_OF_PAGE.resting;
+    const expanded = Math.min(pageHeight * SHARE_OF_PAGE.expanded, pageHeight - ROOM_BESIDE_TEXT);
+    const room = isExpanded ? Math.max(resting, expanded) : resting;
+    return Math.max(1, Math.floor(room / line - 0.5)) + 0.5;
+}
+
+/** Says so if only some `lines` are in view. */
+function Title({ lines, ...props }) {
+    const isBlank = useOutput(({ output }) => output === '');
+    return (
+        <View>
+            <AppText kind="heading" maxFontSizeMultiplier={BAR_TEXT_SCALE} {...props}>
+                Output
+            </AppText>
+            {!isBlank && lines?.inView < lines?.total && (
+                <AppText kind="caption" tone="muted" maxFontSizeMultiplier={BAR_TEXT_SCALE}>
+                    {`${lines.inView} of ${formatCount(lines.total)} lines`}
+                </AppText>
+            )}
+        </View>
+    );
+}
+
+function OutputText({ height, onLines }) {
     const styles = useStyles();
     const state = useOutput();
-    const { output, whyBlank, changedAt } = state;
+    const { output, whyBlank, inputText, changedAt } = state;
     if (output !== '') {
         return (
             <LongText
@@ -30,12 +53,15 @@ function OutputText({ style }) {
                 testID="output"
                 text={shownOutput(state)}
                 scrollsTo={changedAt}
-                style={style}
+                onCopy={copyOutput}
+                onLines={onLines}
+                style={{ height }}
             />
         );
     }
     return (
-        <View style={styles.blank}>
+        // A half-typed key blanks the output for a moment, and the page must not jump.
+        <View style={[styles.blank, inputText !== '' && { minHeight: height }]}>
             <AppText kind="hint" tone={whyBlank ? 'danger' : 'muted'}>
                 {whyBlank ?? 'The result appears here as you type.'}
             </AppText>
@@ -51,22 +77,27 @@ export function OutputDock({ pageHeight }) {
     const { bottom } = useSafeAreaInsets();
     const line = TYPE.cipher.lineHeight * useWindowDimensions().fontScale;
     const [isExpanded, setExpanded] = useState(false);
-    const room = pageHeight * SHARE_OF_PAGE[isExpanded ? 'expanded' : 'resting'];
+    const [lines, setLines] = useState(null);
+
+    function toggle() {
+        if (!isExpanded) Keyboard.dismiss();
+        setExpanded(!isExpanded);
+    }
 
     return (
         <View style={[styles.ground, styles.dock, { paddingBottom: Math.max(bottom, SMALL_GAP) }]}>
             <View style={styles.header}>
                 <Tappable
                     aria-label={isExpanded ? 'Shrink output' : 'Expand output'}
-                    onPress={() => setExpanded(!isExpanded)}
+                    onPress={toggle}
                     style={styles.title}
                 >
-                    <Title />
+                    <Title lines={lines} />
                     <Icon name={isExpanded ? 'chevron-down' : 'chevron-up'} color={muted} />
                 </Tappable>
                 <OutputActions />
             </View>
-            <OutputText style={{ height: line * Math.max(1, Math.floor(room / line)) }} />
+            <OutputText height={line * linesThatFit(pageHeight, isExpanded, line)} onLines={setLines} />
         </View>
     );
 }
@@ -74,15 +105,16 @@ export function OutputDock({ pageHeight }) {
 /** The output as a card beside the page, where the screen is wide. */
 export function OutputPane({ style }) {
     const styles = useStyles();
+    const [lines, setLines] = useState(null);
     return (
         <View style={[styles.ground, styles.pane, style]}>
             <View style={styles.header}>
                 <View style={styles.title}>
-                    <Title role="heading" aria-level={2} />
+                    <Title lines={lines} role="heading" aria-level={2} />
                 </View>
                 <OutputActions />
             </View>
-            <OutputText />
+            <OutputText onLines={setLines} />
         </View>
     );
 }

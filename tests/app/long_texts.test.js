@@ -11,6 +11,7 @@ import {
     output,
     press,
     type,
+    wait,
 } from '../support/app_driver';
 import { ENGLISH } from '../support/samples';
 import '../support/seeded_properties';
@@ -19,6 +20,39 @@ freshInstallForEachTest();
 
 const textOf = (node) => (typeof node === 'string' ? node : node.children.map(textOf).join(''));
 const countLines = (text) => wrapLines(text, 30).length;
+
+// Jest's phone doubles all text, so this box holds three and a half lines of 32 characters.
+const LINE = 48;
+const BOX = { width: 668, height: 3.5 * LINE };
+
+/** Tells the output its size, and how many lines its text fills, as a phone would. */
+async function layOut(lines) {
+    fireEvent(field('Output'), 'layout', { nativeEvent: { layout: BOX } });
+    fireEvent(field('Output'), 'contentSizeChange', BOX.width, LINE * lines);
+    await wait();
+}
+
+test('the output says so when only some of its lines are in view', async () => {
+    await launch();
+    await type('Input', 'a\nb\nc\nd');
+    await layOut(4);
+    expectText('3 of 4 lines');
+    await type('Input', 'a\nb\nc');
+    await layOut(3);
+    expect(screen.queryByText(/ lines$/)).toBeNull();
+});
+
+test('a long press selects a short output, and copies a long one whole', async () => {
+    await launch();
+    await type('Input', 'abc');
+    expect(screen.getByText('def')).toHaveProp('selectable', true);
+    await type('Input', 'abc\n'.repeat(30));
+    const [piece] = screen.getAllByText(/^def/);
+    expect(piece).toHaveProp('selectable', false);
+    fireEvent(piece, 'longPress');
+    await wait();
+    expect(setStringAsync).toHaveBeenLastCalledWith('def\n'.repeat(30));
+});
 
 test('wrapped lines fit their width, and join to the text', () => {
     const text = fc.string({ unit: fc.constantFrom('a', 'b', ' ', '\n', '😀'), size: 'medium' });
@@ -43,11 +77,15 @@ describe.each([
     test('is drawn only near the view, and copied whole', async () => {
         await type('Shift', '0');
         await type('Input', text);
-        const layout = { width: 358, height: 72 };
-        fireEvent(field('Output'), 'layout', { nativeEvent: { layout } });
+        await layOut(wrapLines(text, 32).length);
         expect(output()).toMatch(/^start/);
         expect(countLines(output())).toBeLessThan(100);
-        fireEvent.scroll(field('Output'), { nativeEvent: { contentOffset: { y: 1e6 } } });
+        const contentSize = { width: BOX.width, height: LINE * wrapLines(text, 32).length };
+        const contentOffset = { x: 0, y: contentSize.height - BOX.height };
+        fireEvent.scroll(field('Output'), {
+            nativeEvent: { contentOffset, contentSize, layoutMeasurement: BOX },
+        });
+        await wait();
         expect(output()).toMatch(/end$/);
         expect(countLines(output())).toBeLessThan(100);
         await press('button', 'Copy');

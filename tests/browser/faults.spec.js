@@ -108,3 +108,21 @@ test('the app starts in a browser that blocks session storage', async ({ app, pa
     await app.type('Input', 'abc');
     await expect(app.output).toHaveText('def');
 });
+
+test('on a short window the enlarged output leaves the field in use in sight', async ({ app, page }) => {
+    await app.type('Input', 'word '.repeat(200));
+    await app.press('button', 'Expand output');
+    await app.press('textbox', 'Input');
+    await page.setViewportSize({ width: 360, height: 400 });
+    await expect(app.control('textbox', 'Input')).toBeInViewport({ ratio: 0.99 });
+    await expect(page.getByText(/^\d of \d\d lines$/)).toBeInViewport();
+});
+
+test('a half-typed key leaves the output its height, so that the page does not jump', async ({ app }) => {
+    await app.type('Input', 'Hello');
+    await expect(app.output).toHaveText('Khoor');
+    const before = await app.control('button', 'Swap').boundingBox();
+    await app.type('Shift', '');
+    await expect(app.output).toHaveText('');
+    expect(await app.control('button', 'Swap').boundingBox()).toEqual(before);
+});
