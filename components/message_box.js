@@ -32,7 +32,7 @@ const Header = memo(function Header({ title, label, Tools, isEmpty, onClear }) {
 });
 
 /** The card in which a message is typed or pasted. `Tools` is drawn beside its title. */
-export function MessageBox({ title, label = title, placeholder, value, onChange, onClear, Tools, children }) {
+export function MessageBox({ title, label = title, value, onClear, Tools, children, ...field }) {
     const { height, fontScale } = useWindowDimensions();
     const count = countCharacters(value);
     const isNearLimit = count >= 0.9 * MAX_CHARACTERS;
@@ -45,9 +45,8 @@ export function MessageBox({ title, label = title, placeholder, value, onChange,
                 kind="message"
                 label={label}
                 showsLabel={false}
-                placeholder={placeholder}
                 value={value}
-                onChange={onChange}
+                {...field}
                 hint={isNearLimit && `${formatCount(count)} of ${formatCount(MAX_CHARACTERS)} characters`}
                 textStyle={[styles.text, { height: boxHeight }]}
             />

@@ -3,8 +3,9 @@ import { useContext, useEffect, useRef, useState } from 'react';
 import { Platform, View } from 'react-native';
 import { TextInput, useTheme } from 'react-native-paper';
 
-import { acceptText } from '../state/notices';
+import { endTypingRun } from '../state/history';
 import { noteFieldInUse } from '../state/room';
+import { offerText } from '../state/text_limit';
 import { CONTROL_RADIUS, SMALL_GAP, themedStyles, TYPE } from '../theme';
 import { AppText } from './app_text';
 import { Message } from './message';
@@ -41,17 +42,14 @@ function useSelection() {
 }
 
 /** Takes typing that fits the limit. After typing that does not, puts the caret back where it was. */
-function useLimitedTyping(value, onChange, select) {
+function useLimitedTyping(value, onChange, shorten, select) {
     const caret = useRef(0);
     return {
         // A phone gives the caret with the event, and a browser on the element.
         onChange: ({ nativeEvent, target }) =>
             (caret.current = nativeEvent.selection?.end ?? target.selectionEnd),
         onChangeText(text) {
-            const accepted = acceptText(text);
-            const place = caret.current - (text.length - value.length);
-            if (accepted === null) select(place);
-            else onChange(accepted);
+            if (!offerText(text, onChange, shorten)) select(caret.current - (text.length - value.length));
         },
     };
 }
@@ -64,6 +62,7 @@ export function TextField({
     kind = 'cipher',
     value,
     onChange,
+    shorten,
     hint,
     error,
     detail,
@@ -79,12 +78,17 @@ export function TextField({
     const field = useRef(null);
     const [hasFocus, setHasFocus] = useState(false);
     const [selection, select] = useSelection();
-    const typing = useLimitedTyping(String(value), onChange, select);
+    const typing = useLimitedTyping(String(value), onChange, shorten, select);
 
     function handleFocus() {
         setHasFocus(true);
         // iOS honours the prop only in `focus()`, and its own handling of a tap may come last.
         if (inputProps.selectTextOnFocus) select(0, String(value).length);
+    }
+
+    function handleBlur() {
+        setHasFocus(false);
+        endTypingRun();
     }
 
     // Again when an error appears, so that it does not open behind the keyboard.
@@ -110,7 +114,7 @@ export function TextField({
                     selection={selection}
                     {...typing}
                     onFocus={handleFocus}
-                    onBlur={() => setHasFocus(false)}
+                    onBlur={handleBlur}
                     error={Boolean(error)}
                     autoCorrect={false}
                     autoComplete="off"

@@ -2,8 +2,9 @@ import { create } from 'zustand';
 
 import { useDraft } from './draft';
 import { createWithHistory } from './history';
-import { acceptText, refuse } from './notices';
+import { refuse } from './notices';
 import { presentOutput } from './output';
+import { offerText } from './text_limit';
 
 /** What the Analysis box holds. */
 export const [useAnalysisText, analysisHistory] = createWithHistory({ text: '' });
@@ -22,8 +23,7 @@ export const clearAnalysisText = () => analysisHistory.commit({ text: '' });
 
 function takeFromCipher(offered, whyEmpty) {
     if (offered === '') return refuse(whyEmpty);
-    const text = acceptText(offered);
-    if (text !== null) analysisHistory.commit({ text });
+    offerText(offered, (text) => analysisHistory.commit({ text }));
 }
 
 export const analyseCipherInput = () =>

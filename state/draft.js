@@ -5,11 +5,12 @@ import { randomKey } from '../core/ciphers/random_key';
 import { withOffsetInRange } from '../core/ciphers/rail_fence';
 import { settleDraft } from '../core/draft_rules';
 import { NO_HINTS } from '../core/hints';
+import { clearOrNull } from '../core/text/clear_edits';
 import { partsOf } from '../core/text/clear_parts';
+import { arriveInCipher } from './arrival';
 import { createWithHistory } from './history';
 import { notify } from './notices';
 import { secureRandom } from './secure_random';
-import { showTab } from './tabs';
 
 export const DEFAULT_DRAFT = {
     cipher: 'caesar',
@@ -55,6 +56,11 @@ export const chooseMode = (mode) => changeDraft({ mode });
 
 export const clearInputText = () => changeDraft({ inputText: '' });
 
+export const endClearParts = () => changeDraft({ clear: null });
+
+export const passOverAccents = () =>
+    changeDraft({ clear: clearOrNull({ ...useDraft.getState().clear, skipsAccents: true }) });
+
 /** The changes to the draft that show a cipher with this whole key. */
 export const showingKey = (cipher, key) => ({ cipher, keys: { ...useDraft.getState().keys, [cipher]: key } });
 
@@ -82,12 +88,12 @@ export function drawRandomKey() {
 
 export function sendKeyToCipher({ cipher, changes, part }) {
     const key = withOffsetInRange({ ...useDraft.getState().keys[cipher], ...changes });
-    showTab('cipher');
+    arriveInCipher('key');
     changeDraft(showingKey(cipher, key), `${CIPHERS[cipher].name} ${part} set`);
 }
 
 /** Puts a saved message in the draft, in place of the text there and all that belongs to it, and shows it. */
 export function restoreMessage({ cipher, key, ...message }, news) {
-    showTab('cipher');
+    arriveInCipher('input');
     changeDraft({ ...showingKey(cipher, key), clear: null, ...NO_HINTS, ...message }, news);
 }

@@ -10,7 +10,10 @@ import { outdateNotice } from './notices';
 /** How long typing must rest before the output, the analysis and the stored draft follow it. */
 export const DEBOUNCE_MS = 150;
 
-const MOST_STEPS = 200;
+export const MOST_STEPS = 200;
+
+// Longer than the time between two keys, and shorter than a breath between two sentences.
+export const PAUSE_MS = 1000;
 
 /** 'adds' or 'deletes' for one character, 'replaces' for a key pressed over a selection, or 'pastes'. */
 function kindOfTyping(before, after) {
@@ -24,22 +27,35 @@ function kindOfTyping(before, after) {
 const continuesRun = (last, kind) =>
     (kind === 'adds' && last !== 'pastes') || (kind === 'deletes' && last === 'deletes');
 
+// The field last typed in, how and when. A pause, or any other change of a store, ends the run.
+let run = null;
+
+export const endTypingRun = () => (run = null);
+
 /** A store that is changed only in steps which can be undone. Gives `[useValue, history]`. */
 export function createWithHistory(initial) {
     const useValue = create(temporal(() => initial, { limit: MOST_STEPS }));
     const { undo, redo, pause, resume, clear } = useValue.temporal.getState();
 
-    // The field last typed in, and how. Any other change of the store ends the run.
-    let run = null;
     let isTyping = false;
     useValue.subscribe(() => {
-        run = null;
+        endTypingRun();
         outdateNotice();
     });
 
+    /** Moves the undone states into the past, as if they had been redone and the present then chosen again. */
+    function keepUndone(present) {
+        const { pastStates, futureStates } = useValue.temporal.getState();
+        if (futureStates.length === 0) return;
+        const past = [...pastStates, present, ...[...futureStates].reverse()];
+        useValue.temporal.setState({ pastStates: past.slice(-MOST_STEPS) });
+    }
+
     function commit(changes) {
         const present = useValue.getState();
-        if (!isEqual({ ...present, ...changes }, present)) useValue.setState(changes);
+        if (isEqual({ ...present, ...changes }, present)) return;
+        keepUndone(present);
+        useValue.setState(changes);
     }
 
     const history = {
@@ -50,12 +66,13 @@ export function createWithHistory(initial) {
         type(changes, { field, before, after }) {
             if (before === after) return;
             const kind = kindOfTyping(before, after);
-            if (run?.field === field && continuesRun(run.kind, kind)) pause();
+            const time = Date.now();
+            if (run?.field === field && time - run.time < PAUSE_MS && continuesRun(run.kind, kind)) pause();
             isTyping = true;
             commit(changes);
             isTyping = false;
             resume();
-            run = { field, kind };
+            run = { field, kind, time };
         },
 
         /** Starts from this value, with nothing to undo. */

@@ -5,19 +5,24 @@ import { splitWords } from '../core/english/word_breaks';
 import { lacksWordSpaces } from '../core/english/word_spaces';
 import { hintsOf } from '../core/hints';
 import { changeBetween, isAnotherText } from '../core/text/change';
-import { hasOtherScript } from '../core/text/fold';
+import { partsOf } from '../core/text/clear_parts';
+import { accentedLettersOf, hasOtherScript } from '../core/text/fold';
 import { copyText } from './clipboard';
 import { changeDraft, draftHistory, useDraft } from './draft';
 import { describeFailure } from './failures';
-import { acceptText, refuse } from './notices';
+import { refuse } from './notices';
 import { useSettings } from './settings';
+import { offerText, shortenInput } from './text_limit';
 
-/** The output on show and the input that it came from. Both trail typing by the debounce. */
+/** The output on show, and the input and clear parts that it came from. All trail typing by the debounce. */
 export const useOutput = create(() => ({
     output: '',
     whyBlank: null,
     skipsOtherScript: false,
+    // An accented letter of a ciphertext, which is deciphered as its plain spelling.
+    foldedLetter: null,
     inputText: '',
+    clear: null,
     changedAt: null,
     // Word breaks are only a view: `spaced` is the output with them, once they are wanted and worked out.
     suitsWordBreaks: false,
@@ -30,9 +35,7 @@ function explainBlank(error, inputText) {
     return inputText === '' ? null : 'No output. The input has no letters, and Settings removes the rest.';
 }
 
-/** The output for the draft as it is this instant. Actions use this, never the one on show. */
-export function presentOutput() {
-    const { cipher, mode, keys, inputText, clear } = useDraft.getState();
+export function outputOf({ cipher, mode, keys, inputText, clear }) {
     const settings = useSettings.getState();
     const { output, error } = applyCipher({
         cipher,
@@ -45,6 +48,9 @@ export function presentOutput() {
     return { output, whyBlank: output === '' ? explainBlank(error, inputText) : null };
 }
 
+/** The output for the draft as it is this instant. Actions use this, never the one on show. */
+export const presentOutput = () => outputOf(useDraft.getState());
+
 // More than a burst of typing adds between two outputs.
 const PASTE_LENGTH = 60;
 
@@ -56,12 +62,22 @@ function placeOfChange(before, after) {
     return start + added.length === after.length ? 'end' : null;
 }
 
+const isSameOutput = (one, other) => one.output === other.output && one.clear === other.clear;
+
+/** Word breaks go in the hidden part alone, which keeps the white space that sets it off. */
+async function withWordBreaks(output, clear) {
+    const { before, hidden, after } = partsOf(output, clear);
+    const trimmed = hidden.trim();
+    const spaced = await splitWords(trimmed, clear);
+    return before + hidden.replace(trimmed, () => spaced) + after;
+}
+
 async function showWordBreaks() {
-    const { output, suitsWordBreaks, wantsWordBreaks, spaced } = useOutput.getState();
+    const { output, clear, suitsWordBreaks, wantsWordBreaks, spaced } = useOutput.getState();
     if (!suitsWordBreaks || !wantsWordBreaks || spaced !== null) return;
     try {
-        const withBreaks = await splitWords(output);
-        if (useOutput.getState().output === output) useOutput.setState({ spaced: withBreaks });
+        const withBreaks = await withWordBreaks(output, clear);
+        if (isSameOutput(useOutput.getState(), { output, clear })) useOutput.setState({ spaced: withBreaks });
     } catch (error) {
         useOutput.setState({ wantsWordBreaks: false });
         refuse(describeFailure('Finding the words', error));
@@ -78,16 +94,19 @@ export const shownOutput = ({ output, suitsWordBreaks, wantsWordBreaks, spaced }
     suitsWordBreaks && wantsWordBreaks ? (spaced ?? output) : output;
 
 function showOutput() {
-    const { inputText, mode } = useDraft.getState();
+    const { inputText, mode, clear } = useDraft.getState();
     const { output, whyBlank } = presentOutput();
+    const { hidden } = partsOf(inputText, clear);
     useOutput.setState((shown) => ({
         output,
         whyBlank,
-        skipsOtherScript: hasOtherScript(inputText),
+        skipsOtherScript: hasOtherScript(hidden),
+        foldedLetter: mode === 'decrypt' && !clear?.skipsAccents ? accentedLettersOf(hidden)[0] : null,
         inputText,
+        clear,
         changedAt: placeOfChange(shown.inputText, inputText),
-        suitsWordBreaks: mode === 'decrypt' && lacksWordSpaces(output),
-        spaced: output === shown.output ? shown.spaced : null,
+        suitsWordBreaks: mode === 'decrypt' && lacksWordSpaces(partsOf(output, clear).hidden),
+        spaced: isSameOutput(shown, { output, clear }) ? shown.spaced : null,
     }));
     showWordBreaks();
 }
@@ -109,7 +128,8 @@ export function copyOutput() {
 /** The puzzle stays the same, seen from its other side, so its hints and clear parts stay too. */
 export function swapOutput() {
     const draft = useDraft.getState();
-    const inputText = acceptText(presentOutput().output);
+    const { output } = outputOf(draft);
     const mode = draft.mode === 'encrypt' ? 'decrypt' : 'encrypt';
-    if (inputText) changeDraft({ inputText, mode, clear: draft.clear, ...hintsOf(draft) });
+    const take = (inputText) => changeDraft({ inputText, mode, clear: draft.clear, ...hintsOf(draft) });
+    if (output !== '') offerText(output, take, shortenInput);
 }

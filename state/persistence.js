@@ -4,13 +4,16 @@ import pickBy from 'lodash/pickBy';
 import { AppState } from 'react-native';
 
 import { causeOf } from '../storage/faults';
-import { guardAgainstReload, takeGuardedDraft } from '../storage/reload_guard';
-import { useDatabase } from './database';
-import { changeDraft, DEFAULT_DRAFT, draftHistory, useDraft } from './draft';
+import { forgetLastKeys, guardPageEnd, readLastKeys, takeOwnDraft } from '../storage/page_guard';
+import { replaceSqliteStorage } from '../storage/sqlite_storage';
+import { describeFault, useDatabase } from './database';
+import { draftHistory, useDraft } from './draft';
 import { DEBOUNCE_MS } from './history';
-import { notify, notifyError } from './notices';
+import { notify, notifyUntilRead, refuse } from './notices';
+import { refreshSavedItems, useSavedItems } from './saved_items';
 import { DEFAULT_SETTINGS, useSettings } from './settings';
 import { createWriter } from './store_writer';
+import { keepAsItem, meetStoredDraft } from './stored_draft';
 import { readDraftRow, readSettingsRow, toDraftRow } from './stored_rows';
 
 // Typing that never rests is still written this often.
@@ -24,35 +27,10 @@ async function readStored(openStorage) {
     return { storage, draftRow: await storage.loadDraft(), settingsRow: await storage.loadSettings() };
 }
 
-/** Shows the stored draft. What was done before it could be read never replaces it, and is one Undo away. */
-function bringBack(stored) {
-    const meanwhile = useDraft.getState();
-    if (isEqual(meanwhile, DEFAULT_DRAFT) || isEqual(meanwhile, stored))
-        return draftHistory.startFrom(stored);
-    changeDraft(stored);
-    notify('Your stored draft is back. Undo on the Cipher screen brings back what you did meanwhile.');
-}
-
 function nameDamage(draft, settings) {
     const parts = [draft.isDamaged && 'last draft', settings.isDamaged && 'settings'].filter(Boolean);
     if (parts.length === 0) return;
-    notifyError(`Part of your ${parts.join(' and ')} was damaged and has been reset. The rest was kept.`);
-}
-
-/** `isDraftNewer` says that the draft on show grew out of the stored one. */
-function restore({ draftRow, settingsRow }, writers, isDraftNewer) {
-    const draft = readDraftRow(isDraftNewer ? null : draftRow);
-    if (draftRow && !isDraftNewer) {
-        bringBack(draft.value);
-        if (!draft.isDamaged) writers.draft.markWritten();
-    }
-
-    const settings = readSettingsRow(settingsRow);
-    const chosenMeanwhile = pickBy(useSettings.getState(), (value, name) => value !== DEFAULT_SETTINGS[name]);
-    useSettings.setState({ ...settings.value, ...chosenMeanwhile });
-    if (!settings.isDamaged && isEqual(useSettings.getState(), settings.value))
-        writers.settings.markWritten();
-    nameDamage(draft, settings);
+    notifyUntilRead(`Part of your ${parts.join(' and ')} was damaged and has been reset. The rest was kept.`);
 }
 
 /**
@@ -60,51 +38,79 @@ function restore({ draftRow, settingsRow }, writers, isDraftNewer) {
  * goes on without it, and tries again when the obstacle may have gone. Resolves to a function that stops all this.
  */
 export async function startPersistence(openStorage) {
-    const draft = createWriter(useDraft, {
-        save: (storage, state) => storage.saveDraft(toDraftRow(state)),
-        failure: 'Your text is still here, but will be gone if the app closes.',
+    // A stored draft that met another on the screen. It is not overwritten before it has become a saved item.
+    let displaced = null;
+    const draft = createWriter(useDraft, 'draftError', async (storage, state) => {
+        if (displaced) await keepAsItem(storage, displaced);
+        displaced = null;
+        await storage.saveDraft(toDraftRow(state));
+        forgetLastKeys();
     });
-    const settings = createWriter(useSettings, {
-        save: (storage, state) => storage.saveSettings(state),
-        failure: 'This setting lasts only until the app closes.',
-    });
+    const settings = createWriter(useSettings, 'settingsError', (storage, state) =>
+        storage.saveSettings(state),
+    );
     const writeAll = () => [draft, settings].forEach(({ write }) => write());
     const writeDraftSoon = debounce(draft.write, DEBOUNCE_MS, { maxWait: LONGEST_UNWRITTEN_MS });
     const isOpen = () => useDatabase.getState().status === 'open';
 
-    let attempt = null;
-    const reopen = () => isOpen() || (attempt ??= open(false).finally(() => (attempt = null)));
-    // A tab in the background must not take the storage from one that is only reloading.
-    const reopenSoon = debounce(() => AppState.currentState === 'active' && reopen(), OTHER_TAB_CHECK_MS);
+    function adopt({ storage, draftRow, settingsRow }) {
+        const lastKeys = readLastKeys();
+        const stored = { draft: readDraftRow(lastKeys ?? draftRow), settings: readSettingsRow(settingsRow) };
+        const chosen = pickBy(useSettings.getState(), (value, name) => value !== DEFAULT_SETTINGS[name]);
+        useSettings.setState({ ...stored.settings.value, ...chosen });
+        displaced ??= meetStoredDraft(stored.draft.value, useDatabase.getState().status === 'opening');
 
-    async function open(isDraftNewer) {
-        const { storage, cause, ...rows } = await readStored(openStorage).catch((error) => ({
-            cause: causeOf(error),
-        }));
-        if (storage) restore(rows, { draft, settings }, isDraftNewer);
-        useDatabase.setState({ status: storage ? 'open' : 'closed', storage, cause, reopen });
-        if (cause === 'otherTab') reopenSoon();
+        const isHeld = (store, { value, isDamaged }) => !isDamaged && isEqual(store.getState(), value);
+        draft.setWritten(!lastKeys && !displaced && isHeld(useDraft, stored.draft));
+        settings.setWritten(isHeld(useSettings, stored.settings));
+        nameDamage(stored.draft, stored.settings);
+        useDatabase.setState({ status: 'open', storage, cause: null, draftError: null, settingsError: null });
         writeAll();
     }
 
-    // A browser that blocks site data refuses this too.
-    const guarded = await takeGuardedDraft().catch(() => null);
-    if (guarded) draftHistory.startFrom(readDraftRow(guarded).value);
-    const stopGuard = guardAgainstReload(() =>
-        draft.isWritten() ? null : { ...toDraftRow(useDraft.getState()), isNewer: isOpen() },
-    );
-    await open(guarded?.isNewer);
+    function goWithout(error) {
+        useDatabase.setState({ status: 'closed', cause: causeOf(error) });
+        if (causeOf(error) === 'otherTab') retrySoon();
+    }
+
+    let attempt = null;
+    const onlyAttempt = (begin) => (attempt ??= begin().finally(() => (attempt = null)));
+    const retry = () =>
+        isOpen() ? writeAll() : onlyAttempt(() => readStored(openStorage).then(adopt, goWithout));
+    // A tab in the background must not take the storage from one that is only reloading.
+    const retrySoon = debounce(() => AppState.currentState === 'active' && retry(), OTHER_TAB_CHECK_MS);
+
+    async function replaceFile() {
+        try {
+            adopt(await readStored(() => replaceSqliteStorage(useDatabase.getState().storage)));
+            notify('The damaged file is set aside, and saving works again.');
+            await refreshSavedItems();
+        } catch (error) {
+            refuse(`${describeFault(error)} No new file could be started.`);
+        }
+    }
+
+    useDatabase.setState({ retry, startAnew: () => onlyAttempt(replaceFile) });
+    const ownDraft = takeOwnDraft();
+    if (ownDraft) draftHistory.startFrom(readDraftRow(ownDraft).value);
+    const stopGuard = guardPageEnd(() => ({
+        row: draft.isWritten() ? null : toDraftRow(useDraft.getState()),
+        succeedsStored: isOpen() && !displaced,
+    }));
+    await retry();
 
     // Timers may never fire in the background.
     const appState = AppState.addEventListener('change', (state) =>
-        state === 'active' ? reopen() : writeAll(),
+        state === 'active' ? retry() : writeAll(),
     );
     const stops = [
         useDraft.subscribe(writeDraftSoon),
         useSettings.subscribe(settings.write),
+        // Deleting items may have made room.
+        useSavedItems.subscribe(({ items }, before) => items?.length < before.items?.length && writeAll()),
         stopGuard,
         writeDraftSoon.cancel,
-        reopenSoon.cancel,
+        retrySoon.cancel,
         () => appState.remove(),
     ];
     return () => stops.forEach((stop) => stop());

@@ -2,11 +2,12 @@ import { randomUUID } from 'expo-crypto';
 import { useEffect } from 'react';
 import { create } from 'zustand';
 
+import { capitalsOf } from '../core/text/message';
 import { copyText } from './clipboard';
 import { tryStorage, useDatabase } from './database';
-import { restoreMessage, useDraft } from './draft';
+import { restoreMessage } from './draft';
 import { notify, refuse } from './notices';
-import { presentOutput } from './output';
+import { outputOf } from './output';
 import { readSavedRow, readSummaryRow, toSavedRow } from './stored_rows';
 import { showTab } from './tabs';
 
@@ -47,22 +48,19 @@ async function change(call) {
     return error;
 }
 
-export async function saveDraftAs(title) {
-    const { output: outputText } = presentOutput();
-    if (outputText === '') return 'There is no output to save.';
-    const id = randomUUID();
+/** What an item keeps of a draft. */
+export const messageOf = (draft) => ({ ...toSavedRow(draft), outputText: outputOf(draft).output });
+
+export function newItem(title, message) {
     const now = Date.now();
-    const item = {
-        ...toSavedRow(useDraft.getState()),
-        id,
-        title,
-        outputText,
-        createdAt: now,
-        updatedAt: now,
-    };
+    return { ...message, id: randomUUID(), title, createdAt: now, updatedAt: now };
+}
+
+export async function saveMessage(title, message) {
+    const item = newItem(title, message);
     const error = await change((storage) => storage.save(item));
     if (error) return `${error} Nothing was saved, and your text is still in Cipher.`;
-    useSavedItems.setState({ lastSavedId: id });
+    useSavedItems.setState({ lastSavedId: item.id });
     showTab('saved');
 }
 
@@ -96,14 +94,23 @@ async function withRow({ id, title }, handle) {
 
 export const copyStoredOutput = (item) => withRow(item, ({ outputText }) => copyText(String(outputText)));
 
+/** Settings may lay an output out anew, but never changes its letters. */
+function compareOutputs(saved, present) {
+    if (saved === present) return '';
+    return capitalsOf(saved) === capitalsOf(present)
+        ? '. Its output has the same letters, laid out as Settings now says.'
+        : '. Its output is not the saved one, which Copy output in Saved still gives.';
+}
+
 export const restoreItem = (item) =>
     withRow(item, (row) => {
         const { value, isDamaged } = readSavedRow(row);
         const name = `“${item.title}”`;
-        restoreMessage(value, isDamaged ? `${name} is damaged. Check its cipher and key.` : `Opened ${name}`);
-        if (!isDamaged && presentOutput().output !== row.outputText) {
-            notify(
-                `Opened ${name}. Today’s settings give another output than the stored one, which its menu in Saved copies.`,
-            );
-        }
+        const { output } = outputOf({ ...value, keys: { [value.cipher]: value.key } });
+        restoreMessage(
+            value,
+            isDamaged
+                ? `${name} is damaged. Check its cipher and key.`
+                : `Opened ${name}${compareOutputs(String(row.outputText), output)}`,
+        );
     });

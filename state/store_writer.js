@@ -1,30 +1,24 @@
 import { tryStorage, useDatabase } from './database';
-import { notifyError } from './notices';
 
-/** Writes a store's states one after another. A failure is told once, and tried again at the next `write`. */
-export function createWriter(store, { save, failure }) {
+/** Writes a store's states one after another. A failure stands in `useDatabase` as `errorField` until one works. */
+export function createWriter(store, errorField, save) {
     let queue = Promise.resolve();
-    let written = store.getState();
-    let withdrawFailure = null;
+    let written = null;
     const isWritten = () => store.getState() === written;
 
     async function writeLatest() {
-        if (isWritten() || !useDatabase.getState().storage) return;
+        const { storage } = useDatabase.getState();
+        if (isWritten() || !storage) return;
         const state = store.getState();
-        const { error } = await tryStorage((storage) => save(storage, state));
-        if (error) {
-            withdrawFailure ??= notifyError(`${error} ${failure}`);
-            return;
-        }
-        written = state;
-        withdrawFailure?.();
-        withdrawFailure = null;
+        const { error = null } = await tryStorage(() => save(storage, state));
+        if (!error && storage === useDatabase.getState().storage) written = state;
+        if (error !== useDatabase.getState()[errorField]) useDatabase.setState({ [errorField]: error });
     }
 
     return {
         isWritten,
-        /** Notes that the database holds the store's present state. */
-        markWritten: () => (written = store.getState()),
+        /** Notes whether a database that has just opened holds the store's present state. */
+        setWritten: (isHeld) => (written = isHeld ? store.getState() : null),
         write: () => (queue = queue.then(writeLatest)),
     };
 }

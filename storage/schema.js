@@ -33,15 +33,17 @@ const MIGRATIONS = [
         outputCase TEXT NOT NULL,
         groupFive INTEGER NOT NULL
     );`,
+    'ALTER TABLE settings ADD COLUMN showsPicture INTEGER NOT NULL DEFAULT 1;',
 ];
 
 /** Brings the database up to date, a whole step at a time. One from a later release is left untouched. */
-export async function migrate({ run, transact }) {
+export async function migrate({ run, transact, evenIfFull }) {
     const [{ user_version: found }] = await run('PRAGMA user_version');
     if (found > MIGRATIONS.length) throw new Error(`The database has version ${found}, from a later release`);
     // So that deleting gives room back. This must come before the first table, or else takes a VACUUM.
     if (found === 0) await run(SHRINKABLE);
     for (let version = found; version < MIGRATIONS.length; version++) {
-        await transact(`${MIGRATIONS[version]} PRAGMA user_version = ${version + 1}`);
+        // On a full disk too, or the items that fill it could not be deleted.
+        await evenIfFull(() => transact(`${MIGRATIONS[version]} PRAGMA user_version = ${version + 1}`));
     }
 }

@@ -2,20 +2,25 @@ import mapValues from 'lodash/mapValues';
 
 import { JOURNAL_ON_DISK, openConnection } from './connection';
 import { unlessDamaged } from './faults';
+import { fileInUse, fileName, noteFileInUse } from './file_name';
 import { migrate, PREVIEW, SHRINKABLE } from './schema';
 import { singleRow } from './single_row';
-
-const DATABASE_NAME = 'ciphers.db';
 
 // Few enough that their journal, under 1 MB for the longest English texts, fits a nearly full disk.
 const DELETED_AT_ONCE = 20;
 
 const NO_LIMIT = -1;
 
+// Settings that SQLite holds as 0 or 1.
+const SWITCHES = ['groupFive', 'showsPicture'];
+
+const withSwitches = (row, convert) =>
+    mapValues(row, (value, name) => (SWITCHES.includes(name) ? convert(value) : value));
+
 function storageOn(connection) {
     const { exec, run, write, evenIfFull } = connection;
     const draft = singleRow(connection, 'draft', ['cipher', 'mode', 'keyJson', 'inputText']);
-    const settings = singleRow(connection, 'settings', ['theme', 'nonLetters', 'outputCase', 'groupFive']);
+    const settings = singleRow(connection, 'settings', ['theme', 'nonLetters', 'outputCase', ...SWITCHES]);
 
     const listWith = (keyJson, limit) =>
         run(
@@ -68,10 +73,10 @@ function storageOn(connection) {
 
         async loadSettings() {
             const row = await settings.load();
-            return row && { ...row, groupFive: [false, true][row.groupFive] };
+            return row && withSwitches(row, (bit) => [false, true][bit]);
         },
 
-        saveSettings: (row) => settings.save({ ...row, groupFive: Number(row.groupFive) }),
+        saveSettings: (row) => settings.save(withSwitches(row, Number)),
     };
 }
 
@@ -85,9 +90,8 @@ function oneAtATime(calls) {
     });
 }
 
-/** Opens the app's database. Every call of the storage that it gives is async, and rejects if SQLite fails. */
-export async function openSqliteStorage() {
-    const connection = await openConnection(DATABASE_NAME);
+async function openFile(number) {
+    const connection = await openConnection(fileName(number));
     try {
         await migrate(connection);
         // Deleted messages should not linger in the file.
@@ -98,4 +102,21 @@ export async function openSqliteStorage() {
         throw error;
     }
     return oneAtATime(storageOn(connection));
+}
+
+/** Opens the app's database. Every call of the storage that it gives is async, and rejects if SQLite fails. */
+export const openSqliteStorage = async () => openFile(fileInUse());
+
+/** Goes on in a new file, with every item that the `damaged` storage, if it opened at all, can still give. */
+export async function replaceSqliteStorage(damaged) {
+    const number = fileInUse() + 1;
+    const storage = await openFile(number);
+    const summaries = damaged ? await unlessDamaged(damaged.list(), () => []) : [];
+    for (const { id } of summaries.reverse()) {
+        const item = await unlessDamaged(damaged.load(id), () => null);
+        // An earlier try may have come part of the way.
+        if (item && !(await storage.load(id))) await storage.save(item);
+    }
+    noteFileInUse(number);
+    return storage;
 }

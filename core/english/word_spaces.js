@@ -25,7 +25,8 @@ function areBlocks(sizes) {
 
 /** Whether a text is in long runs of letters, in blocks, or has X for its spaces, so that word breaks would help. */
 export function lacksWordSpaces(text) {
-    const groups = text.slice(0, SAMPLE_CHARACTERS).match(/\S+/g) ?? [];
+    // A flag parts its words with underscores.
+    const groups = text.slice(0, SAMPLE_CHARACTERS).match(/[^\s_]+/g) ?? [];
     const capitals = groups.map((group) => capitalsOf(group));
     const letters = capitals.join('');
     if (letters.length < FEWEST_LETTERS) return false;

@@ -1,14 +1,15 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Deferred } from '../../components/deferred';
 import { NoticeBar } from '../../components/notice_bar';
-import { ScrollPage } from '../../components/scroll_page';
+import { ScrollPage, useReveal } from '../../components/scroll_page';
+import { useArrival } from '../../state/arrival';
 import { useDraft } from '../../state/draft';
 import { useIsCramped } from '../../state/room';
 import { useTabs } from '../../state/tabs';
-import { COLUMN, PAGE_GAP } from '../../theme';
+import { COLUMN, PAGE_GAP, TOUCH_SIZE } from '../../theme';
 import { ByHandCard } from './by_hand/by_hand_card';
 import { CipherBar } from './cipher_bar';
 import { InputCard } from './input_card';
@@ -22,6 +23,20 @@ function useLayout() {
     const { width, height } = useWindowDimensions();
     if (width < 560) return 'upright';
     return height < 600 ? 'sideways' : 'tablet';
+}
+
+/** Comes into view when another tab sends something to this `part`, and stays clear of the notice that says so. */
+function Destination({ part, children }) {
+    const [view, reveal] = useReveal({ roomBelow: TOUCH_SIZE + 2 * PAGE_GAP });
+    const arrival = useArrival();
+    useEffect(() => {
+        if (arrival.part === part) reveal();
+    }, [arrival, part, reveal]);
+    return (
+        <View ref={view} collapsable={false}>
+            {children}
+        </View>
+    );
 }
 
 export function CipherPage() {
@@ -45,9 +60,13 @@ export function CipherPage() {
             <View style={styles.column}>
                 {!isCramped && <CipherBar cipher={cipher} />}
                 <ScrollPage reachesBottom={!isUpright}>
-                    <InputCard mode={mode} />
+                    <Destination part="input">
+                        <InputCard mode={mode} />
+                    </Destination>
                     <SolveSection />
-                    <KeyCard cipher={cipher} />
+                    <Destination part="key">
+                        <KeyCard cipher={cipher} />
+                    </Destination>
                     {layout !== 'tablet' && workings}
                 </ScrollPage>
                 {isShown && <NoticeBar reachesBottom={!isUpright} />}

@@ -6,7 +6,9 @@ import { Message } from '../../components/message';
 import { MessageBox } from '../../components/message_box';
 import { chooseMode, clearInputText, typeInputText, useDraft } from '../../state/draft';
 import { useOutput } from '../../state/output';
+import { shortenInput } from '../../state/text_limit';
 import { SMALL_GAP } from '../../theme';
+import { ClearPartsLine } from './clear_parts_line';
 
 const MODE_OPTIONS = optionsFrom(MODE_LABELS);
 
@@ -30,8 +32,10 @@ export function InputCard({ mode }) {
             value={inputText}
             onChange={typeInputText}
             onClear={clearInputText}
+            shorten={shortenInput}
             Tools={ModeSwitch}
         >
+            <ClearPartsLine mode={mode} />
             {skipsOtherScript && (
                 <Message
                     tone="caution"

@@ -9,7 +9,8 @@ import { Row } from '../../components/row';
 import { Tappable } from '../../components/tappable';
 import { TextField } from '../../components/text_field';
 import { readTitle } from '../../core/saved_title';
-import { renameItem, saveDraftAs } from '../../state/saved_items';
+import { useDraft } from '../../state/draft';
+import { messageOf, renameItem, saveMessage } from '../../state/saved_items';
 import { CARD_RADIUS, COLUMN, GAP, themedStyles } from '../../theme';
 
 /** Asks for a title. `submit` resolves to the reason if it failed; the sheet then stays, with the title in it. */
@@ -88,12 +89,14 @@ function TitleSheet({ heading, confirmLabel, firstTitle = '', submit, onClose })
     );
 }
 
+/** Saves the message that it was opened for, whatever becomes of the draft under it. */
 export function SaveSheet({ navigation }) {
+    const [message] = useState(() => messageOf(useDraft.getState()));
     return (
         <TitleSheet
             heading="Save message"
             confirmLabel="Save"
-            submit={saveDraftAs}
+            submit={(title) => saveMessage(title, message)}
             onClose={navigation.goBack}
         />
     );

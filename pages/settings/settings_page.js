@@ -6,8 +6,9 @@ import { IconButton } from '../../components/buttons';
 import { Card } from '../../components/card';
 import { Choice, optionsFrom } from '../../components/choice';
 import { ScrollPage } from '../../components/scroll_page';
+import { StorageBanner } from '../../components/storage_banner';
 import { changeSettings, useSettings } from '../../state/settings';
-import { COLUMN, SMALL_GAP } from '../../theme';
+import { COLUMN, PAGE_GAP, SMALL_GAP } from '../../theme';
 import { StorageCard } from './storage_card';
 import { SwitchRow } from './switch_row';
 
@@ -30,6 +31,7 @@ export function SettingsPage({ navigation }) {
                     Settings
                 </AppText>
             </View>
+            <StorageBanner style={styles.banner} />
             <ScrollPage>
                 <Card title="Appearance">
                     <Choice joined showsLabel label="Theme" options={THEME_OPTIONS} {...bind('theme')} />
@@ -59,5 +61,6 @@ export function SettingsPage({ navigation }) {
 
 const styles = StyleSheet.create({
     page: { flex: 1 },
+    banner: { paddingHorizontal: PAGE_GAP },
     header: { ...COLUMN, flexDirection: 'row', alignItems: 'center', gap: 4, padding: SMALL_GAP },
 });

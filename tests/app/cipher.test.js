@@ -111,6 +111,56 @@ test('Swap drops block spaces only where they would pass the limit', async () =>
     expect(field('Input')).toHaveDisplayValue('a'.repeat(20000));
 });
 
+describe('a paste in groups of five that only its spaces make too long', () => {
+    const WORDS = 'hello world '.repeat(1800);
+
+    test.each([
+        ['words', WORDS, () => {}],
+        ['any text under Every character', WORDS.toUpperCase(), moveEveryCharacter],
+        ['groups of which one is no block', `NOT ${WORDS.toUpperCase()}`, () => {}],
+    ])('is refused for %s', async (_, text, prepare) => {
+        await prepare();
+        await type('Input', text);
+        expectText(/nothing was changed/);
+        expect(field('Input')).toHaveDisplayValue('');
+    });
+
+    test.each([
+        ['capitals', 'KHOOR ZRUOG '.repeat(1800), 'Encrypt'],
+        ['a ciphertext', 'Khoor ,Zruog k!abcd\n'.repeat(1050), 'Decrypt'],
+    ])('loses them for %s, and the app says so', async (_, text, mode) => {
+        await press('radio', mode);
+        await type('Input', text);
+        expectText(/the spaces between its blocks were left out/);
+        expect(field('Input').props.value).toBe(text.replaceAll(' ', ''));
+    });
+
+    async function moveEveryCharacter() {
+        await chooseCipher('Scytale');
+        await press('radio', 'Every character');
+    }
+});
+
+describe('Words, left on', () => {
+    beforeEach(async () => {
+        await type('Shift', '0');
+        await press('radio', 'Decrypt');
+        await type('Input', 'MEETM EATNO ON');
+        await press('switch', 'Words');
+    });
+
+    test.each([
+        ['BRING THEMA PWITH YOU', 'BRING THE MAP WITH YOU'],
+        ['The cat sat on the mat', 'The cat sat on the mat'],
+    ])('shows and copies %j as %j', async (text, shown) => {
+        expect(output()).toBe('MEET ME AT NOON');
+        await type('Input', text);
+        await press('button', 'Copy');
+        expect(output()).toBe(shown);
+        expect(setStringAsync).toHaveBeenLastCalledWith(shown);
+    });
+});
+
 test('Clear can be undone', async () => {
     await type('Input', 'Привет world');
     expectText(/Only A–Z is enciphered/);

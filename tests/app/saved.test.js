@@ -1,6 +1,14 @@
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
-import { Appearance, DeviceEventEmitter, Modal, Platform, TextInput, UIManager } from 'react-native';
+import {
+    Appearance,
+    DeviceEventEmitter,
+    FlatList,
+    Modal,
+    Platform,
+    TextInput,
+    UIManager,
+} from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { fireGestureHandler } from 'react-native-gesture-handler/jest-utils';
 
@@ -123,7 +131,20 @@ test('a row shows its key, and its menu copies the stored output whole, whatever
     await press('menuitem', 'Copy output');
     expect(setStringAsync).toHaveBeenLastCalledWith('Khoor '.repeat(100));
     await press('button', /^Open Long/);
-    expectText(/Today’s settings give another output/);
+    expectText('Opened “Long”. Its output has the same letters, laid out as Settings now says.');
+
+    query("UPDATE savedItems SET outputText = 'Other'");
+    await press('tab', 'Saved');
+    await press('button', /^Open Long/);
+    expectText(/^Opened “Long”\. Its output is not the saved one/);
+});
+
+test('the list holds every item, not only those that it shows first', async () => {
+    await launch();
+    for (let i = 0; i < 45; i++)
+        query("INSERT INTO savedItems VALUES (?1, ?1, 'caesar', 'encrypt', '{}', ?1, ?1, '', '')", [i]);
+    await press('tab', 'Saved');
+    expect(screen.UNSAFE_getByType(FlatList).props.data).toHaveLength(45);
 });
 
 describe('on a phone', () => {

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import {
     changeSetting,
@@ -9,8 +9,10 @@ import {
     launch,
     output,
     press,
+    relaunch,
     saveAs,
     type,
+    wait,
 } from '../support/app_driver';
 
 freshInstallForEachTest();
@@ -36,6 +38,23 @@ test('a run of typing is one step, and deleting starts another', async () => {
     await press('button', 'Redo');
     expect(output()).toBe('qhz');
     expect(control('button', 'Redo')).toBeDisabled();
+});
+
+test.each([
+    ['A pause', () => wait(1000)],
+    ['Leaving the field', () => fireEvent(field('Input'), 'blur')],
+])('%s ends a run of typing', async (_, rest) => {
+    await typeEach('Input', ['a', 'a.']);
+    await rest();
+    await typeEach('Input', ['a.b', 'a.b.']);
+    await expectUndoToShow('Input', ['a.', '']);
+});
+
+test('a change after Undo leaves the undone text within reach', async () => {
+    await typeEach('Input', ['a', 'ab']);
+    await press('button', 'Undo');
+    await press('radio', 'Decrypt');
+    await expectUndoToShow('Input', ['', 'ab']);
 });
 
 test('a paste is a step of its own', async () => {
@@ -67,6 +86,37 @@ test.each(['Random key', 'Build alphabet'])('%s can be undone', async (action) =
     await press('button', action);
     expect(field('Cipher alphabet')).not.toHaveDisplayValue(own);
     await expectUndoToShow('Cipher alphabet', [own]);
+});
+
+describe('Substitution’s keyword', () => {
+    beforeEach(async () => {
+        await chooseCipher('Substitution');
+        await type('Input', 'flee');
+        await type('Keyword', 'zebras');
+        await press('button', 'Build alphabet');
+    });
+
+    test.each([
+        ['a random key', () => press('button', 'Random key')],
+        ['a typed alphabet', () => type('Cipher alphabet', 'ZEBRA')],
+    ])('goes with %s, and comes back with Undo', async (_, changeAlphabet) => {
+        await changeAlphabet();
+        expect(field('Keyword')).toHaveDisplayValue('');
+        await expectUndoToShow('Keyword', ['zebras', 'zebras', '']);
+    });
+
+    test('outlives a restart, and is kept with a saved item only if it built the key', async () => {
+        await saveAs('Built');
+        await relaunch();
+        expect(field('Keyword')).toHaveDisplayValue('zebras');
+        await type('Keyword', 'lions');
+        await saveAs('Unbuilt');
+        await press('button', /^Open Unbuilt/);
+        expect(field('Keyword')).toHaveDisplayValue('');
+        await press('tab', 'Saved');
+        await press('button', /^Open Built/);
+        expect(field('Keyword')).toHaveDisplayValue('zebras');
+    });
 });
 
 test('a Swap that strips the text can be undone', async () => {

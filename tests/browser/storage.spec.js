@@ -39,19 +39,16 @@ test.describe('a second tab', () => {
     }
 
     async function expectBothDrafts(second) {
-        await expect(second.output).toHaveText('gjstu');
-        await expect(second.page.getByText(/Nothing is being saved/)).toHaveCount(0);
-        await second.press('button', 'Undo');
+        await expect(second.page.getByRole('alert')).toContainText('It is now in Saved');
         await expect(second.output).toHaveText('def');
         await second.press('tab', 'Saved');
-        await second.sees('Kept');
+        await expect(second.page.getByRole('button', { name: /^Open / })).toHaveText([
+            /Earlier draft.*gjstu/,
+            /Kept/,
+        ]);
     }
 
-    test('takes over once the first closes, with the stored draft on show', async ({
-        app,
-        page,
-        context,
-    }) => {
+    test('takes over once the first closes, and both drafts are kept', async ({ app, page, context }) => {
         const second = await openSecondTab(app, context);
         await page.close();
         await expectBothDrafts(second);
@@ -63,6 +60,55 @@ test.describe('a second tab', () => {
         await second.page.reload();
         await expectBothDrafts(second);
     });
+});
+
+test('keys typed just before the tab closes are there in the next', async ({ app, page, context }) => {
+    // The database's worker hears nothing more, as when the page ends before it can write.
+    await page.evaluate(() => (window.Worker.prototype.postMessage = () => {}));
+    await app.type('Input', 'the very last key');
+    await page.close();
+    const next = drive(await context.newPage());
+    await next.open();
+    await expect(next.control('textbox', 'Input')).toHaveValue('the very last key');
+    await expect.poll(() => next.page.evaluate(() => localStorage.length)).toBe(0);
+});
+
+test('a file that is no database is set aside, and saving works again', async ({ app, page }) => {
+    await replaceDatabase(page, Buffer.alloc(8192, 'x'));
+    await app.open();
+    await app.type('Input', 'abc');
+    await app.press('button', 'Start anew');
+    await app.press('button', 'Start new file');
+    await expect(page.getByText(/Nothing is being saved/)).toHaveCount(0);
+    await app.saveAs('After');
+    await page.reload();
+    await expect(app.output).toHaveText('def');
+    await app.press('tab', 'Saved');
+    await app.sees('After');
+});
+
+test('an opened item and a key from Tools come into view, however far Cipher was scrolled', async ({
+    app,
+    page,
+}) => {
+    await page.setViewportSize({ width: 320, height: 568 });
+    await app.chooseCipher('Enigma');
+    await app.type('Input', 'abc');
+    await app.saveAs('Kept');
+    await app.press('tab', 'Cipher');
+    await page.getByTestId('picture').scrollIntoViewIfNeeded();
+    await expect(app.control('textbox', 'Input')).not.toBeInViewport();
+    await app.press('tab', 'Saved');
+    await page.getByRole('button', { name: /^Open Kept/ }).click();
+    await expect(app.control('textbox', 'Input')).toBeInViewport({ ratio: 1 });
+
+    await app.press('tab', 'Tools');
+    await app.press('button', 'Generate');
+    await page
+        .getByRole('button', { name: /^Use as key/ })
+        .first()
+        .click();
+    await expect(app.control('textbox', 'Keyword')).toBeInViewport({ ratio: 1 });
 });
 
 test.describe('with 4 MB of items', () => {

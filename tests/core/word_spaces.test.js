@@ -22,6 +22,7 @@ test.each([
     'The cat sat on the mat and the dog ate the rat',
     'Meet them here soon',
     'Seven geese marched',
+    'under_the_old_stone_bridge',
     'Six extra boxes exist',
     ENGLISH,
 ])('%j has its word spaces', (text) => expect(lacksWordSpaces(text)).toBe(false));

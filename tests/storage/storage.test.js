@@ -3,6 +3,7 @@ import { readFileSync } from 'node:fs';
 import { createMemoryStorage } from '../../storage/memory_storage';
 import { openSqliteStorage } from '../../storage/sqlite_storage';
 import RELEASE_1 from '../fixtures/release_1.json';
+import RELEASE_1_1 from '../fixtures/release_1_1.json';
 import { damagePageWith, disk, diskBytes, fillDisk, insertDisk, query } from '../support/sqlite_on_sql_js';
 
 const item = (id, createdAt, changes) => ({
@@ -78,7 +79,8 @@ describe.each([
     });
 
     test('keeps one draft and one set of settings, which clear leaves alone', async () => {
-        const { draft, settings } = RELEASE_1;
+        const { draft } = RELEASE_1;
+        const settings = { ...RELEASE_1.settings, showsPicture: false };
         await storage.saveDraft({ ...draft, inputText: 'earlier' });
         await storage.saveDraft(draft);
         await storage.saveSettings({ ...settings, groupFive: false });
@@ -89,13 +91,30 @@ describe.each([
 });
 
 describe('SQLite alone', () => {
-    test('opens the database of release 1 whole', async () => {
-        await insertDisk(readFileSync('tests/fixtures/release_1.db'));
+    test.each([
+        ['release_1', RELEASE_1],
+        ['release_1_1', RELEASE_1_1],
+    ])('opens the database of %s whole', async (name, written) => {
+        await insertDisk(readFileSync(`tests/fixtures/${name}.db`));
         const storage = await openSqliteStorage();
         const items = await Promise.all((await storage.list()).map(({ id }) => storage.load(id)));
-        expect({ items, draft: await storage.loadDraft(), settings: await storage.loadSettings() }).toEqual(
-            RELEASE_1,
-        );
+        expect({ items, draft: await storage.loadDraft(), settings: await storage.loadSettings() }).toEqual({
+            ...written,
+            settings: { ...written.settings, showsPicture: true },
+        });
+    });
+
+    test('brings an old database up to date although its settings are damaged', async () => {
+        await insertDisk(readFileSync('tests/fixtures/release_1.db'));
+        await damagePageWith('darkremoveupper');
+        expect(await (await openSqliteStorage()).list()).toHaveLength(RELEASE_1.items.length);
+    });
+
+    test('makes calls take turns, so that a save behind Delete all is kept', async () => {
+        const storage = await openSqliteStorage();
+        await storage.save(item('old', 1));
+        await Promise.all([storage.clear(() => {}), storage.save(item('new', 2))]);
+        expect(await storage.list()).toMatchObject([{ id: 'new' }]);
     });
 
     test('keeps what follows a NUL', async () => {

@@ -1,4 +1,7 @@
 jest.mock('expo-sqlite', () => require('./sqlite_on_sql_js'));
+jest.mock('expo-sqlite/localStorage/install', () => {
+    globalThis.localStorage = require('./sqlite_on_sql_js').localStorage;
+});
 jest.mock('expo-crypto', () => ({
     getRandomValues: jest.fn(require('./samples').seededValues(1)),
     randomUUID: require('node:crypto').randomUUID,

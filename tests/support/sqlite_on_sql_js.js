@@ -1,13 +1,24 @@
 // The calls of expo-sqlite that the app uses, on a real SQLite in memory.
 import initSqlJs from 'sql.js/dist/sql-wasm-inline';
 
-/** The database that the app will open. It outlives a relaunch, as a file would. */
-export const disk = { database: null };
+/** The `database` that the app has open or will open, among the `files` by name. They outlive a relaunch. */
+export const disk = { database: null, files: new Map(), values: new Map() };
 
+let Database;
+
+/** Starts from a disk that holds only the app's first file, with these bytes. */
 export async function insertDisk(bytes) {
-    disk.database?.close();
-    disk.database = new (await initSqlJs()).Database(bytes);
+    ({ Database } = await initSqlJs());
+    disk.files.forEach((file) => file.close());
+    disk.database = new Database(bytes);
+    disk.files = new Map([['ciphers.db', disk.database]]);
+    disk.values.clear();
 }
+
+export const localStorage = {
+    getItem: (key) => disk.values.get(key) ?? null,
+    setItem: (key, value) => disk.values.set(key, value),
+};
 
 /** Makes SQLite itself refuse to grow the file. */
 export const fillDisk = () => disk.database.exec('PRAGMA max_page_count = 1');
@@ -24,8 +35,8 @@ export function fillDiskFor(table) {
 
 export const freeDisk = () => disk.database.exec('PRAGMA max_page_count = 1000000');
 
-export function query(sql, values) {
-    const [{ columns, values: rows } = { values: [] }] = disk.database.exec(sql, values);
+export function query(sql, values, database = disk.database) {
+    const [{ columns, values: rows } = { values: [] }] = database.exec(sql, values);
     return rows.map((row) => Object.fromEntries(columns.map((column, i) => [column, row[i]])));
 }
 
@@ -40,12 +51,12 @@ export async function damagePageWith(text) {
     await insertDisk(bytes.fill(0xff, start, start + PAGE));
 }
 
-async function prepareAsync(sql) {
+async function prepare(database, sql) {
     let hasFailed = false;
     return {
         async executeAsync(values) {
             hasFailed = true;
-            const rows = query(sql, values);
+            const rows = query(sql, values, database);
             hasFailed = false;
             return { getAllAsync: async () => rows };
         },
@@ -56,8 +67,13 @@ async function prepareAsync(sql) {
     };
 }
 
-export const openDatabaseAsync = async () => ({
-    execAsync: async (sql) => void disk.database.exec(sql),
-    prepareAsync,
-    closeAsync: async () => {},
-});
+export async function openDatabaseAsync(name) {
+    if (!disk.files.has(name)) disk.files.set(name, new Database());
+    const file = () => disk.files.get(name);
+    disk.database = file();
+    return {
+        execAsync: async (sql) => void file().exec(sql),
+        prepareAsync: (sql) => prepare(file(), sql),
+        closeAsync: async () => {},
+    };
+}

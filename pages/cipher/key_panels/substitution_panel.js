@@ -1,34 +1,38 @@
-import { useState } from 'react';
-
 import { ActionButton } from '../../../components/buttons';
 import { TextField } from '../../../components/text_field';
 import { alphabetFromKeyword } from '../../../core/ciphers/substitution';
+import { isBuiltByKeyword } from '../../../core/draft_rules';
 import { capitalsOf } from '../../../core/text/message';
 
-function KeywordHelper({ onBuild }) {
-    const [keyword, setKeyword] = useState('');
-    const hasLetters = capitalsOf(keyword) !== '';
-    const build = () => hasLetters && onBuild(alphabetFromKeyword(keyword));
+function KeywordHelper({ typedKey, onType, onBuild }) {
+    const keyword = String(typedKey.keyword ?? '');
+    const isBuilt = isBuiltByKeyword(typedKey);
+    const canBuild = capitalsOf(keyword) !== '' && !isBuilt;
+    const build = () => canBuild && onBuild(alphabetFromKeyword(keyword));
     return (
         <TextField
             label="Keyword"
             keypad="letters"
-            hint="Builds the alphabet from the keyword’s letters, then the rest of A–Z."
+            hint={`${isBuilt ? 'The alphabet is' : 'Build makes the alphabet from'} the keyword’s letters, then the rest of A–Z.`}
             value={keyword}
-            onChange={setKeyword}
+            onChange={onType}
             onSubmitEditing={build}
             after={
-                <ActionButton label="Build" spoken="Build alphabet" disabled={!hasLetters} onPress={build} />
+                <ActionButton label="Build" spoken="Build alphabet" disabled={!canBuild} onPress={build} />
             }
         />
     );
 }
 
-export function SubstitutionPanel({ bindTyped, bindPicked }) {
+export function SubstitutionPanel({ typedKey, bindTyped, bindPicked }) {
     return (
         <>
             <TextField label="Cipher alphabet" keypad="letters" kind="longKey" {...bindTyped('alphabet')} />
-            <KeywordHelper onBuild={bindPicked('alphabet').onChange} />
+            <KeywordHelper
+                typedKey={typedKey}
+                onType={bindTyped('keyword').onChange}
+                onBuild={bindPicked('alphabet').onChange}
+            />
         </>
     );
 }
