@@ -17,11 +17,27 @@ function adaptiveCost(letters, evenness) {
     return letters.reduce((cost, letter, i) => cost + costOf(counts[letter]++ / (26 * evenness + i)), 0);
 }
 
+/** The cost of each period from 1, under keys that do not repeat sooner: the key DD has period 1, and is no rival to it. */
+function exactPeriodCosts(letters, longest) {
+    const costs = [];
+    for (let period = 1; period <= longest; period++) {
+        const cost = periodCost(letters, period);
+        const repeating = costs.map((shorter, i) =>
+            period % (i + 1) === 0
+                ? probabilityOf(shorter + (period - i - 1) * RANDOM_LETTER_COST - cost)
+                : 0,
+        );
+        const rest = repeating.reduce((share, each) => share - each, 1);
+        costs.push(cost + costOf(Math.max(rest, Number.EPSILON)));
+    }
+    return costs;
+}
+
 /** The likeliest period up to `longest`. It `isCertain` only at high odds against the others, and against none. */
 export function bestPeriod(allLetters, longest) {
     const opening = allLetters.subarray(0, MOST_LETTERS);
     const letters = opening.subarray(0, runAtOnce(findNewLetters(opening)).lastIndexOf(1) + 1);
-    const costs = Array.from({ length: longest }, (_, i) => periodCost(letters, i + 1) + costOf(1 / longest));
+    const costs = exactPeriodCosts(letters, longest).map((cost) => cost + costOf(1 / longest));
     costs[0] = costOfAny([costs[0], adaptiveCost(letters, EVENNESS.oneAlphabet)]);
     const noPeriod = [RANDOM_LETTER_COST * letters.length, adaptiveCost(letters, EVENNESS.manyAlphabets)];
     const lowest = Math.min(...costs);
