@@ -1,36 +1,49 @@
+import { quadgramAt } from '../fitness/quadgram_index';
 import { runAtOnce } from '../slices';
 import { createParser } from './cheapest_parse';
 import { UNKNOWN } from './word_model';
 
-// A word is suspect if changing one letter makes it this much cheaper between its neighbours.
-const SUSPECT_GAIN = 24;
+// A letter is suspect if another in its place makes the words this much cheaper.
+const SUSPECT_GAIN = 20;
+// The words are asked only about the few letters whose quadgrams score best there.
+const RIVALS = 3;
 
-function wordFrom({ children, wordAt }, node, letters, from, to) {
-    for (let i = from; i < to && node !== 0; i++) node = children[26 * node + letters[i]];
-    return wordAt[node];
-}
-
-/** The known words that differ from these letters in one place at most. */
-function wordsNear(model, letters, { start, end }) {
-    const near = [];
-    for (let i = start, node = 0; i < end && (i === start || node !== 0); i++) {
-        for (let letter = 0; letter < 26; letter++) {
-            const word = wordFrom(model, model.children[26 * node + letter], letters, i + 1, end);
-            if (word !== UNKNOWN) near.push(word);
-        }
-        node = model.children[26 * node + letters[i]];
+/** The letters that would suit a place better, by the quadgrams that hold it. */
+function rivalsAt(place, letters, lookup) {
+    const scores = new Int32Array(26);
+    const last = Math.min(place, letters.length - 4);
+    for (let start = Math.max(0, place - 3); start <= last; start++) {
+        const weight = 27 ** (start + 3 - place);
+        let index = quadgramAt(letters, start) - weight * letters[place];
+        for (let letter = 0; letter < 26; letter++, index += weight) scores[letter] += lookup[index];
     }
-    return near;
+    const rivals = [];
+    for (let letter = 0; letter < 26; letter++)
+        if (scores[letter] > scores[letters[place]]) rivals.push(letter);
+    return rivals.sort((a, b) => scores[b] - scores[a]).slice(0, RIVALS);
 }
 
-/** The words of a text, each `{ start, end }`, that are unknown or a slip away from a far likelier one. */
-export function findSuspectWords(model, { letters, gaps }) {
-    const words = runAtOnce(createParser(model)({ letters, gaps })).parse.words();
-    return words.filter((word, i) => {
-        if (word.id === UNKNOWN) return true;
-        const [before, after] = [words[i - 1], words[i + 1]].map((neighbour) => neighbour?.id ?? UNKNOWN);
-        const costBetween = (id) => model.costAfter(before, id) + model.costAfter(id, after);
-        const limit = costBetween(word.id) - SUSPECT_GAIN;
-        return wordsNear(model, letters, word).some((id) => costBetween(id) <= limit);
-    });
+/**
+ * The words of a text, each `{ start, end }`, that are unknown or a slip away from far likelier ones. Without spaces
+ * a slip often splits one word into several short ones, so a rival letter is free to move the breaks.
+ */
+export function findSuspectWords(model, message, lookup) {
+    const { letters } = message;
+    const { parse } = runAtOnce(createParser(model)(message));
+    const changed = letters.slice();
+    function isSlip(place) {
+        const isBetter = (rival) => {
+            changed[place] = rival;
+            return parse.riseOf(changed, [place], 0) <= -SUSPECT_GAIN;
+        };
+        const hasBetter = rivalsAt(place, letters, lookup).some(isBetter);
+        changed[place] = letters[place];
+        return hasBetter;
+    }
+    return parse
+        .words()
+        .filter(
+            ({ id, start, end }) =>
+                id === UNKNOWN || letters.subarray(start, end).some((_, i) => isSlip(start + i)),
+        );
 }

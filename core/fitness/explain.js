@@ -60,7 +60,7 @@ export function explainFitness(text, scorer, words) {
         const [first, last] = [Math.max(0, from - CONTEXT_LETTERS), to + CONTEXT_LETTERS];
         const part = { letters: letters.subarray(first, last), gaps: gaps.slice(first, last + 1) };
         const isSuspect = new Uint8Array(to);
-        for (const { start, end } of findSuspectWords(words, part))
+        for (const { start, end } of findSuspectWords(words, part, scorer.lookup))
             isSuspect.fill(1, first + start, first + end);
         return isSuspect;
     }
