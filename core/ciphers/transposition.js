@@ -4,7 +4,7 @@
 const MOVES = ['letters', 'all'];
 
 /** How many of the first `count` items lie on each line. */
-function countByLine({ lineCount, period, lineOf }, count) {
+export function countByLine({ lineCount, period, lineOf }, count) {
     const counts = new Int32Array(lineCount);
     const rounds = Math.floor(count / period);
     const rest = count - rounds * period;

@@ -8,7 +8,7 @@ const HOPELESS_LAG = 1;
 /**
  * Gives `cheapestParse({ letters, gaps }, ceiling, step)`, which tries each spacing of a text. It gives the best
  * `parse`, and how many letters that has `followed`: it stops after a `step` if a letter costs over `ceiling`.
- * The parse holds only until the next call.
+ * `chanceCost` is that of the gaps. The parse holds only until the next call.
  */
 export function createParser(model) {
     // Most keys leave the gaps alone, and a parse of a long text is megabytes.
@@ -23,12 +23,12 @@ export function createParser(model) {
         }
         let best = { mean: Infinity };
         for (const parse of [...last.parses, ...xSpacingsOf(letters, last.spacing).map(parseOf)]) {
-            const surcharge = parse.surcharge / letters.length;
+            const surcharge = parse.spacing.surcharge / letters.length;
             const limit = Math.min(ceiling, best.mean - surcharge + HOPELESS_LAG);
             const followed = yield* parse.followInSteps(letters, limit, step);
             const mean = parse.costTo(followed) / followed + surcharge;
             if (mean < best.mean) best = { parse, followed, mean };
         }
-        return { ...best, spacing: last.spacing };
+        return { ...best, chanceCost: last.spacing.chanceCost };
     };
 }

@@ -16,7 +16,8 @@ export const noBreaks = (length) => new Uint8Array(length).fill(WORD_END, length
  * A parse of texts under one spacing: `marks`, one after each letter, and the `surcharge` for taking its gaps so.
  * It stands on the text that it last followed.
  */
-export function createParse(model, { marks, surcharge = 0 }) {
+export function createParse(model, spacing) {
+    const { marks, surcharge = 0 } = spacing;
     const { advance } = model;
     const { length } = marks;
     const states = new Int32Array((length + 3) * STATE_SIZE);
@@ -85,7 +86,7 @@ export function createParse(model, { marks, surcharge = 0 }) {
         return found.reverse();
     }
 
-    return { surcharge, follow, cost, costTo, followInSteps, riseOf, words };
+    return { spacing, follow, cost, costTo, followInSteps, riseOf, words };
 }
 
 /** What letters cost as words, wherever their breaks may be. */

@@ -2,7 +2,6 @@
 import { RANDOM_LETTER_COST } from '../english/costs';
 import { createJudge } from '../english/judge';
 import { oddityCost } from '../english/oddities';
-import { readSpacing } from '../english/spacing';
 import { splitMessage } from '../text/message';
 
 // A walk ends this far into what reads worse than chance: about 40 letters of ciphertext, and more than any name.
@@ -23,13 +22,12 @@ export function* priceEdges(edges, { text, letters, isNew }, model) {
         const { length } = message.letters;
         if (length === 0) return { letters: 0, cost: 0, gain: 0 };
         const first = firstOf(length);
-        const { cost } = yield* judge(
+        const { cost, chance } = yield* judge(
             message,
             everyLetter.subarray(0, length),
             RANDOM_LETTER_COST,
             LETTERS_PER_STEP,
         );
-        const chance = length * RANDOM_LETTER_COST + readSpacing(message.gaps).chanceCost;
         // A repeat costs nothing under any view, but is no clearer than what it repeats.
         const newShare = isNew.subarray(first, first + length).reduce((sum, flag) => sum + flag) / length;
         return { letters: length, cost: (cost + oddityCost(message)) * newShare, gain: chance - cost };

@@ -2,7 +2,5 @@ import { SEARCHES } from './searches';
 
 export { solve } from './runner';
 
-export const canSolve = (cipher) => cipher in SEARCHES;
-
 /** Whether a cipher's search sets its own time, which may be minutes. */
 export const runsLong = (cipher) => Boolean(SEARCHES[cipher]?.timeLimitMs);

@@ -47,7 +47,7 @@ export function jobsFor(ciphers, views, { whole, ranking, budget, hints, ...cont
 
     return views.flatMap((view) =>
         ciphers
-            .filter((cipher) => !view.repeatsLetters || SEARCHES[cipher].movesCharacters)
+            .filter((cipher) => !view.repeatsLetters || SEARCHES[cipher].shufflesText)
             .map((cipher) => ({ cipher, view, steps: steps({ cipher, view }) })),
     );
 }

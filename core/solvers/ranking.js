@@ -1,12 +1,13 @@
 // Keeps the readings of every search in order, on the one scale.
 import { chanceOfRival } from '../english/verdict';
 import { createScale, decipher } from './reading';
+import { SEARCHES } from './searches';
 
 // Readings that differ in fewer of their letters than this are the same one, with a slip.
 const CLEARLY_DIFFERENT = 0.1;
 const COMPARED_LETTERS = 2000;
 
-export const NO_READING = { margin: -Infinity, mean: Infinity, order: -Infinity };
+export const NO_READING = { margin: -Infinity, mean: Infinity };
 
 /** In what share of the letters that `reading` deciphers the other one differs. */
 function differingShare({ letters, view: { first, count } }, other) {
@@ -42,7 +43,7 @@ export function createRanking(whole, model) {
         yield;
         // To leave a part clear and the rest unchanged is only to leave the whole unchanged.
         if (view.clear && areSame(message.letters, view.folded.letters)) return;
-        const figures = yield* weigh(message, view, keyCost, readings[0]?.mean);
+        const figures = yield* weigh(message, view, keyCost, SEARCHES[cipher], readings[0]?.mean);
         if (!figures) return;
         const reading = { ...figures, cipher, proposal };
         yield;

@@ -1,15 +1,24 @@
 // A reading is the plaintext under one key and one view, with its `total`: the cost of its words, of naming its
 // key, and of the view.
 import { runOnCharacters, runOnLetters } from '../ciphers';
+import { looseCostAt } from '../english/any_language';
+import { RANDOM_LETTER_COST } from '../english/costs';
 import { createJudge } from '../english/judge';
 import { oddityCost } from '../english/oddities';
+import { LIMITS, mayBeEnglish } from '../english/verdict';
 import { joinMessage, splitMessage } from '../text/message';
 import { placeCost, placeOfCrib } from './known_words';
 
 // A reading this much dearer for each letter than the best so far is judged on its opening alone.
 const HOPELESS_LAG = 3;
-// What goes with known words may be a code and no language, so only this share of its cost over chance counts.
-const GIBBERISH_WEIGHT = 0.1;
+// Few puzzles are in another language, and no language costs under this for each letter as English words.
+const FOREIGN_COST = 15;
+const FOREIGN_MEAN = 10;
+const FOREIGN_SAMPLE = 1000;
+// What goes with known words may be a code, so most of its cost over chance is forgiven. The rest keeps the order.
+const CODE_REBATE = 0.9;
+// Nearly all, and not all, so that such readings keep their order.
+const BENT_DISCOUNT = 0.999;
 
 /** The view's plaintext under a key, with any accent folded for the judge. */
 export function* decipher(cipher, key, { clear, hidden, ciphertext }) {
@@ -21,33 +30,53 @@ export function* decipher(cipher, key, { clear, hidden, ciphertext }) {
     return splitMessage(plain);
 }
 
-/** Gives `weigh(message, view, keyCost, bestMean)`: the reading's figures, or null if it lacks the crib. */
+/** Gives `weigh(message, view, keyCost, traits, bestMean)`: a reading's figures, or null if it lacks the crib. */
 export function createScale(whole, model) {
     const judge = createJudge(model);
 
-    return function* weigh(message, view, keyCost, bestMean = Infinity) {
+    /** The cost as English words or, if that is less, as any language. */
+    function* price(message, isEvidence, bendsText, bestMean) {
+        const judged = yield* judge(message, isEvidence, bestMean + HOPELESS_LAG);
+        const { cost: wordCost, count, chance, mean } = judged;
+        yield;
+        if (bendsText || mean < FOREIGN_MEAN) return { ...judged, wordCost };
+        let [loose, sampled] = [0, 0];
+        for (let i = 0; i < isEvidence.length && sampled < FOREIGN_SAMPLE; sampled += isEvidence[i++])
+            loose += isEvidence[i] * looseCostAt(model, message.letters, i);
+        const cost = chance + (loose / sampled - RANDOM_LETTER_COST) * count + FOREIGN_COST;
+        return cost < wordCost ? { ...judged, wordCost, cost, isForeign: true } : { ...judged, wordCost };
+    }
+
+    return function* weigh(message, view, keyCost, traits, bestMean = Infinity) {
+        const { bendsText } = traits;
         const { crib, folded, first } = view;
         const place = placeOfCrib(message.letters, crib);
         if (place < 0) return null;
-        const isEvidence = folded.isNew.slice().fill(0, place, place + crib.length);
-        const judged = yield* judge(message, isEvidence, bestMean + HOPELESS_LAG);
-        yield;
-
         // Known words help to find the key, but only the other letters can show that they are right too.
-        const chanceOfRest = (folded.chanceCost * judged.count) / folded.newLetters;
-        const gain = chanceOfRest - judged.cost;
-        const hasCrib = crib.length > 0;
-        const cost = hasCrib && gain < 0 ? chanceOfRest - GIBBERISH_WEIGHT * gain : judged.cost;
-        const named = cost + keyCost + (hasCrib ? placeCost(place, message.letters.length) : 0);
+        const isEvidence = folded.isNew.slice().fill(0, place, place + crib.length);
+        const priced = yield* price(message, isEvidence, bendsText, bestMean);
+        const chanceOfRest = (folded.chanceCost * priced.count) / folded.newLetters;
+        const gain = chanceOfRest - priced.cost;
+        let cost = priced.cost + keyCost;
+        if (crib.length > 0)
+            cost += placeCost(place, message.letters.length) + Math.min(0, gain) * CODE_REBATE;
+        const lead = folded.chanceCost - cost;
+        // What such a key makes of a text that is not English must not outrank a sure key of another cipher.
+        if (bendsText && !mayBeEnglish(priced))
+            cost += Math.max(0, lead - LIMITS.leastMargin) * BENT_DISCOUNT;
+
         const letters = whole.letters.slice();
         letters.set(message.letters, first);
+        const margin = Math.min(gain, lead - view.splitCost);
         return {
-            ...judged,
+            ...priced,
             message,
             view,
             letters,
-            margin: Math.min(gain, folded.chanceCost - named - view.splitCost),
-            total: named + view.cost + oddityCost(message),
+            traits,
+            margin,
+            cribMargin: crib.length > 0 ? lead : -Infinity,
+            total: cost + view.cost + oddityCost(message),
         };
     };
 }

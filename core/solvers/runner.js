@@ -1,18 +1,15 @@
 import { loadEnglish } from '../english/model';
-import { isClaimed } from '../english/verdict';
+import { isClaimed, mayBeEnglish } from '../english/verdict';
 import { createRandom, createSearchStream } from '../random';
 import { runInSlices } from '../slices';
 import { toLetters } from '../text/alphabet';
 import { capitalsOf, fitsLimit, TOO_LONG } from '../text/message';
-import { createBudget, TIME_LIMIT_MS } from './budget';
-import { conclude, openingOf } from './candidates';
+import { candidateOf, openingOf } from './candidate';
 import { readCiphertext } from './ciphertext';
-import { fewestToTry, jobsFor, openView } from './jobs';
+import { fewestToTry } from './jobs';
 import { cribRefusal } from './known_words';
-import { createRanking } from './ranking';
+import { createRun } from './run';
 import { SEARCHES } from './searches';
-import { takeTurns } from './turns';
-import { viewsOf } from './views';
 
 const failure = (error, more) => ({ state: 'failed', error, canTryAnyway: false, candidates: [], ...more });
 
@@ -55,43 +52,35 @@ export async function solve({
     if (!fitsLimit(text)) return failure(TOO_LONG);
     const whole = await runInSlices(readCiphertext(text));
     const letterCount = whole.letters.length;
-    const tooShort = lengthRefusal(cipher, ciphers, letterCount, tryAnyway);
-    if (tooShort) return tooShort;
     const crib = toLetters(capitalsOf(knownWords));
+    const hints = isNamed ? { locked, known, crib } : { locked: {}, known: {}, crib };
+    const tooShort = lengthRefusal(cipher, ciphers, letterCount, tryAnyway);
+    // A search may know that it needs more still.
+    if (tooShort)
+        return {
+            ...tooShort,
+            error: (letterCount > 0 && SEARCHES[cipher]?.refusal?.(whole, hints)) || tooShort.error,
+        };
     const badCrib = cribRefusal(knownWords, crib, letterCount);
     if (badCrib) return failure(badCrib);
 
+    const draw = createSearchStream(createRandom(getRandomValues).integer(1, 2 ** 31 - 1));
     const model = await loadEnglish(scorer);
-    const hints = isNamed ? { locked, known, crib } : { locked: {}, known: {}, crib };
-    const views = await runInSlices(viewsOf(whole, model, Math.min(...ciphers.map(fewestToTry))));
-    const likeliest = await runInSlices(openView(views[0], whole, crib));
-    /** What the named cipher's search says of the likeliest view. */
-    const ask = (part) =>
-        SEARCHES[cipher]?.[part]?.(likeliest.ciphertext, { ...hints, crib: likeliest.crib });
-    const refusal = ask('refusal');
+    const request = { whole, ciphers, isNamed, hints, timeLimitMs, isStopped, model, scorer, draw };
+    const { ask, readings, budget, search } = await runInSlices(createRun(request));
+    const refusal = isNamed && ask('refusal');
     if (refusal) return failure(refusal);
 
-    const ranking = createRanking(whole, model);
-    const { readings } = ranking;
-    const budget = createBudget(timeLimitMs ?? ask('timeLimitMs') ?? TIME_LIMIT_MS, {
-        isStopped,
-        // Without known words a first key is never far off, and is worth the wait.
-        canEnd: () => readings.length > 0 || crib.length > 0,
-    });
-    const draw = createSearchStream(createRandom(getRandomValues).integer(1, 2 ** 31 - 1));
-    const jobs = jobsFor(ciphers, views, { whole, ranking, budget, hints, model, scorer, draw, isNamed });
-
-    function* run() {
-        const wasCutShort = yield* takeTurns(jobs, readings, budget);
-        const unsplit = yield* openView(
-            views.find(({ clear }) => !clear),
-            whole,
-            crib,
-        );
-        const asTyped = yield* ranking.weigh(whole, unsplit, 0, readings[0]?.mean);
-        return { wasCutShort, ...(yield* conclude(ranking, asTyped, scorer)) };
+    function* conclude() {
+        const { shown, ...result } = yield* search();
+        const candidates = [];
+        for (const reading of shown) {
+            candidates.push(candidateOf(reading, scorer));
+            yield;
+        }
+        return { ...result, candidates };
     }
-    const result = await runInSlices(run(), (workedMs) => {
+    const result = await runInSlices(conclude(), (workedMs) => {
         budget.spend(workedMs);
         const opening = readings.length > 0 ? openingOf(readings[0]) : '';
         onProgress?.({ cipher: budget.cipher, opening, ...budget.progress() });
@@ -99,13 +88,18 @@ export async function solve({
     });
     if (isCancelled()) return { state: 'cancelled', candidates: [] };
 
-    const { wasCutShort, candidates, isAlreadyEnglish } = result;
+    const { wasCutShort, candidates, asTyped } = result;
     const wasStopped = wasCutShort && isStopped();
     const ranOutOfTime = wasCutShort && !wasStopped;
     if (candidates.length === 0 && !wasStopped) return noKeyFits(hints, ranOutOfTime);
-    const adviceOf = (id) =>
-        SEARCHES[id].advice?.(likeliest.ciphertext, { ...hints, crib: likeliest.crib }, isNamed);
-    const needsAdvice = !isAlreadyEnglish && !isClaimed(candidates[0]?.verdict);
-    const advice = (needsAdvice && ciphers.map(adviceOf).find(Boolean)) || null;
-    return { state: 'done', candidates, isAlreadyEnglish, ranOutOfTime, wasStopped, letterCount, advice };
+    return {
+        state: 'done',
+        candidates,
+        isAllClear: asTyped !== null,
+        isAlreadyEnglish: asTyped !== null && mayBeEnglish(asTyped),
+        ranOutOfTime,
+        wasStopped,
+        letterCount,
+        advice: (!asTyped && !isClaimed(candidates[0]?.verdict) && ask('advice')) || null,
+    };
 }

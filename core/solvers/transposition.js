@@ -2,12 +2,14 @@
 import { topItems } from '../analysis/top_items';
 import { railFence } from '../ciphers/rail_fence';
 import { scytale } from '../ciphers/scytale';
-import { placesOf } from '../ciphers/transposition';
+import { countByLine, placesOf } from '../ciphers/transposition';
 import { costOf, RANDOM_LETTER_COST } from '../english/costs';
+import { WORD_END } from '../english/parse_step';
 import { isConvincing } from '../english/verdict';
 import { BREAK, TRIGRAM_SLOTS } from '../fitness/quadgram_index';
 import { takeMoving } from '../text/characters';
 import { fold } from '../text/fold';
+import { placeOfCrib } from './known_words';
 import { END_OF_TURN } from './turns';
 
 // Most keys in use have few lines, and most possible keys have many, so the few go first.
@@ -18,6 +20,10 @@ const SAMPLE = 120;
 // The words tell near misses apart better than the letters do, and on a short text they can judge more of them.
 const PROPOSALS = { ofShortText: 24, ofLongText: 6 };
 const KEYS_PER_STEP = 50;
+// A longer text needs no help from known words, and would be slow to try them on.
+const MOST_SYMBOLS_FOR_CRIB = 400;
+// Most puzzles that move the spaces too show it in their ragged gaps, so where the gaps allow both, letters go first.
+const EVERY_CHARACTER_COST = 3;
 
 const byCost = (a, b) => a.cost - b.cost;
 
@@ -51,14 +57,23 @@ function costOfSymbols(symbols, places, tables) {
 }
 
 /** The keys under which the opening reads best, each with its mean `cost` over the start, the middle and the end. */
-function* shortlistOf({ layoutOf }, keys, { symbols, tables, moves }) {
+function* shortlistOf({ layoutOf }, keys, { symbols, tables, moves }, crib) {
     const count = symbols.length;
     const costFrom = (layout, from, size) =>
         costOfSymbols(symbols, placesOf(layout, count, from, Math.min(count, from + size)), tables);
+    const lettersUnder = (layout) =>
+        Uint8Array.from(placesOf(layout, count), (place) => symbols[place]).filter(
+            (symbol) => symbol !== BREAK,
+        );
+    const isSteered = crib.length > 0 && count <= MOST_SYMBOLS_FOR_CRIB;
     const opened = [];
     for (const { key, keyCost } of keys) {
         const layout = layoutOf(key, count);
         if (layout.lineCount >= count) continue;
+        if (isSteered) {
+            yield;
+            if (placeOfCrib(lettersUnder(layout), crib) < 0) continue;
+        }
         opened.push({ key, keyCost, layout, cost: keyCost + costFrom(layout, 0, OPENING) });
         if (opened.length % KEYS_PER_STEP === 0) yield;
     }
@@ -77,28 +92,51 @@ function* shortlistOf({ layoutOf }, keys, { symbols, tables, moves }) {
     return shortlist;
 }
 
+/** Whether a text's only gaps stand between its lines, as when each rail is written as one group. */
+function hasGapsBetweenLines(layout, { letters, gaps, spacing }) {
+    const sizes = countByLine(layout, letters.length);
+    const breaks = spacing.marks.reduce((sum, mark) => sum + (mark === WORD_END), 0);
+    let end = 0;
+    return breaks === sizes.length && sizes.subarray(0, -1).every((size) => gaps[(end += size)] !== '');
+}
+
+// Three or more equal groups, and perhaps a shorter one, with something in them besides letters.
+function advice({ text }) {
+    const groups = text.trim().split(/\s+/).slice(0, -1);
+    const areBlocks = groups.length > 2 && groups.every(({ length }) => length === groups[0].length);
+    if (areBlocks && groups[0].length > 1 && /[^\p{L}\s]/u.test(text))
+        return 'Its digits or punctuation may have moved before it was put in blocks. Delete the spaces and solve again.';
+}
+
 function searchOf(cipher, keyCostOf) {
     const hasFewLines = ({ key }) => cipher.layoutOf(key, Infinity).lineCount <= FEW_LINES;
     let keys;
 
-    function* search({ letters, text }, { model, propose }) {
+    function* search(ciphertext, { model, hints, propose }) {
+        const { letters, text, spacing } = ciphertext;
         keys ??= cipher.allKeys().map((key) => ({ key, keyCost: keyCostOf(key) }));
         const symbols = yield* symbolsOf(text);
-        const readings = [{ symbols: letters, tables: model.unspaced }];
+        const streams = [{ symbols: letters, tables: model.unspaced }];
         if (symbols.length > letters.length)
-            readings.push({ symbols, tables: model.spaced, moves: { moves: 'all' } });
+            streams.push({ symbols, tables: model.spaced, moves: { moves: 'all' } });
         const count = letters.length > 3 * SAMPLE ? PROPOSALS.ofLongText : PROPOSALS.ofShortText;
 
         for (const isFirstTurn of [true, false]) {
             const turnKeys = keys.filter((each) => hasFewLines(each) === isFirstTurn);
             const shortlist = [];
-            for (const reading of readings)
-                shortlist.push(...(yield* shortlistOf(cipher, turnKeys, reading)));
-            if (isConvincing(yield* propose(topItems(shortlist, byCost, count)))) return;
+            for (const stream of streams)
+                shortlist.push(...(yield* shortlistOf(cipher, turnKeys, stream, hints.crib)));
+            const proposals = topItems(shortlist, byCost, count).map(({ key, keyCost }) => {
+                if (key.moves) return { key, keyCost: keyCost + EVERY_CHARACTER_COST };
+                // Gaps that the key explains are no chance, so it earns back what the judge charges for them.
+                const explainsGaps = hasGapsBetweenLines(cipher.layoutOf(key, letters.length), ciphertext);
+                return { key, keyCost: keyCost - (explainsGaps ? spacing.chanceCost : 0) };
+            });
+            if (isConvincing(yield* propose(proposals))) return;
             yield END_OF_TURN;
         }
     }
-    return { fewestLetters: 8, movesCharacters: true, search };
+    return { fewestLetters: 8, shufflesText: true, advice, search };
 }
 
 /** Few lines are commoner than many, and half of all fences have no offset. */

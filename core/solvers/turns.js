@@ -1,4 +1,4 @@
-import { isConvincing, SURE_MARGIN } from '../english/verdict';
+import { isClaimed, isConvincing, LIMITS, verdictOn } from '../english/verdict';
 import { WORST_LAG } from './views';
 
 /** A search yields this where the others may have their turn. Any other `yield` is only a chance to pause. */
@@ -7,11 +7,15 @@ export const END_OF_TURN = 'endOfTurn';
 // A view that is at most this much less likely than the first is searched in full. Any other has one turn to show more.
 const FULL_SEARCH_LAG = 20;
 
+/** Whether other searches can give up. Names and codes do not stop a key from being sure. */
+const isSettled = (leader) =>
+    isConvincing(leader) || (leader.margin >= LIMITS.convincingMargin && isClaimed(verdictOn(leader)));
+
 function deservesTurn({ cipher, view }, leader, isFirstTurn) {
     const [hasCipher, hasView] = [cipher === leader?.cipher, view === leader?.view];
     if (hasCipher && hasView) return true;
-    if (view.lag > WORST_LAG && leader?.margin >= SURE_MARGIN && !hasView) return false;
-    if (leader && isConvincing(leader)) return isFirstTurn && (hasCipher || hasView);
+    if (view.lag > WORST_LAG && leader?.margin >= LIMITS.sureMargin && !hasView) return false;
+    if (leader && isSettled(leader)) return isFirstTurn && (hasCipher || hasView);
     return isFirstTurn || hasView || view.lag <= FULL_SEARCH_LAG;
 }
 

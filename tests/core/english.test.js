@@ -70,19 +70,36 @@ test('stray capitals, spaces and punctuation cost, and ordinary ones do not', ()
     ]);
 });
 
+const BENDS = { bendsText: true };
+
 test.each([
     [{}, 'english'],
     [{ margin: 25 }, 'doubtful'],
     [{ margin: 5 }, 'notEnglish'],
-    [{ mean: 9.5 }, 'doubtful'],
+    [{ mean: 9.5, traits: BENDS }, 'doubtful'],
     [{ mean: 9.5, count: 16 }, 'english'],
-    [{ mean: 10.5, bendsText: true }, 'notEnglish'],
+    [{ mean: 10.5, traits: BENDS }, 'notEnglish'],
+    [{ mean: 12, traits: { shufflesText: true } }, 'doubtful'],
+    [{ mean: 12, traits: { shufflesText: true }, isSpaced: true }, 'keyFound'],
+    [{ mean: 12 }, 'keyFound'],
+    [{ mean: 15, wordCost: 1500 }, 'notEnglish'],
+    [{ mean: 15, wordCost: 1500, cribMargin: 50 }, 'doubtful'],
+    [{ noise: { excess: 100, length: 12 } }, 'keyFound'],
+    [{ noise: { excess: 300, length: 40 } }, 'doubtful'],
     [{ risk: 0.2 }, 'doubtful'],
     [{ error: 0.08 }, 'doubtful'],
 ])('a good reading but for %j is %s', (flaw, verdict) => {
-    expect(verdictOn({ margin: 200, mean: 6, count: 100, order: 0, noise: { excess: 0 }, ...flaw })).toBe(
-        verdict,
-    );
+    expect(
+        verdictOn({
+            margin: 200,
+            mean: 6,
+            count: 100,
+            wordCost: 600,
+            chance: 1400,
+            noise: { excess: 0 },
+            ...flaw,
+        }),
+    ).toBe(verdict);
 });
 
 test.each([
@@ -93,4 +110,13 @@ test.each([
     ],
     ['', ''],
     ['12 34', '12 34'],
+    ['hello world again', 'hello world again'],
+    ['THEXR USSIA NSXAR EXCOM INGX', 'THE RUSSIANS ARE COMING'],
+    ['SIXXMENXLEAVEXNEXTXWEEKXBYXTAXI', 'SIX MEN LEAVE NEXT WEEK BY TAXI'],
+    ['SIXBOXESOFEXTRAWAX', 'SIX BOXES OF EXTRA WAX'],
+    [
+        "Hesaid,\"go(now).\"Then[see]thedogs'bones—and'cats',too.(Yes)",
+        "He said, \"go (now).\" Then [see] the dogs' bones — and 'cats', too. (Yes)",
+    ],
+    ['12menand$3.50each;well-known', '12 men and $3.50 each; well-known'],
 ])('word breaks turn %j into %j', async (text, spaced) => expect(await splitWords(text)).toBe(spaced));

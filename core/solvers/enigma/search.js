@@ -1,5 +1,5 @@
 import { topItems } from '../../analysis/top_items';
-import { isConvincing, LEAST_MARGIN } from '../../english/verdict';
+import { isConvincing, LIMITS } from '../../english/verdict';
 import { END_OF_TURN } from '../turns';
 import { looksFlat } from './limits';
 import { keyOf, rigOf } from './machine';
@@ -50,7 +50,7 @@ export function* search(ciphertext, context) {
         if (!looksFlat(ciphertext.letters)) return;
         yield END_OF_TURN;
     }
-    const isOutdone = () => !isNamed && leader().cipher !== 'enigma' && leader().margin >= LEAST_MARGIN;
+    const isOutdone = () => !isNamed && leader().cipher !== 'enigma' && leader().margin >= LIMITS.leastMargin;
     if (isOutdone()) return;
 
     const puzzle = yield* puzzleOf(ciphertext, context);

@@ -3,6 +3,7 @@
 import { beginParse, OUTLOOK, STATE_SIZE, WORD_END } from '../../english/parse_step';
 import { BREAK, TRIGRAM_SLOTS } from '../../fitness/quadgram_index';
 import { lowest } from '../lowest';
+import { OPEN } from './plans';
 
 // Beginnings that agree on this many last shifts have the same future, so only the best goes on.
 const TAIL = 26 ** 6;
@@ -23,7 +24,7 @@ const JUDGED_LETTERS = 1500;
  * The likeliest runs of `steps` shifts, best first. Past the key's length each row runs on into the next, and the
  * columns that began without context are chosen again.
  */
-function* searchShifts({ letters, marks, tables }, { advance }, { length, steps, width }) {
+function* searchShifts({ letters, marks, tables }, { advance }, { length, fixed, steps, width }) {
     const rows = [];
     for (let start = steps > length ? -length : 0; start < letters.length; start += length)
         rows.push({ start, contextSize: 0, coldUntil: 0 });
@@ -91,10 +92,13 @@ function* searchShifts({ letters, marks, tables }, { advance }, { length, steps,
             each.contextSize = Math.min(3, each.contextSize + (marks[place] === WORD_END ? 2 : 1));
         });
 
-        yield* guessNextShifts(active);
         const byTail = new Map();
         let slot = step % 2 === 0 ? half : 0;
-        for (const index of lowest(guesses, 26 * paths.length, width)) {
+        const shift = fixed[step % length];
+        if (shift === OPEN) yield* guessNextShifts(active);
+        const chosen =
+            shift === OPEN ? lowest(guesses, 26 * paths.length, width) : paths.map((_, p) => 26 * p + shift);
+        for (const index of chosen) {
             const path = extend(paths[Math.floor(index / 26)], index % 26, slot, active);
             if (!(byTail.get(path.tail)?.cost <= path.cost)) byTail.set(path.tail, path);
             slot += rowCount;
@@ -112,11 +116,11 @@ function keyAlong(path, { length, steps }, first) {
     return shifts;
 }
 
-/** The likeliest keys of one length, as shifts, for about `work` letters read. */
-export function* beamKeys({ letters, marks, tables }, model, length, work) {
+/** The likeliest keys on one plan, as shifts, for about `work` letters read. */
+export function* beamKeys({ letters, marks, tables }, model, { length, fixed }, work) {
     const used = letters.subarray(0, Math.max(FEWEST_LETTERS, MOST_ROWS * length));
     const width = Math.min(WIDTHS.most, Math.max(WIDTHS.least, Math.round(work / used.length)));
-    const beam = { length, width, steps: length < SHORTEST_OVERLAPPED ? length : length + OVERLAP };
+    const beam = { length, fixed, width, steps: length < SHORTEST_OVERLAPPED ? length : length + OVERLAP };
     const paths = yield* searchShifts({ letters: used, marks, tables }, model, beam);
     const firsts = beam.steps > length ? [OVERLAP / 2, OVERLAP] : [0];
     return paths

@@ -1,37 +1,29 @@
-import { periodCost } from '../../analysis/period_evidence';
-import { MAX_KEYWORD_LENGTH } from '../../ciphers/vigenere';
 import { spacingsOf } from '../../english/spacing';
 import { isConvincing } from '../../english/verdict';
 import { END_OF_TURN } from '../turns';
 import { beamKeys } from './beam';
-import { createKeyJudge, lengthCost } from './key_judge';
+import { createKeyJudge } from './key_judge';
+import { climbLoosely } from './loose_climb';
+import { OPEN, plansFor } from './plans';
 
 // More letters add time and no certainty.
 const MOST_LETTERS = 1000;
-const FEWEST_ROWS = 2.5;
 // The cheapest English and the cheapest key, for each letter. A length that would lose even so is not tried.
 const LEAST_MEAN = 4.5;
 const SURE_ERROR = 0.01;
 const RUNNERS_UP = 6;
+// Known words that are longer than the key give all of it. These many such keys are judged whatever their columns say.
+const GIVEN_KEYS = 12;
+// For letters unlike English's, a multiple of the true length often ranks first. So its divisors are tried too.
+const LOOSE_PLANS = 8;
 
-/** Each round tries more lengths, up to `lag` behind the likeliest, with more `work`: a beam's width times its letters. */
+/** Each round tries more plans, up to `lag` behind the likeliest, with more `work`: a beam's width times its letters. */
 const ROUNDS = [
     { most: 2, lag: 30, work: 2500 },
     { most: 8, lag: 60, work: 8000 },
     { most: 40, lag: 100, work: 1500 },
     { most: 8, lag: 80, work: 24000 },
 ];
-
-/** The key lengths, likeliest first, by how English the letters of each column are under its best shifts. */
-function* rankLengths(letters) {
-    const longest = Math.min(MAX_KEYWORD_LENGTH, Math.max(1, letters.length / FEWEST_ROWS));
-    const ranked = [];
-    for (let length = 1; length <= longest; length++) {
-        ranked.push({ length, cost: periodCost(letters, length) + lengthCost(length) });
-        yield;
-    }
-    return ranked.sort((a, b) => a.cost - b.cost);
-}
 
 /** A key's halves, and its thirds: a multiple of the true length reads nearly as well as the length itself. */
 const partsOf = (shifts) =>
@@ -42,53 +34,70 @@ const partsOf = (shifts) =>
             Array.from({ length: shifts.length / size }, (_, i) => shifts.slice(i * size, (i + 1) * size)),
         );
 
-function readingsOf({ letters: all, spacing, isNew }, model) {
+/** The text's first letters under each of its spacings, with a judge of keys on them. */
+function samplesOf({ letters: all, spacing, isNew }, model) {
     const letters = all.subarray(0, Math.min(MOST_LETTERS, isNew.lastIndexOf(1) + 1));
     return spacingsOf(spacing).map(({ isSpaced, marks, surcharge }) => {
-        const reading = {
+        const sample = {
             letters,
             marks: marks.subarray(0, letters.length),
             tables: isSpaced ? model.spaced : model.unspaced,
             surcharge: (surcharge * letters.length) / all.length,
         };
-        return { ...reading, ...createKeyJudge(reading, model) };
+        return { ...sample, ...createKeyJudge(sample, model) };
     });
 }
 
-function* search(ciphertext, { model, propose }) {
-    const readings = readingsOf(ciphertext, model);
-    const { letters } = readings[0];
-    const ranked = yield* rankLengths(letters);
+function* search(ciphertext, { model, hints, propose }) {
+    const samples = samplesOf(ciphertext, model);
+    const { letters } = samples[0];
+    // Known words may stand past the sample, but a text that long needs no help.
+    const crib = letters.length < MOST_LETTERS ? hints.crib : hints.crib.subarray(0, 0);
+    const plans = yield* plansFor(letters, crib);
+    const given = plans.filter(({ fixed }) => !fixed.includes(OPEN)).slice(0, GIVEN_KEYS);
+    let standing = yield* propose(given.map(({ likeliest }) => samples[0].weigh(likeliest)));
     let best = { total: Infinity };
-    let standing = null;
 
-    function* tryKeys(reading, keys) {
-        const found = yield* reading.bestOf(keys, best.total);
+    function* tryKeys(sample, keys, plan) {
+        const found = yield* sample.bestOf(keys, plan.fixed, best.total);
         if (found[0].total < best.total) {
-            best = { ...found[0], length: found[0].key.keyword.length, reading };
+            best = { ...found[0], plan, sample };
             standing = yield* propose([best]);
         }
         return found;
     }
 
-    for (const round of ROUNDS) {
-        // Once a key convinces, one wider beam on its length is the last try.
-        const isLast = standing && isConvincing(standing);
-        const lengths = isLast
-            ? [best]
-            : ranked.slice(0, round.most).filter(({ cost }) => cost <= ranked[0].cost + round.lag);
+    function* tryLoosely() {
+        const likely = plans.filter((plan, i) => i < 2 || plans[0].length % plan.length === 0);
+        const starts = likely.slice(0, LOOSE_PLANS).map((plan) => [plan, plan.likeliest]);
+        for (const [plan, start] of [[best.plan, best.shifts], ...starts]) {
+            const { shifts, error } = yield* climbLoosely(letters, plan, start, model);
+            standing = yield* propose([{ ...samples[0].weigh(shifts), error }]);
+        }
+    }
+
+    for (const round of plans.length > 0 ? ROUNDS : []) {
+        // Once a key convinces, one wider beam on its plan is the last try.
+        const isLast = best.plan && isConvincing(standing);
+        const chosen = isLast
+            ? [best.plan]
+            : plans.slice(0, round.most).filter(({ cost }) => cost <= plans[0].cost + round.lag);
         const found = [];
-        for (const reading of readings) {
-            if (standing && isConvincing(standing) && reading !== best.reading) continue;
-            for (const { length } of lengths) {
-                if (LEAST_MEAN * (length + letters.length) > best.total) continue;
-                found.push(...(yield* tryKeys(reading, yield* beamKeys(reading, model, length, round.work))));
+        for (const sample of samples) {
+            if (best.plan && isConvincing(standing) && sample !== best.sample) continue;
+            for (const plan of chosen) {
+                if (LEAST_MEAN * (plan.length + letters.length) > best.total) continue;
+                found.push(
+                    ...(yield* tryKeys(sample, yield* beamKeys(sample, model, plan, round.work), plan)),
+                );
                 if (round !== ROUNDS[0]) yield END_OF_TURN;
             }
         }
-        for (const keys of partsOf(best.shifts.subarray(0, best.length))) yield* tryKeys(best.reading, keys);
+        for (const keys of crib.length === 0 ? partsOf(best.shifts.subarray(0, best.key.keyword.length)) : [])
+            yield* tryKeys(best.sample, keys, { length: keys[0].length, fixed: best.plan.fixed });
         standing = yield* propose(found.sort((a, b) => a.total - b.total).slice(0, RUNNERS_UP));
-        if (isLast || (isConvincing(standing) && standing.error < SURE_ERROR)) return;
+        if (round === ROUNDS[0] && (standing.isForeign || !isConvincing(standing))) yield* tryLoosely();
+        if (isLast || (isConvincing(standing) && standing.proposal.error < SURE_ERROR)) return;
         yield END_OF_TURN;
     }
 }

@@ -1,9 +1,10 @@
 import { shiftCosts } from '../../analysis/period_evidence';
 import { vigenere } from '../../ciphers/vigenere';
-import { costOf, RANDOM_LETTER_COST } from '../../english/costs';
+import { RANDOM_LETTER_COST } from '../../english/costs';
 import { chanceOfRival } from '../../english/verdict';
 import { costAsWords, createParse } from '../../english/parse';
 import { toCapitals } from '../../text/alphabet';
+import { lengthCost, OPEN } from './plans';
 
 // A shift is tried if its column's letters, taken singly, cost at most this much more than under the best one.
 const WORTH_TRYING = 28;
@@ -15,12 +16,9 @@ const WORTH_WEIGHING = 8;
 const PAST_MENDING = { mean: 11, lag: 1.5 };
 const RIVALS = 4;
 
-/** Short keys are the commoner ones. */
-export const lengthCost = (length) => costOf(1 / (4 * (length + 2)));
-
 const shortestForm = (keyword) => keyword.slice(0, (keyword + keyword).indexOf(keyword, 1));
 
-/** Judges and mends keys, given as shifts, on one reading of a text. */
+/** Judges and mends keys, given as shifts, on one sample of a text. */
 export function createKeyJudge({ letters, marks, surcharge }, model) {
     const parse = createParse(model, { marks, surcharge });
 
@@ -73,11 +71,12 @@ export function createKeyJudge({ letters, marks, surcharge }, model) {
         return rival;
     }
 
-    /** Changes one shift at a time while that helps. Gives the key, and then its closest rivals. */
-    function* polish(start) {
+    /** Changes one open shift at a time while that helps. Gives the key, and then its closest rivals. */
+    function* polish(start, fixed) {
         let best = weigh(start);
         const rivals = [];
         for (let column = 0, left = start.length; left > 0; left--, column = (column + 1) % start.length) {
+            if (fixed[column] !== OPEN) continue;
             const rival = (rivals[column] = yield* rivalIn(best, column));
             if (rival.rise >= WORTH_WEIGHING) continue;
             const changed = weigh(rival.shifts);
@@ -92,12 +91,12 @@ export function createKeyJudge({ letters, marks, surcharge }, model) {
     }
 
     /** The best few of some keys of one length, the first polished if it may beat `totalToBeat`. */
-    function* bestOf(keys, totalToBeat) {
+    function* bestOf(keys, fixed, totalToBeat) {
         const [first, ...others] = (yield* weighAll(keys)).slice(0, RIVALS + 1);
         const isHopeful =
             first.total < totalToBeat + PAST_MENDING.lag * letters.length && first.mean < PAST_MENDING.mean;
-        return [...(isHopeful ? yield* polish(first.shifts) : [first]), ...others];
+        return [...(isHopeful ? yield* polish(first.shifts, fixed) : [first]), ...others];
     }
 
-    return { bestOf };
+    return { weigh, bestOf };
 }
