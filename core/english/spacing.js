@@ -1,11 +1,16 @@
-import { isInsideWord } from '../text/message';
+import { BLOCK_SIZE, isInsideWord } from '../text/message';
 import { costOf } from './costs';
 import { noBreaks } from './parse';
 import { JOINED, WORD_END } from './parse_step';
 
 const LONGEST_MEAN_WORD = 12;
+// An accented letter that is left clear is a gap, but ends no word.
+const PASSED_OVER = /^\p{L}+$/u;
 
-/** Blocks, such as groups of five, nearly all have the same length. Words never do. */
+// Five short words in a row may be of one length, as in “the cat sat on the mat”.
+const FEWEST_BLOCKS = { ofUsualSize: 2, ofOtherSize: 6 };
+
+/** Blocks, such as groups of five, nearly all have the same length. */
 function areBlocks(gaps) {
     const counts = new Int32Array(gaps.length);
     let [groups, commonest] = [0, 0];
@@ -15,7 +20,8 @@ function areBlocks(gaps) {
         groups++;
         start = i;
     }
-    return groups >= 2 && commonest >= 0.8 * groups;
+    const fewest = FEWEST_BLOCKS[counts[BLOCK_SIZE] === commonest ? 'ofUsualSize' : 'ofOtherSize'];
+    return groups >= fewest && commonest >= 0.8 * groups;
 }
 
 /**
@@ -28,7 +34,8 @@ export function readSpacing(gaps) {
     let words = 0;
     for (let i = 1; i <= length; i++) {
         const gap = gaps[i];
-        if (i < length && (gap === '' || (gap !== ' ' && isInsideWord(gap)))) continue;
+        if (i < length && (gap === '' || (gap !== ' ' && (isInsideWord(gap) || PASSED_OVER.test(gap)))))
+            continue;
         marks[i - 1] = WORD_END;
         words++;
     }

@@ -47,11 +47,11 @@ function* spacersIn(letters, model) {
     return areSpacers(spacers, letters) ? spacers : [];
 }
 
-function* breakIntoWords(text, model) {
+function* breakIntoWords(text, clear, model) {
     if (hasTrueSpaces(text, model)) return text;
     const joined = withoutBlockSpaces(text);
     yield;
-    const { letters, cases, gaps } = splitMessage(joined);
+    const { letters, cases, gaps } = splitMessage(joined, clear);
     if (letters.length === 0) return joined;
     yield;
     // Punctuation still tells where some words end.
@@ -79,4 +79,4 @@ function* breakIntoWords(text, model) {
 }
 
 /** The text without its block spaces, and with a space at each likely word break. One that has them is left alone. */
-export const splitWords = async (text) => runInSlices(breakIntoWords(text, await loadWords()));
+export const splitWords = async (text, clear) => runInSlices(breakIntoWords(text, clear, await loadWords()));

@@ -1,6 +1,7 @@
 const TOKENS = /[$£€#]?\d+(?:[.,:/ -]\d+)*|--+|[^]/gu;
 const OPENS = /^[([{“‘«¿¡]$/;
-const CLOSES = /^[)\]}”’»,.;:!?…%]$/;
+// A letter that is no part of the cipher most often ends its word, as in café.
+const CLOSES = /^[)\]}”’»,.;:!?…%\p{L}]$/u;
 const JOINS = /^[-/_@]$/;
 const STRAIGHT_QUOTES = ['"', "'"];
 

@@ -102,6 +102,12 @@ test.each([
     ).toBe(verdict);
 });
 
+test('word breaks keep an accented letter that is clear', async () => {
+    expect(await splitWords('meetatthecafébehindthestation', { skipsAccents: true })).toBe(
+        'meet at the café behind the station',
+    );
+});
+
 test.each([
     ['ANYSU FFICI ENTLY', 'ANY SUFFICIENTLY'],
     [
