@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { ActionButton } from '../../components/buttons';
@@ -20,6 +21,18 @@ const KEY_PANELS = {
     enigma: EnigmaPanel,
 };
 
+const RandomKey = memo(function RandomKey() {
+    return (
+        <ActionButton
+            kind="quiet"
+            icon="dice-5-outline"
+            label="Random key"
+            onPress={drawRandomKey}
+            style={styles.random}
+        />
+    );
+});
+
 /** A panel gets the key as typed, and the props of a field that is typed in or of one that is picked. */
 export function KeyCard({ cipher }) {
     const typedKey = useDraft((draft) => draft.keys[cipher]);
@@ -38,13 +51,7 @@ export function KeyCard({ cipher }) {
     return (
         <Card title="Key">
             <Panel typedKey={typedKey} bindTyped={bindTyped} bindPicked={bindPicked} />
-            <ActionButton
-                kind="quiet"
-                icon="dice-5-outline"
-                label="Random key"
-                onPress={drawRandomKey}
-                style={styles.random}
-            />
+            <RandomKey />
         </Card>
     );
 }

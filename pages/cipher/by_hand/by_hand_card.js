@@ -1,8 +1,9 @@
-import { useDeferredValue, useMemo } from 'react';
+import { useMemo } from 'react';
 
 import { AppText } from '../../../components/app_text';
 import { ActionButton } from '../../../components/buttons';
 import { Card } from '../../../components/card';
+import { Deferred } from '../../../components/deferred';
 import { lacksWordSpaces } from '../../../core/english/word_spaces';
 import { partsOf } from '../../../core/text/clear_parts';
 import { foldUnlessClear } from '../../../core/text/fold';
@@ -29,20 +30,26 @@ function WorksheetCard() {
     if (!alphabet || !/[A-Z]/.test(text)) return null;
 
     const hasLocks = Object.keys(locks).length > 0;
+    // Between frames, since a lock redraws the key, the output and the picture as well.
     return (
-        <Card
-            title="By hand"
-            action={hasLocks && <ActionButton kind="quiet" label="Unlock all" onPress={unlockAllLetters} />}
-        >
-            <AppText kind="hint">
-                Tap a letter, then what it stands for. Solve without key keeps the locks.
-            </AppText>
-            <Worksheet text={text} alphabet={alphabet} locks={locks} />
-        </Card>
+        <Deferred>
+            {' '}
+            <Card
+                title="By hand"
+                action={
+                    hasLocks && <ActionButton kind="quiet" label="Unlock all" onPress={unlockAllLetters} />
+                }
+            >
+                <AppText kind="hint">
+                    Tap a letter, then what it stands for. Solve without key keeps the locks.
+                </AppText>
+                <Worksheet text={text} alphabet={alphabet} locks={locks} />
+            </Card>
+        </Deferred>
     );
 }
 
 /** Deciphering by hand, a page of the text at a time, for a cipher whose letters can be locked. */
 export function ByHandCard() {
-    return useDeferredValue(useDraft(isWorkedByHand)) && <WorksheetCard />;
+    return useDraft(isWorkedByHand) && <WorksheetCard />;
 }
