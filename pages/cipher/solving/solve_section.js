@@ -49,8 +49,13 @@ function Actions() {
 function Outcome({ state }) {
     const failure = useSolverRun((run) => run.failure);
     const result = useSolveResult();
+    const takesKnownParts = useDraft(({ cipher }) => 'readKnown' in CIPHERS[cipher]);
     if (result) return <ResultCard result={result} />;
-    if (!failure) return state in ENDINGS && <Message tone="muted" text={ENDINGS[state]} />;
+    if (state in ENDINGS) return <Message tone="muted" text={ENDINGS[state]} />;
+    if (!failure)
+        return (
+            takesKnownParts && <AppText kind="hint">First tick the parts of the key that you know.</AppText>
+        );
     return (
         <Row>
             <View style={styles.failure}>
@@ -64,7 +69,6 @@ function Outcome({ state }) {
 /** Solving without a key. It belongs to Decrypt, but a long run and its result stay in sight in either mode. */
 export function SolveSection() {
     const isDecrypting = useDraft(({ mode }) => mode === 'decrypt');
-    const takesKnownParts = useDraft(({ cipher }) => 'readKnown' in CIPHERS[cipher]);
     const state = useSolverRun((run) => run.state);
     const waiting = useSolverRun((run) => run.waiting);
     const [section, reveal] = useReveal();
@@ -79,14 +83,12 @@ export function SolveSection() {
     if (!isDecrypting && !isRunning && !waiting) return null;
     return (
         <View ref={section} collapsable={false} style={styles.section}>
-            {isRunning ? <Progress /> : waiting && <WaitingCard result={waiting} />}
-            {isDecrypting && (
+            {waiting && !isRunning && <WaitingCard result={waiting} />}
+            {isDecrypting && <KnownWords />}
+            {isRunning && <Progress />}
+            {isDecrypting && !isRunning && (
                 <>
-                    {!isRunning && <Actions />}
-                    {takesKnownParts && (
-                        <AppText kind="hint">First tick the parts of the key that you know.</AppText>
-                    )}
-                    <KnownWords />
+                    <Actions />
                     <Outcome state={state} />
                 </>
             )}
