@@ -25,7 +25,7 @@ function doubtsOf({ candidates: [best] }, inUse, locks) {
 
 function compare(result, draft, unread) {
     if (!result || !speaksOf(result, draft)) return null;
-    const { asked, known, draft: asSolved } = result;
+    const { asked, draft: asSolved } = result;
     const inUse = findInUse(result, draft);
     const isUnchanged = (part) => isEqual(asSolved[part], draft[part]);
     const isStillLocked = ([letter, plain]) => draft.locks[letter] === plain;
@@ -35,8 +35,6 @@ function compare(result, draft, unread) {
         doubts: doubtsOf(result, inUse, draft.locks),
         hasLocks: Boolean(CIPHERS[asked]?.takesLocks) && Object.entries(asSolved.locks).some(isStillLocked),
         hasCrib: draft.crib.trim() !== '' && isUnchanged('crib'),
-        hasKnownParts:
-            Object.values(known ?? {}).some((part) => part.length > 0) && isUnchanged('knownParts'),
         mayBeOtherCipher:
             asked !== 'unknown' && (unread?.inputText !== draft.inputText || unread.crib !== draft.crib),
     };
@@ -50,8 +48,8 @@ function useComparison(select) {
 
 /**
  * The last result, if it is for the text and cipher on show. It gains `inUse`, the candidate that the draft has if
- * any; `isUntouched`, if the draft is as the run found it; the `doubts`; `hasLocks`, `hasCrib` and `hasKnownParts`,
- * for the hints of the run that still stand; and `mayBeOtherCipher`, unless Find the cipher has failed on it already.
+ * any; `isUntouched`, if the draft is as the run found it; the `doubts`; `hasLocks` and `hasCrib`,
+ * while the run's own still stand; and `mayBeOtherCipher`, unless Find the cipher has failed on it already.
  */
 export function useSolveResult() {
     const result = useSolverRun((run) => run.result);

@@ -49,7 +49,9 @@ export const foundNoCipher = ({ asked, candidates: [best] }) =>
 
 function showResult(result) {
     setRun({ state: 'done', result });
-    if (!result.isAlreadyEnglish && !foundNoCipher(result)) takeCandidate(result.candidates[0]);
+    if (result.isAlreadyEnglish) return;
+    if (foundNoCipher(result)) useSolverRun.setState({ unread: result.draft });
+    else takeCandidate(result.candidates[0]);
 }
 
 export const dismissWaiting = () => useSolverRun.setState({ waiting: null });
@@ -66,15 +68,17 @@ export function showWaiting() {
 }
 
 function conclude(job, run) {
-    if (run.state === 'failed') return setRun({ state: 'failed', failure: run });
-    if (run.candidates.length === 0) return setRun({ state: 'stopped' });
-    const result = { ...run, ...job };
-    if (foundNoCipher(result)) useSolverRun.setState({ unread: job.draft });
     const hasMovedOn = !isEqual(job.draft, useDraft.getState());
-    if (hasMovedOn) setRun({ waiting: result });
+    const result = { ...run, ...job };
+    if (run.state === 'failed') setRun(hasMovedOn ? {} : { state: 'failed', failure: run });
+    else if (run.candidates.length === 0) setRun({ state: 'stopped' });
+    else if (hasMovedOn) setRun({ waiting: result });
     else showResult(result);
-    const isElsewhere = useTabs.getState().current !== 'cipher';
-    if (runsLong(job.asked) && isElsewhere) notify('The search in Cipher has ended');
+
+    const mayBeUnseen = useTabs.getState().current !== 'cipher' || (hasMovedOn && !run.wasStopped);
+    if (!runsLong(job.asked) || !mayBeUnseen) return;
+    if (run.error) refuse(`The search in Cipher failed. ${run.error}.`);
+    else notify('The search in Cipher has ended');
 }
 
 async function solveAs(asked, { tryAnyway = false } = {}) {

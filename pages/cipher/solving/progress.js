@@ -39,7 +39,7 @@ function Bar() {
     );
 }
 
-function Status({ action }) {
+function Status({ action, children }) {
     const styles = useStyles();
     const trying = useProgress(({ cipher }) => cipher);
     return (
@@ -48,6 +48,7 @@ function Status({ action }) {
             <View style={styles.words}>
                 <AppText kind="label">{trying ? `Trying ${CIPHERS[trying].name}…` : 'Solving…'}</AppText>
                 <Bar />
+                {children}
             </View>
             {action}
         </Row>
@@ -57,7 +58,7 @@ function Status({ action }) {
 function Figures() {
     const percent = usePercent();
     const timeLeft = useProgress(({ msLeft }) => describeTimeLeft(msLeft));
-    return <AppText kind="hint">{`${percent}% done${timeLeft ? `, up to ${timeLeft} left` : ''}`}</AppText>;
+    return <AppText kind="hint">{`${percent}%${timeLeft ? `, up to ${timeLeft} left` : ''}`}</AppText>;
 }
 
 function BestSoFar() {
@@ -83,9 +84,10 @@ function LongProgress() {
     const hasMovedOn = useDraft((draft) => !isEqual(draft, job?.draft));
     return (
         <Card>
-            <Status action={<ActionButton label="Stop" disabled={isStopping} onPress={stopSolving} />} />
+            <Status action={<ActionButton label="Stop" disabled={isStopping} onPress={stopSolving} />}>
+                <Figures />
+            </Status>
             <BestSoFar />
-            <Figures />
             {hasMovedOn && (
                 <AppText kind="hint">It goes on with the text and key that it began with.</AppText>
             )}

@@ -39,14 +39,11 @@ export function describeFlaw({ verdict, flaw }) {
     return verdict === 'keyFound' ? 'Not plain English: names, codes or another language.' : null;
 }
 
-function suspectsOf({ candidates: [{ verdict }], hasLocks, hasCrib, hasKnownParts }) {
-    if (verdict === 'english') return [];
-    // A sure key bears out the words and parts that it was found from, but one wrong lock only misspells.
-    const isUnsure = !isClaimed(verdict);
+/** The hints that may have misled the run. A sure key bears out its known words, but a wrong lock only misspells. */
+function suspectsOf({ candidates: [{ verdict }], hasLocks, hasCrib }) {
     return [
-        hasLocks && 'a locked letter',
-        isUnsure && hasCrib && 'a known word',
-        isUnsure && hasKnownParts && 'a known part of the key',
+        hasLocks && verdict !== 'english' && 'a locked letter',
+        hasCrib && !isClaimed(verdict) && 'a known word',
     ].filter(Boolean);
 }
 
@@ -58,13 +55,14 @@ export const suggestsOtherCipher = (result) =>
     stands(result) &&
     hasFailed(result) &&
     result.mayBeOtherCipher &&
+    !result.advice &&
     !result.wasStopped &&
     suspectsOf(result).length === 0;
 
 /** What else would help, when the best key is not a sure one. */
 function remedyOf(result) {
     const { asked, letterCount, hasCrib, advice } = result;
-    if (suggestsOtherCipher(result)) return [advice, 'If it may be in another cipher, try Find the cipher.'];
+    if (suggestsOtherCipher(result)) return 'It may be in another cipher: try Find the cipher.';
     if (isShort(result) && (asked === 'unknown' || !advice))
         return `${letterCount} letters are few. More text${hasCrib ? '' : ' or a known word'} would help.`;
     const isUnexplained = hasFailed(result) && !result.wasStopped && suspectsOf(result).length === 0;
@@ -83,7 +81,6 @@ export function adviceOn(result) {
         suspects && `${upperFirst(suspects)} may be wrong.`,
         !isClaimed(result.candidates[0].verdict) && remedyOf(result),
     ]
-        .flat()
         .filter(Boolean)
         .join(' ');
 }
