@@ -23,7 +23,7 @@ function asWorksheet(inputText, clear) {
 
 function WorksheetCard() {
     const inputText = useOutput((shown) => shown.inputText);
-    const clear = useDraft((draft) => draft.clear);
+    const clear = useOutput((shown) => shown.clear);
     const alphabet = useDraft(alphabetOf);
     const locks = useDraft((draft) => draft.locks);
     const text = useMemo(() => asWorksheet(inputText, clear), [inputText, clear]);
