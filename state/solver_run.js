@@ -49,7 +49,7 @@ export const foundNoCipher = ({ asked, candidates: [best] }) =>
 
 function showResult(result) {
     setRun({ state: 'done', result });
-    if (result.isAlreadyEnglish) return;
+    if (result.isAllClear) return;
     if (foundNoCipher(result)) useSolverRun.setState({ unread: result.draft });
     else takeCandidate(result.candidates[0]);
 }
@@ -62,7 +62,7 @@ export function showWaiting() {
     const puzzle = omit(result.draft, 'keys');
     changeDraft({
         ...puzzle,
-        ...(!result.isAlreadyEnglish && showingCandidate(result.candidates[0], result)),
+        ...(!result.isAllClear && showingCandidate(result.candidates[0], result)),
     });
     setRun({ state: 'done', result, waiting: null });
 }

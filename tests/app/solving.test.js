@@ -20,7 +20,7 @@ import {
     type,
     wait,
 } from '../support/app_driver';
-import { ANSWER, NOISE, PUZZLES } from '../support/puzzles';
+import { ANSWER, FRENCH, NOISE, PUZZLES } from '../support/puzzles';
 import { ALPHABET_KEY, encrypt, ENGLISH, firstLetters, shareRight } from '../support/samples';
 import { query } from '../support/sqlite_on_sql_js';
 
@@ -155,18 +155,19 @@ describe('a text that nothing reads', () => {
     });
 });
 
-test.each(['Solve without key', 'Find the cipher'])(
-    '%s changes nothing for a text that is English',
-    async (button) => {
-        await chooseCipher('Vigenère');
-        await type('Keyword', 'LEMON');
-        await type('Input', `Puzzle of the week\n\n${ANSWER}`);
-        const draft = useDraft.getState();
-        await press('button', button);
-        expectText('The input is already English');
-        expect(useDraft.getState()).toBe(draft);
-    },
-);
+test.each([
+    ['Solve without key', `Puzzle of the week\n\n${ANSWER}`, 'The input is already English'],
+    ['Find the cipher', ANSWER, 'The input is already English'],
+    ['Solve without key', FRENCH, 'The input does not look enciphered'],
+])('%s changes nothing for a text that is all clear', async (button, text, headline) => {
+    await chooseCipher('Vigenère');
+    await type('Keyword', 'LEMON');
+    await type('Input', text);
+    const draft = useDraft.getState();
+    await press('button', button);
+    expectText(headline);
+    expect(useDraft.getState()).toBe(draft);
+});
 
 test('a lone key is named once, and can be taken again', async () => {
     await type('Input', encrypt('caesar', { shift: 11 }, ANSWER));

@@ -16,6 +16,8 @@ export const PUZZLES = [
     keyInWords: new RegExp(`^${name} · ${words}$`),
 }));
 
+export const FRENCH = 'Longtemps je me suis couche de bonne heure, et mes yeux se fermaient si vite.';
+
 export const NOISE = seededRandom(7).letters(60);
 
 export const ENIGMA_KEY = {

@@ -51,7 +51,7 @@ function NoKeyInUse({ candidates }) {
 
 /** The result of any solver: the verdict on the key in use, that key, and the others found. */
 export function ResultCard({ result }) {
-    const { candidates, inUse, doubts, isAlreadyEnglish } = result;
+    const { candidates, inUse, doubts, isAllClear } = result;
     const [height, setHeight] = useState(0);
     const advice = adviceOn(result);
     return (
@@ -62,7 +62,7 @@ export function ResultCard({ result }) {
                 onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
             >
                 <Message kind="heading" {...headlineOf(result)} />
-                {!isAlreadyEnglish &&
+                {!isAllClear &&
                     (inUse ? (
                         <KeyInUse candidate={inUse} doubts={doubts} />
                     ) : (
@@ -70,7 +70,7 @@ export function ResultCard({ result }) {
                     ))}
                 {advice !== '' && <AppText kind="hint">{advice}</AppText>}
             </View>
-            {!isAlreadyEnglish && candidates.length > 1 && <Candidates result={result} />}
+            {!isAllClear && candidates.length > 1 && <Candidates result={result} />}
         </Card>
     );
 }

@@ -23,6 +23,7 @@ const stands = (result) => Boolean(result.inUse) || (result.isUntouched && found
 /** The `Message` that heads a result. */
 export function headlineOf(result) {
     if (result.isAlreadyEnglish) return { tone: 'muted', text: 'The input is already English' };
+    if (result.isAllClear) return { tone: 'muted', text: 'The input does not look enciphered' };
     if (!stands(result)) return { tone: 'muted', text: 'This output was not judged' };
     if (result.isUntouched && foundNoCipher(result))
         return { tone: 'caution', text: 'No cipher here reads this text' };
@@ -51,7 +52,7 @@ const hasFailed = ({ candidates: [best] }) => best.verdict === 'notEnglish';
 
 /** Whether Find the cipher is the next thing to try. */
 export const suggestsOtherCipher = (result) =>
-    !result.isAlreadyEnglish &&
+    !result.isAllClear &&
     stands(result) &&
     hasFailed(result) &&
     result.mayBeOtherCipher &&
@@ -61,18 +62,18 @@ export const suggestsOtherCipher = (result) =>
 
 /** What else would help, when the best key is not a sure one. */
 function remedyOf(result) {
-    const { asked, letterCount, hasCrib, advice } = result;
+    const { letterCount, hasCrib, advice } = result;
+    if (advice) return advice;
     if (suggestsOtherCipher(result)) return 'It may be in another cipher: try Find the cipher.';
-    if (isShort(result) && (asked === 'unknown' || !advice))
+    if (isShort(result))
         return `${letterCount} letters are few. More text${hasCrib ? '' : ' or a known word'} would help.`;
     const isUnexplained = hasFailed(result) && !result.wasStopped && suspectsOf(result).length === 0;
-    return advice ?? (isUnexplained && 'It may be in another language, or in a cipher that is not here.');
+    return isUnexplained && 'It may be in another language, or in a cipher that is not here.';
 }
 
 /** What to make of the run as a whole, and what to try next. */
 export function adviceOn(result) {
-    if (result.isAlreadyEnglish)
-        return 'It needs no key, so nothing was changed. To encipher it, choose Encrypt.';
+    if (result.isAllClear) return 'Nothing was changed. To encipher it, choose Encrypt.';
     if (!stands(result)) return '';
     const suspects = suspectsOf(result).join(' or ');
     return [
