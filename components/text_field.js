@@ -1,6 +1,6 @@
 import omit from 'lodash/omit';
 import { useContext, useEffect, useRef, useState } from 'react';
-import { Platform, View } from 'react-native';
+import { TextInput as NativeInput, Platform, View } from 'react-native';
 import { TextInput, useTheme } from 'react-native-paper';
 
 import { endTypingRun } from '../state/history';
@@ -110,7 +110,9 @@ export function TextField({
                     dense
                     aria-label={label}
                     aria-invalid={Boolean(error)}
-                    value={String(value)}
+                    // Paper animates a label, unused here, at each change of its own `value`. So it gets none.
+                    value=""
+                    render={(props) => <NativeInput {...props} value={String(value)} />}
                     selection={selection}
                     {...typing}
                     onFocus={handleFocus}

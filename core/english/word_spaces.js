@@ -18,7 +18,7 @@ function areBlocks(sizes) {
     const size = [...whole].sort((a, b) => a - b)[whole.length >> 1];
     return (
         whole.length >= FEWEST_BLOCKS[size === BLOCK_SIZE ? 'ofUsualSize' : 'ofOtherSize'] &&
-        sizes.at(-1) <= size &&
+        sizes[whole.length] <= size &&
         whole.filter((other) => other !== size).length <= whole.length / BLOCKS_PER_SLIP
     );
 }
