@@ -19,6 +19,9 @@ const RUN = 4;
 // More letters than a corrected word or two, and fewer than a puzzle has.
 const MANY_LETTERS = 12;
 
+// Enough of a text to find that many letters in it.
+const SAMPLE_CHARACTERS = 1000;
+
 /** How many of the capitals stand in no run that the `others` have too. */
 function countMissing(capitals, others) {
     const runs = new Set();
@@ -40,7 +43,8 @@ export function isAnotherPuzzle(before, after) {
     const [removed, added] = [capitalsOf(change.removed), capitalsOf(change.added)];
     const lost = countMissing(removed, added);
     if (lost === 0) return false;
-    const kept = capitalsOf(before).length - lost;
+    const untouched = before.slice(0, change.start) + before.slice(change.start + change.removed.length);
+    const kept = capitalsOf(untouched.slice(0, SAMPLE_CHARACTERS)).length + removed.length - lost;
     return (
         kept < Math.min(lost, MANY_LETTERS) || Math.min(lost, countMissing(added, removed)) >= MANY_LETTERS
     );

@@ -152,6 +152,8 @@ describe('Words, left on', () => {
     test.each([
         ['BRING THEMA PWITH YOU', 'BRING THE MAP WITH YOU'],
         ['The cat sat on the mat', 'The cat sat on the mat'],
+        ['Never those other sides', 'Never those other sides'],
+        ['MEETXMEXATXTHEXOLDXMILL. BRINGXTHEXMAP', 'MEET ME AT THE OLD MILL. BRING THE MAP'],
     ])('shows and copies %j as %j', async (text, shown) => {
         expect(output()).toBe('MEET ME AT NOON');
         await type('Input', text);
