@@ -72,5 +72,5 @@ export function* unpackWordModel({ vocabulary, pairs, spelling }) {
     const { wordCosts, costAfter } = yield* unpackPairs(pairs);
     const trie = yield* buildTrie(vocabulary, wordCosts);
     const spellingCosts = new Uint8Array(TRIGRAM_SLOTS).map(createReader(spelling).digit);
-    return { ...trie, costAfter, spellingCosts };
+    return { ...trie, vocabulary, costAfter, spellingCosts };
 }

@@ -11,10 +11,10 @@ const WORST_LAG = 42;
 const FINALISTS = 20;
 const PATHS_PER_STEP = 64;
 
-/** The best key that a beam of `width` finds for the `freeLetters` of `key`, over `span` letters from `start`. */
-export function* beamKey(reading, { advance }, { key, freeLetters, start, span, width }) {
-    const { letters, marks, symbols } = reading;
-    const partial = createPartialKeys(reading, key, freeLetters, 2 * width);
+/** The best `count` keys that a beam of `width` finds for the free letters of a `given`, over `span` letters from `start`. */
+export function* beamKeys(spacing, { advance }, { given, start, span, width, count }) {
+    const { letters, marks, symbols } = spacing;
+    const partial = createPartialKeys(spacing, given, 2 * width);
     const letterPlaces = [...symbols.keys()].filter((i) => symbols[i] !== BREAK);
     const guesses = new Int32Array(26 * width);
     // Keys and states each have two halves: the paths' own, and the one that their children are written to.
@@ -71,5 +71,6 @@ export function* beamKey(reading, { advance }, { key, freeLetters, start, span, 
         yield* readAt(place);
     }
     const finalists = topItems(paths, (a, b) => a.cost - b.cost, FINALISTS);
-    return partial.complete(topItems(finalists, (a, b) => partial.netCostOf(a) - partial.netCostOf(b), 1)[0]);
+    finalists.sort((a, b) => partial.netCostOf(a) - partial.netCostOf(b));
+    return finalists.slice(0, count).map(partial.complete);
 }

@@ -1,10 +1,9 @@
-import { createParse } from '../../english/parse';
 import { searchTableOf } from './search_table';
 import { createSwapBoard } from './swap_board';
 
 // Letters scored between two chances to pause: about a millisecond on Hermes.
 const WORK_PER_STEP = 15000;
-// The word judge is asked only about swaps that raise the quadgram cost by less than this.
+// The words are asked only about swaps that raise the quadgram cost by less than this.
 const WORTH_JUDGING = 45;
 // Temperatures are in the unit of costs, for 50 letters. Word breaks make the landscape steeper.
 const WAVE = { swaps: 10000, hot: 23, cold: 15 };
@@ -21,19 +20,16 @@ function ticketsFor({ swaps, counts }) {
     });
 }
 
-/** The ways to improve a key on one reading of a text. Each is a generator, so that it can be paused. */
-export function* createClimber({ letters, marks, symbols, tables, isSpaced }, { model, draw, freeLetters }) {
+/** The ways to improve a key under one spacing. Each is a generator, so that it can be paused. */
+export function* createClimber(
+    { letters, symbols, tables, isSpaced, plain, parse, parseUnder },
+    freeLetters,
+    draw,
+) {
     const board = yield* createSwapBoard(symbols, yield* searchTableOf(tables), freeLetters);
     const { key, swaps, setKey, riseOf, makeSwap } = board;
-    const parse = createParse(model, { marks });
-    const plain = new Uint8Array(letters.length);
     const tickets = ticketsFor(board);
     const swapsPerStep = Math.ceil(WORK_PER_STEP / letters.length);
-
-    function parseKey() {
-        for (let i = 0; i < plain.length; i++) plain[i] = key[letters[i]];
-        parse.follow(plain);
-    }
 
     /** About how much the swap would raise the word cost of the key last parsed. */
     function wordRiseOf(swap, limit) {
@@ -69,20 +65,18 @@ export function* createClimber({ letters, marks, symbols, tables, isSpaced }, { 
     /** Takes swaps that give better words until none is left. */
     function* polish(startKey) {
         setKey(startKey);
-        parseKey();
-        let cost = parse.cost();
+        let cost = parseUnder(key).cost();
         for (let i = 0, sinceGain = 0; sinceGain < swaps.length; i++, sinceGain++) {
             const swap = swaps[i % swaps.length];
             const isPromising = riseOf(swap) < WORTH_JUDGING;
             if (isPromising && wordRiseOf(swap, 0) < 0) {
                 makeSwap(swap);
                 // The rise was an estimate, and only a true gain is sure to lead to an end.
-                parseKey();
-                const swapped = parse.cost();
+                const swapped = parseUnder(key).cost();
                 if (swapped < cost) [cost, sinceGain] = [swapped, 0];
                 else {
                     makeSwap(swap);
-                    parseKey();
+                    parseUnder(key);
                 }
             }
             if (isPromising || i % 16 === 0) yield;
@@ -94,7 +88,7 @@ export function* createClimber({ letters, marks, symbols, tables, isSpaced }, { 
     function* rivalLags(ofKey, limit) {
         setKey(ofKey);
         const lags = new Array(26).fill(limit);
-        parseKey();
+        parseUnder(key);
         for (const swap of swaps) {
             if (riseOf(swap) > WORTH_JUDGING + 2 * limit) continue;
             const lag = wordRiseOf(swap, limit);

@@ -1,6 +1,10 @@
-// The ways to reach a good key on one reading of a text. Each ends in a polish, and gives `{ key, cost }`.
-import { beamKey } from './beam';
+// The ways to reach a good key on one track. Each ends in a polish, and gives `{ key, cost }`.
+// On a short text a beam also gives its runners-up, as `rivals`.
+import { beamKeys } from './beam';
 import { createClimber } from './climber';
+import { frequencyOrderedKey } from './frequency_order';
+import { FREE, freeLettersOf } from './givens';
+import { ENOUGH_LETTERS } from './tracks';
 
 const BEAM_SPAN = 32;
 // Each beam starts this share of the text past the last, which spreads the starts evenly.
@@ -9,21 +13,25 @@ const MENDING_WIDTH = 200;
 // The words hold a letter only loosely if another meaning costs less than this much more.
 const LOOSE_LAG = 45;
 
-export function* createClimbs(reading, context) {
-    const { letters } = reading;
-    const { model, draw, startKey, freeLetters } = context;
-    const { anneal, polish, rivalLags } = yield* createClimber(reading, context);
+function* createClimbs({ spacing, given }, { model, draw, counts }) {
+    const { letters } = spacing;
+    const { anneal, polish, rivalLags } = yield* createClimber(spacing, freeLettersOf(given), draw);
+    const startKey = frequencyOrderedKey(counts, given);
     let beams = 0;
 
     function* byAnnealing() {
         return yield* polish(yield* anneal(startKey));
     }
 
+    function* runBeam(beam) {
+        const count = letters.length < ENOUGH_LETTERS ? Infinity : 1;
+        const [best, ...rivals] = yield* beamKeys(spacing, model, { ...beam, count });
+        return { ...(yield* polish(best)), rivals };
+    }
+
     function* byBeam(width) {
         const start = Math.floor(((beams++ * GOLDEN_STEP) % 1) * Math.max(0, letters.length - BEAM_SPAN / 3));
-        return yield* polish(
-            yield* beamKey(reading, model, { key: startKey, freeLetters, start, span: BEAM_SPAN, width }),
-        );
+        return yield* runBeam({ given, start, span: BEAM_SPAN, width });
     }
 
     /**
@@ -32,12 +40,17 @@ export function* createClimbs(reading, context) {
      */
     function* byMending(key, shaken) {
         const lags = yield* rivalLags(key, LOOSE_LAG);
-        const freed = freeLetters.filter(
-            (letter) => lags[letter] < LOOSE_LAG || !letters.includes(letter) || draw() < shaken * 2 ** 31,
-        );
-        const beam = { key, freeLetters: freed, start: 0, span: letters.length, width: MENDING_WIDTH };
-        return yield* polish(yield* beamKey(reading, model, beam));
+        const isLoose = (letter) =>
+            lags[letter] < LOOSE_LAG || !letters.includes(letter) || draw() < shaken * 2 ** 31;
+        const held = given.map((plain, letter) => (plain === FREE && isLoose(letter) ? FREE : key[letter]));
+        const beam = { given: held, start: 0, span: letters.length, width: MENDING_WIDTH };
+        return yield* runBeam(beam);
     }
 
     return { byAnnealing, byBeam, byMending, polish, rivalLags };
+}
+
+/** A track's climbs, which are set up at first use. */
+export function* climbsOf(track, context) {
+    return (track.climbs ??= yield* createClimbs(track, context));
 }

@@ -49,13 +49,14 @@ export function* excerptOf(ciphertext, size, usesPerLetter) {
 
     const letters = new Uint8Array(length);
     const marks = new Uint8Array(length);
+    const places = new Int32Array(length);
     let at = 0;
     for (const piece of pieces.filter((each) => chosen.has(each))) {
         letters.set(piece.letters, at);
         marks.set(ciphertext.spacing.marks.subarray(piece.start, piece.end), at);
-        at += piece.letters.length;
+        for (let place = piece.start; place < piece.end; place++) places[at++] = place;
     }
     marks[length - 1] = WORD_END;
-    const { mayBeWords, chanceCost } = ciphertext.spacing;
-    return { letters, marks, mayBeWords, chanceCost: (chanceCost * length) / ciphertext.letters.length };
+    const chanceCost = (ciphertext.spacing.chanceCost * length) / ciphertext.letters.length;
+    return { ...ciphertext.spacing, letters, places, marks, chanceCost };
 }

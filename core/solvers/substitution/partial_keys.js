@@ -1,7 +1,8 @@
 import { LETTER_COSTS, LETTERS_BY_FREQUENCY } from '../../english/costs';
 import { BREAK, SYMBOLS } from '../../fitness/quadgram_index';
 import { countLetters } from '../../text/alphabet';
-import { fillByFrequency } from './frequency_order';
+import { frequencyOrderedKey } from './frequency_order';
+import { FREE, freeLettersOf } from './givens';
 
 const TAKEN = 1e6;
 
@@ -18,18 +19,18 @@ function pricesOf(letters) {
 }
 
 /**
- * Room for `size` keys that all give a meaning to the same cipher letters, at first those of `startKey` that are not
- * free. They are scored by the letter model wherever those letters stand, with as much context as is known.
+ * Room for `size` keys that all give a meaning to the same cipher letters, at first those of the `given`.
+ * They are scored by the letter model wherever those letters stand, with as much context as is known.
  * A path is `{ slot, cost, taken }`: where its key is, its cost so far, and a bit for each plain letter that it uses.
  */
-export function createPartialKeys({ letters, symbols, tables }, startKey, freeLetters, size) {
+export function createPartialKeys({ letters, symbols, tables }, given, size) {
     const keys = new Uint8Array(size * SYMBOLS);
     const isKnown = new Uint8Array(SYMBOLS).fill(1);
     const isSettled = new Uint8Array(symbols.length);
     const prices = pricesOf(letters);
-    for (const letter of freeLetters) isKnown[letter] = 0;
-    keys.set([...startKey, BREAK]);
-    const taken = startKey.reduce((bits, plain, letter) => bits | (isKnown[letter] << plain), 0);
+    for (const letter of freeLettersOf(given)) isKnown[letter] = 0;
+    keys.set([...given, BREAK]);
+    const taken = given.reduce((bits, plain) => (plain === FREE ? bits : bits | (1 << plain)), 0);
 
     /** The run of up to four known symbols that ends here, with its table. */
     function gramAt(end) {
@@ -93,10 +94,9 @@ export function createPartialKeys({ letters, symbols, tables }, startKey, freeLe
     }
 
     /** A path's key, with the letters that it never met paired off by frequency. */
-    function complete(path) {
-        const key = keys.slice(path.slot * 27, path.slot * 27 + 26);
-        const unmet = freeLetters.filter((letter) => !isKnown[letter]);
-        return fillByFrequency(key, unmet, countLetters(letters), (plain) => (path.taken >> plain) & 1);
+    function complete({ slot }) {
+        const met = given.map((_, letter) => (isKnown[letter] ? keys[slot * 27 + letter] : FREE));
+        return frequencyOrderedKey(countLetters(letters), met);
     }
 
     /** A path's cost less the prices, which mean nothing once no letter is left to come. */

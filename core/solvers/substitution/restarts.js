@@ -1,6 +1,5 @@
-// When to climb, and when to stop. The figures were set by trial on the tuning texts in docs/fitness.md.
-import { END_OF_TURN } from '../turns';
-import { createClimbs } from './climbs';
+// When to climb, and when to stop. `npm run tune -- restarts` shows what each figure rests on.
+import { climbsOf } from './climbs';
 
 export const MOST_RESTARTS = 20;
 
@@ -9,9 +8,11 @@ const WORTH_MENDING = 40;
 // Dearer letters than this are far from any English.
 const MOST_MEAN_TO_MEND = 10.5;
 const SHAKEN_SHARE = 0.4;
-// A way of reading the breaks that trails by more than this for each letter is given up.
+// A track that trails by more than this for each letter is given up.
 const HOPELESS_LAG = 1.5;
 const SAME_READING = 0.85;
+// A crib has many places, so each restart first takes a glance at as many tracks as hold this many letters.
+const GLANCE = { letters: 1500, width: 100 };
 
 /** How many climbs must reach a reading. They can agree on a wrong key, so a poor one needs many, or never settles. */
 function agreementFor({ margin, mean }) {
@@ -28,43 +29,59 @@ function planOf(restart, letterCount) {
     return [anneal, (climbs) => climbs.byBeam(300 + 80 * restart), ...new Array(waves).fill(anneal)];
 }
 
-/** Climbs again and again, and hands each better key to `offer`, which answers with the best reading's standing. */
-export function* climbInRestarts(readings, context, offer) {
-    const { letters } = readings[0];
+/**
+ * Gives `climb(restart)`, which makes one restart and says whether enough climbs now agree. Results go to the
+ * `findings`. After each better one, `offer()` gives the search's standing.
+ */
+export function createRestarts(tracks, context, findings, offer) {
+    const { letters } = tracks[0].spacing;
+    const unseen = tracks.some(({ given }) => given !== tracks[0].given) ? [...tracks] : [];
+    const records = new Map(unseen.length > 0 ? [] : tracks.map((track) => [track, { restarts: 0 }]));
     const mendedCosts = new Set();
-    let best = { total: Infinity, key: [] };
+    let best = { cost: Infinity, key: [] };
     let [agreeing, needed] = [0, Infinity];
 
-    const isHopeful = ({ bestTotal = 0 }) => bestTotal < best.total + HOPELESS_LAG * letters.length;
     const agreesWithBest = ({ key }) =>
         letters.filter((letter) => key[letter] === best.key[letter]).length >= SAME_READING * letters.length;
-    const isWorthMending = ({ cost }, { surcharge }) =>
-        cost + surcharge < best.total + WORTH_MENDING && cost < MOST_MEAN_TO_MEND * letters.length;
+    const isWorthMending = ({ cost }, { spacing }) =>
+        cost < best.cost + WORTH_MENDING && cost - spacing.surcharge < MOST_MEAN_TO_MEND * letters.length;
 
-    function* keepIfBest(found, reading) {
-        const total = found.cost + reading.surcharge;
-        reading.bestTotal = Math.min(total, reading.bestTotal ?? total);
-        if (total >= best.total) return;
-        if (!agreesWithBest(found)) agreeing = 0;
-        best = { ...found, total, reading };
-        needed = agreementFor(yield* offer(best));
+    /** Of the hopeful tracks, the one that has had the fewest restarts, and then the best. */
+    function nextTrack() {
+        const [[track, record]] = [...records]
+            .filter(([, { cost = 0 }]) => cost < best.cost + HOPELESS_LAG * letters.length)
+            .sort(([, a], [, b]) => a.restarts - b.restarts || a.cost - b.cost);
+        record.restarts++;
+        return track;
     }
 
-    for (let restart = 0; restart < MOST_RESTARTS; restart++) {
-        const hopeful = readings.filter(isHopeful);
-        const reading = hopeful[restart % hopeful.length];
-        const climbs = (reading.climbs ??= yield* createClimbs(reading, context));
-
-        for (const climb of planOf(restart, letters.length)) {
-            const found = yield* climb(climbs);
-            yield* keepIfBest(found, reading);
-            if (isWorthMending(found, reading) && !mendedCosts.has(found.cost)) {
-                mendedCosts.add(found.cost);
-                yield* keepIfBest(yield* climbs.byMending(found.key, 0), reading);
-            }
-            if (agreesWithBest(found) && ++agreeing >= needed) return;
+    function* run(climb, track) {
+        const found = yield* climb(yield* climbsOf(track, context));
+        const { restarts = 0, cost = Infinity } = records.get(track) ?? {};
+        records.set(track, { restarts, cost: Math.min(cost, found.cost) });
+        const isBest = found.cost < best.cost;
+        yield* findings.addClimbed(found, track, isBest);
+        if (isBest) {
+            if (!agreesWithBest(found)) agreeing = 0;
+            best = { ...found, track };
+            needed = agreementFor(yield* offer());
         }
-        yield* keepIfBest(yield* best.reading.climbs.byMending(best.key, SHAKEN_SHARE), best.reading);
-        yield END_OF_TURN;
+        return found;
     }
+
+    return function* climb(restart) {
+        for (const track of unseen.splice(0, GLANCE.letters / letters.length))
+            yield* run((climbs) => climbs.byBeam(GLANCE.width), track);
+        const track = nextTrack();
+        for (const planned of planOf(restart, letters.length)) {
+            const found = yield* run(planned, track);
+            if (isWorthMending(found, track) && !mendedCosts.has(found.cost)) {
+                mendedCosts.add(found.cost);
+                yield* run((climbs) => climbs.byMending(found.key, 0), track);
+            }
+            if (agreesWithBest(found) && ++agreeing >= needed) return true;
+        }
+        yield* run((climbs) => climbs.byMending(best.key, SHAKEN_SHARE), best.track);
+        return false;
+    };
 }
