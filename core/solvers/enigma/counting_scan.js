@@ -4,6 +4,7 @@ import { lowest } from '../lowest';
 import { costOfCounts, countCostsOf } from './count_costs';
 import { MIDDLE_STRIDE, SLOW_SIZE, wrap } from './machine';
 import { steppingsWithin } from './stepping';
+import { WORST_LAG } from './trigrams';
 
 // The text is taken in lines of 26, with the middle rotor one further on each. Half the columns hold no turnover half
 // the time, which makes them as telling as all the columns with the turnover in a wrong place, for half the work.
@@ -20,8 +21,6 @@ const STRIDES = { middle: 3, right: 5 };
 // Counting a letter is quicker than deciphering one.
 const COUNT_WORK = 0.6;
 const PLACES_PER_STEP = 32;
-// No start that trails the best by more than this is worth a fit.
-const WORST_LAG = 2000;
 
 function countRows(counts, slow, entry, exits) {
     for (let row = 0; row < SLOW_SIZE; row += 26) counts[row + exits[slow[row + entry]]]++;
@@ -51,6 +50,7 @@ function* scan({ letters, known: { board } }, rig, { places, centre, costs }, fi
         row: start - (start % 26),
         right: start % 26,
         board,
+        cost: startCosts[start],
     }));
 }
 

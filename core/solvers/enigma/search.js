@@ -1,5 +1,6 @@
 import { topItems } from '../../analysis/top_items';
 import { isConvincing, LIMITS } from '../../english/verdict';
+import { lowest } from '../lowest';
 import { END_OF_TURN } from '../turns';
 import { looksFlat } from './limits';
 import { keyOf, rigOf } from './machine';
@@ -7,8 +8,8 @@ import { planPasses } from './plan';
 import { anneal } from './plugboard';
 import { nameCostOf, polish } from './polish';
 import { puzzleOf } from './puzzle';
-import { byCost, rank, settingsOf, withPlainestRings } from './stepping';
-import { PARTS } from './trigrams';
+import { rank, settingsOf, withPlainestRings } from './stepping';
+import { PARTS, WORST_LAG } from './trigrams';
 
 // So many of the best settings so far are worth the words' opinion.
 const CONTENDERS = 6;
@@ -17,17 +18,24 @@ const CONTENDERS = 6;
 const SURE_MARGIN = 60;
 const LAST_WORK = 5e7;
 
+/** The `count` items of lowest cost, without sorting the thousands behind them. */
+function cheapest(items, count) {
+    if (items.length <= count) return items;
+    const costs = items.map(({ cost }) => cost);
+    return lowest(costs, costs.length, count, WORST_LAG).map((i) => items[i]);
+}
+
 /** The best settings that a pass finds for a rig, each with its `cost` by the fine trigrams. */
 function* settingsFrom(puzzle, pass, leads) {
     const { length, moves } = pass;
     const fitted = [];
-    for (const lead of leads.length > pass.fits ? topItems(leads, byCost, pass.fits) : leads) {
+    for (const lead of cheapest(leads, pass.fits)) {
         const [best] = yield* rank(puzzle, settingsOf(puzzle, lead, pass.steppings), length, pass.costOf);
         if (best) fitted.push({ ...best, place: lead.place });
         yield;
     }
     const climbed = [];
-    for (const setting of fitted.sort(byCost).slice(0, pass.climbs))
+    for (const setting of cheapest(fitted, pass.climbs))
         climbed.push(puzzle.known.spare > 0 ? yield* anneal(puzzle, setting, length, moves) : setting);
     return yield* rank(puzzle, climbed, length, puzzle.fineCost);
 }

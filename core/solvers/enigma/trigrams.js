@@ -19,6 +19,8 @@ export const OPENING_TWO = (4 * 26 + X) * 26;
 
 /** Costs are in these parts of a unit, so that they stay whole. */
 export const PARTS = 4;
+/** Nothing that trails the best of its kind by this much is followed up. */
+export const WORST_LAG = 150 * PARTS;
 
 /** The share of each trigram, in base 26, in English that is either run together or spaced with X. */
 function* trigramShares({ unspaced, spaced }) {
