@@ -8,14 +8,14 @@ import { WORST_LAG } from './trigrams';
 
 // The text is taken in lines of 26, with the middle rotor one further on each. Half the columns hold no turnover half
 // the time, which makes them as telling as all the columns with the turnover in a wrong place, for half the work.
-const COLUMNS = 13;
+const COLUMNS = 15;
 const FIRST_COLUMNS = [0, 13, 6, 19];
 // Each sample has a pass for each first column. A longer one shows more plugs, but more often holds a double step.
 const SAMPLES = [260, 520, 260, 700];
 // The first pass's leads for each rig. Known rings or a known start leave so few steppings that far more can be fitted.
-const FITS = { free: 80, bound: 800 };
-const CLIMBS = 3;
-const MOVES = 1200;
+const FREE = { fits: 60, climbs: 3 };
+const BOUND = { fits: 800, climbs: 8 };
+const MOVES = 700;
 // The turnover and the double step are placed to within a few columns and lines.
 const STRIDES = { middle: 3, right: 5 };
 // Counting a letter is quicker than deciphering one.
@@ -65,6 +65,7 @@ function sampleOf(known, length, firstColumn) {
 /** Each pass counts other columns, and follows up more of the starts. */
 export function countingPasses(puzzle) {
     const { letters, known } = puzzle;
+    const effort = known.hasStepping ? BOUND : FREE;
     const counts = new Uint8Array(26);
     return SAMPLES.flatMap((most, cycle) => {
         const length = Math.min(letters.length, most);
@@ -77,10 +78,7 @@ export function countingPasses(puzzle) {
         return FIRST_COLUMNS.map((firstColumn, i) => {
             const round = cycle * FIRST_COLUMNS.length + i;
             const depth = 2 ** (known.hasRotors ? 0.75 * round : round / 2);
-            const fits = Math.min(
-                SLOW_SIZE,
-                Math.round(depth * (known.hasStepping ? FITS.bound : FITS.free)),
-            );
+            const fits = Math.min(SLOW_SIZE, Math.round(depth * effort.fits));
             return {
                 // Counts tell little under 200 letters.
                 chance: 0.3 * Math.min(1, length / 200) ** 2 * 0.6 ** round,
@@ -88,12 +86,12 @@ export function countingPasses(puzzle) {
                     const sample = sampleOf(known, length, firstColumn);
                     return (rig) => scan(puzzle, rig, sample, fits);
                 },
-                scanWork: SLOW_SIZE * (length / 2 + 26) * COUNT_WORK,
+                scanWork: SLOW_SIZE * ((length * COLUMNS) / 26 + 26) * COUNT_WORK,
                 length,
                 steppings: steppingsWithin(length, STRIDES.middle, STRIDES.right),
                 costOf,
                 fits,
-                climbs: Math.round(CLIMBS * depth),
+                climbs: Math.round(effort.climbs * depth),
                 moves: MOVES,
             };
         });

@@ -30,7 +30,8 @@ export function unpackKnown({ rotors, reflector, rings, positions, plugs = [], m
 
 /** The cost of naming a key that has `added` more plugs than those known, but for its stepping. */
 export function keyCostOf({ orders, hasOffsets, loose, spare }, added) {
-    let boards = spare + 1;
+    // Half of all boards are full, as in service.
+    let boards = added === spare ? Math.min(2, spare + 1) : 2 * spare;
     for (let i = 0; i < added; i++)
         boards *= ((loose.length - 2 * i) * (loose.length - 2 * i - 1)) / 2 / (i + 1);
     return costOf(1 / (orders.length * boards)) + (hasOffsets ? 0 : 3 * RANDOM_LETTER_COST);

@@ -3,9 +3,9 @@ import { costOf } from '../../english/costs';
 import { scramblersOf } from './machine';
 import { OPENING_ONE, OPENING_TWO, PARTS } from './trigrams';
 
-// Each stage has its share of the moves, and cools from one temperature to another.
-const STAGES = [
-    { table: 'rough', share: 1, from: 1.8, to: 1.4 },
+// Each stage has its share of the moves. Costs stray with the root of a text's length, so the first one's heat does too.
+const stagesFor = (length) => [
+    { table: 'rough', share: 1, from: 0.26 * Math.sqrt(length), to: 0.19 * Math.sqrt(length) },
     { table: 'fine', share: 0.2, from: 1, to: 0.7 },
 ];
 const LETTERS_PER_STEP = 20000;
@@ -96,7 +96,7 @@ export function* anneal(puzzle, setting, length, moves) {
         board[oldB] = b;
     }
 
-    for (const { table, share, from, to } of STAGES) {
+    for (const { table, share, from, to } of stagesFor(length)) {
         const costs = trigrams[table];
         const count = share * moves;
         cost = costWith(costs, board);

@@ -7,17 +7,25 @@ import { PARTS } from './trigrams';
 const MOST_ROUNDS = 8;
 // The words overrule the trigrams by up to about this much.
 const RIVAL_LAG = 15 * PARTS;
-const MOST_RIVALS = 8;
+const JUDGED_LETTERS = 600;
+
+/** How many settings are worth the words' opinion. The shorter the text, the more they tell, and the less they cost. */
+export const contendersFor = (length) => Math.max(5, Math.round(JUDGED_LETTERS / length));
 
 /** What a setting's key costs to name. */
 export const nameCostOf = (puzzle, { stepping, board }) =>
     steppingCost(puzzle, stepping) + keyCostOf(puzzle.known, addedPlugs(puzzle.known, board));
 
+/** A lead's own place may be in a column or a line that is a step out. This one is in another of each. */
+function placeFarFrom(place, length) {
+    const distance = length < 26 ? length >> 1 : 13 + 26 * Math.floor((length - 26) / 52);
+    return place >= distance ? place - distance : place + distance;
+}
+
 /** The best setting near this one, and then those nearly as good. Their costs include naming them. */
 export function* polish(puzzle, setting) {
     const { length } = puzzle.letters;
-    // The offsets may be a step out at the lead's own place, so those half a turn away are tried too.
-    const places = [setting.place, (setting.place + Math.min(13, length >> 1)) % length];
+    const places = [setting.place, placeFarFrom(setting.place, length)];
     const totalOf = (plain, _, each) =>
         puzzle.fineCost(plain, length, each) + PARTS * nameCostOf(puzzle, each);
     let rivals;
@@ -37,5 +45,5 @@ export function* polish(puzzle, setting) {
         .filter(({ cost }) => cost <= setting.cost + RIVAL_LAG)
         .sort(byCost)
         .filter(({ cost }, i, all) => cost !== all[i - 1]?.cost)
-        .slice(0, MOST_RIVALS);
+        .slice(0, contendersFor(length));
 }

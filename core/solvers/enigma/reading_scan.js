@@ -12,7 +12,7 @@ const LETTERS_PER_START = 6;
 const LEAST_GAIN = 1;
 // The first pass's slack and leads, and how much more each later pass has. A few rigs can afford far more.
 const MANY_RIGS = { slack: 8, moreSlack: 2, fits: 4, climbs: 2 };
-const FEW_RIGS = { slack: 14, moreSlack: 8, fits: 100, climbs: 6 };
+const FEW_RIGS = { slack: 14, moreSlack: 8, fits: 100, climbs: 30 };
 // Where there may be more plugs: the chance that there are none, or so few that a stretch still reads.
 const READS_ANYWAY = 0.05;
 

@@ -6,13 +6,13 @@ import { looksFlat } from './limits';
 import { keyOf, rigOf } from './machine';
 import { planPasses } from './plan';
 import { anneal } from './plugboard';
-import { nameCostOf, polish } from './polish';
+import { contendersFor, nameCostOf, polish } from './polish';
 import { puzzleOf } from './puzzle';
 import { rank, settingsOf, withPlainestRings } from './stepping';
 import { PARTS, WORST_LAG } from './trigrams';
 
-// So many of the best settings so far are worth the words' opinion.
-const CONTENDERS = 6;
+// A short text with names in it may cost this much more than chance.
+const WORST_COST = 15 * PARTS;
 // Chance gives a margin like this once in a million searches. Some plugs may still be wrong, so the search then goes
 // on for a little more work, unless the words are convinced.
 const SURE_MARGIN = 60;
@@ -47,7 +47,7 @@ function createRecords() {
         const kind = [length, cribPlace === undefined];
         const costs = records[kind] ?? [];
         if (costs.includes(cost)) return -1;
-        records[kind] = topItems([...costs, cost], (a, b) => a - b, CONTENDERS);
+        records[kind] = topItems([...costs, cost], (a, b) => a - b, contendersFor(length));
         return records[kind].indexOf(cost);
     };
 }
@@ -70,10 +70,10 @@ export function* search(ciphertext, context) {
 
     function* offer(setting, length) {
         const place = placeOf(setting, length);
-        const beatsChance = setting.cost < 0;
+        const isPromising = setting.cost < WORST_COST;
         // Noise is proposed only so that there is a best key to show, and to keep at a Stop.
-        if (place < 0 || (!beatsChance && (place > 0 || !isNamed))) return;
-        const finalists = beatsChance ? yield* polish(puzzle, setting) : [setting];
+        if (place < 0 || (!isPromising && (place > 0 || !isNamed))) return;
+        const finalists = isPromising ? yield* polish(puzzle, setting) : [setting];
         const ownMargin = -finalists[0].cost / PARTS;
         if (!isNamed && ownMargin < 0) return;
         const standing = yield* propose(
