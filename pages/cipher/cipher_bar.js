@@ -8,13 +8,14 @@ import { HistoryButtons } from '../../components/history_buttons';
 import { Icon } from '../../components/icon';
 import { Tappable } from '../../components/tappable';
 import { CIPHERS } from '../../core/ciphers';
-import { chooseCipher, draftHistory } from '../../state/draft';
+import { chooseCipher, draftHistory, useDraft } from '../../state/draft';
 import { BAR_TEXT_SCALE, CARD_PADDING, COLUMN, PAGE_GAP, SMALL_GAP, usePalette } from '../../theme';
 
 const OPTIONS = Object.values(CIPHERS).map(({ id, name }) => ({ value: id, label: name }));
 
 /** The screen's title, which is also its cipher picker, with Undo and Redo. It does not scroll. */
-export function CipherBar({ cipher }) {
+export function CipherBar() {
+    const cipher = useDraft((draft) => draft.cipher);
     const [isPicking, setPicking] = useState(false);
     const { accent } = usePalette();
     const { name } = CIPHERS[cipher];

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useDeferredValue, useEffect, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -9,7 +9,7 @@ import { useArrival } from '../../state/arrival';
 import { useDraft } from '../../state/draft';
 import { useIsCramped } from '../../state/room';
 import { useTabs } from '../../state/tabs';
-import { COLUMN, PAGE_GAP, TOUCH_SIZE } from '../../theme';
+import { COLUMN, NOTICE_ROOM, PAGE_GAP } from '../../theme';
 import { ByHandCard } from './by_hand/by_hand_card';
 import { CipherBar } from './cipher_bar';
 import { InputCard } from './input_card';
@@ -27,8 +27,9 @@ function useLayout() {
 
 /** Comes into view when another tab sends something to this `part`, and stays clear of the notice that says so. */
 function Destination({ part, children }) {
-    const [view, reveal] = useReveal({ roomBelow: TOUCH_SIZE + 2 * PAGE_GAP });
-    const arrival = useArrival();
+    const [view, reveal] = useReveal({ roomBelow: NOTICE_ROOM + PAGE_GAP });
+    // Deferred as the key's panel is, so that it is the new panel which is shown.
+    const arrival = useDeferredValue(useArrival());
     useEffect(() => {
         if (arrival.part === part) reveal();
     }, [arrival, part, reveal]);
@@ -40,7 +41,6 @@ function Destination({ part, children }) {
 }
 
 export function CipherPage() {
-    const cipher = useDraft((draft) => draft.cipher);
     const mode = useDraft((draft) => draft.mode);
     const isShown = useTabs(({ current }) => current === 'cipher');
     const isCramped = useIsCramped();
@@ -58,14 +58,14 @@ export function CipherPage() {
     return (
         <View style={styles.page} onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
             <View style={styles.column}>
-                {!isCramped && <CipherBar cipher={cipher} />}
+                {!isCramped && <CipherBar />}
                 <ScrollPage reachesBottom={!isUpright}>
                     <Destination part="input">
                         <InputCard mode={mode} />
                     </Destination>
                     <SolveSection />
                     <Destination part="key">
-                        <KeyCard cipher={cipher} />
+                        <KeyCard />
                     </Destination>
                     {layout !== 'tablet' && workings}
                 </ScrollPage>

@@ -1,5 +1,5 @@
-import { memo } from 'react';
-import { StyleSheet } from 'react-native';
+import { memo, useDeferredValue } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { ActionButton } from '../../components/buttons';
 import { Card } from '../../components/card';
@@ -34,7 +34,7 @@ const RandomKey = memo(function RandomKey() {
 });
 
 /** A panel gets the key as typed, and the props of a field that is typed in or of one that is picked. */
-export function KeyCard({ cipher }) {
+const CipherKey = memo(function CipherKey({ cipher }) {
     const typedKey = useDraft((draft) => draft.keys[cipher]);
     const { field: faultyField, error, detail } = readKey(cipher, typedKey);
     const bindTyped = (field) => ({
@@ -54,9 +54,22 @@ export function KeyCard({ cipher }) {
             <RandomKey />
         </Card>
     );
+});
+
+/** Another cipher's panel is built between frames. Until it is ready the old one stays, out of reach. */
+export function KeyCard() {
+    const cipher = useDraft((draft) => draft.cipher);
+    const shown = useDeferredValue(cipher);
+    const isOld = shown !== cipher;
+    return (
+        <View aria-hidden={isOld} collapsable={false} style={isOld && styles.old}>
+            <CipherKey cipher={shown} />
+        </View>
+    );
 }
 
 const styles = StyleSheet.create({
+    old: { pointerEvents: 'none' },
     // At the foot and on the left, away from the steppers and from a thumb that scrolls.
     random: { alignSelf: 'flex-start', marginLeft: -10, marginTop: -4, marginBottom: -8 },
 });

@@ -9,6 +9,7 @@ import {
     freshInstallForEachTest,
     launch,
     press,
+    relaunch,
     type,
     wait,
 } from '../support/app_driver';
@@ -16,7 +17,7 @@ import {
 freshInstallForEachTest();
 beforeEach(() => launch());
 
-test('the picture steps through the text in both modes, and folds away', async () => {
+test('the picture steps through the text in both modes, and stays folded away', async () => {
     await type('Input', 'Hi, you');
     expectText('H moves 3 places on in the alphabet, to K.');
     await press('button', 'Next letter');
@@ -27,6 +28,10 @@ test('the picture steps through the text in both modes, and folds away', async (
     expect(control('button', 'Next letter')).toBeDisabled();
     await press('button', 'Hide how it works');
     expect(screen.queryByText('5 of 5')).toBeNull();
+    await relaunch();
+    expect(screen.queryByText('1 of 5')).toBeNull();
+    await press('button', 'Show how it works');
+    expectText('1 of 5');
 });
 
 test('the picture keeps its place through a correction, and starts afresh on another text', async () => {

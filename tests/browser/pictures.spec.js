@@ -22,6 +22,7 @@ for (const cipher of ['Rail Fence', 'Scytale', 'Caesar', 'Substitution', 'Vigen√
         await app.chooseCipher(cipher);
         await app.type('Input', ENGLISH);
         await app.sees('1 of 420');
+        await expect(labels.filter({ hasText: '‚Ä¶' }).first()).toBeVisible();
         const count = await labels.count();
         await app.type('Input', ENGLISH.repeat(36));
         await app.sees('1 of 15,120');

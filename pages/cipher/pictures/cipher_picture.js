@@ -4,12 +4,14 @@ import { useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../../components/app_text';
 import { ActionButton } from '../../../components/buttons';
 import { Card } from '../../../components/card';
+import { Deferred } from '../../../components/deferred';
 import { usePage } from '../../../components/pager';
 import { useSpoken } from '../../../components/spoken';
 import { readKey } from '../../../core/ciphers';
 import { FEWEST_COLUMNS, itemsOf, sceneOf } from '../../../core/pictures';
 import { useDraft } from '../../../state/draft';
 import { useOutput } from '../../../state/output';
+import { changeSettings, useSettings } from '../../../state/settings';
 import { CONTROL_RADIUS, SMALL_GAP, themedStyles } from '../../../theme';
 import { LetterStepper } from './letter_stepper';
 import { SceneDrawing } from './scene_drawing';
@@ -33,7 +35,7 @@ function Picture() {
     const typedKey = useDraft((draft) => draft.keys[cipher]);
     // The output's own input, which trails typing as the output does.
     const text = useOutput((shown) => shown.inputText);
-    const clear = useDraft((draft) => draft.clear);
+    const clear = useOutput((shown) => shown.clear);
     const { fontScale } = useWindowDimensions();
     const [width, setWidth] = useState(0);
 
@@ -63,7 +65,9 @@ function Picture() {
                 style={styles.ground}
                 onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width - 2 * PADDING)}
             >
-                <SceneDrawing scene={scene} columns={columns} />
+                <Deferred>
+                    <SceneDrawing scene={scene} columns={columns} />
+                </Deferred>
             </View>
             <Sentence text={scene.sentence} place={place} />
         </>
@@ -72,7 +76,7 @@ function Picture() {
 
 /** The cipher at work on the user's own text and key. The sentence under the picture is its spoken form too. */
 export function CipherPicture() {
-    const [isOpen, setOpen] = useState(true);
+    const isOpen = useSettings(({ showsPicture }) => showsPicture);
     const verb = isOpen ? 'Hide' : 'Show';
     return (
         <Card
@@ -82,7 +86,7 @@ export function CipherPicture() {
                     kind="quiet"
                     label={verb}
                     spoken={`${verb} how it works`}
-                    onPress={() => setOpen(!isOpen)}
+                    onPress={() => changeSettings({ showsPicture: !isOpen })}
                 />
             }
         >
