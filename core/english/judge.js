@@ -1,6 +1,9 @@
 import { createParser } from './cheapest_parse';
 import { RANDOM_LETTER_COST } from './costs';
 
+// An initial or an acronym costs much in one letter, and noise in many. This cap tells them apart best.
+const DEAREST_LETTER = 35;
+
 /**
  * Gives `judge(message, isEvidence, ceiling, step)`, which prices as English words the `count` letters that
  * `isEvidence` flags:
@@ -31,7 +34,7 @@ export function createJudge(model) {
                 excess = 0;
                 start = i;
             }
-            excess += cost - noiseMean;
+            excess += Math.min(cost, DEAREST_LETTER) - noiseMean;
             if (excess > noise.excess) noise = { start, length: i + 1 - start, excess };
         }
         const mean = sum / (count || 1);

@@ -14,9 +14,9 @@ export const LIMITS = {
     stray: 8,
     doubtfulExcess: 1,
     // A stretch that costs this much more than random letters is broken, or a code. A long text has longer names.
-    noise: 70,
+    noise: 48,
     // Noise past this is more than a name or two: it may be a ciphertext that no key has read.
-    clearNoise: 150,
+    clearNoise: 90,
     // After a slip, another key may read the rest. So a broken stretch longer than this leaves the key in doubt.
     brokenShare: 0.2,
     // Taken as English words, another language costs at most this much more than random letters. A wrong key costs more.

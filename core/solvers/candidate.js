@@ -36,6 +36,5 @@ export function candidateOf(reading, scorer) {
         verdict,
         flaw: verdict !== 'notEnglish' && hasNoise(reading) ? flawOf(reading) : null,
         ...doubts,
-        ...(globalThis.DEBUG && { debug: reading }),
     };
 }

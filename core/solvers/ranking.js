@@ -1,5 +1,5 @@
 // Keeps the readings of every search in order, on the one scale.
-import { chanceOfRival } from '../english/verdict';
+import { chanceOfRival, LIMITS } from '../english/verdict';
 import { createScale, decipher } from './reading';
 import { SEARCHES } from './searches';
 
@@ -32,6 +32,8 @@ export function createRanking(whole, model) {
     const weigh = createScale(whole, model);
     /** Cheapest first. */
     const readings = [];
+    // The best reading that lacks the known words is never shown, but it is a rival.
+    let outsider;
     const keyCosts = new Map();
 
     function* addOne({ cipher, view }, proposal) {
@@ -44,8 +46,11 @@ export function createRanking(whole, model) {
         // To leave a part clear and the rest unchanged is only to leave the whole unchanged.
         if (view.clear && areSame(message.letters, view.folded.letters)) return;
         const figures = yield* weigh(message, view, keyCost, SEARCHES[cipher], readings[0]?.mean);
-        if (!figures) return;
         const reading = { ...figures, cipher, proposal };
+        if (reading.lacksCrib) {
+            if (!(outsider?.total <= reading.total)) outsider = reading;
+            return;
+        }
         yield;
         const twin = readings.findIndex((other) => areTwins(other, reading));
         if (readings[twin]?.total <= reading.total) return;
@@ -66,11 +71,14 @@ export function createRanking(whole, model) {
             rival &&
             ((rival.total < reading.total && !areTwins(rival, reading)) ||
                 differingShare(reading, rival) > CLEARLY_DIFFERENT);
-        const totals = [readings.find(isRival), [other].find(isRival)].map(
+        const totals = [readings.find(isRival), ...[other, outsider].filter(isRival)].map(
             (rival) => rival?.total ?? Infinity,
         );
         return chanceOfRival(Math.min(...totals) - reading.total);
     }
 
-    return { readings, add, weigh, riskOf };
+    /** Whether the text reads well without the known words, and better than with them. */
+    const doubtsCrib = () => outsider?.margin >= LIMITS.sureMargin && !(readings[0]?.total < outsider.total);
+
+    return { readings, add, weigh, riskOf, doubtsCrib };
 }

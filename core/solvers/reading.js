@@ -17,6 +17,8 @@ const FOREIGN_MEAN = 10;
 const FOREIGN_SAMPLE = 1000;
 // What goes with known words may be a code, so most of its cost over chance is forgiven. The rest keeps the order.
 const CODE_REBATE = 0.9;
+// Known words may be misspelt or misremembered, perhaps once in a hundred.
+const WRONG_CRIB_COST = 20;
 // Nearly all, and not all, so that such readings keep their order.
 const BENT_DISCOUNT = 0.999;
 
@@ -30,7 +32,7 @@ export function* decipher(cipher, key, { clear, hidden, ciphertext }) {
     return splitMessage(plain);
 }
 
-/** Gives `weigh(message, view, keyCost, traits, bestMean)`: a reading's figures, or null if it lacks the crib. */
+/** Gives `weigh(message, view, keyCost, traits, bestMean)`: a reading's figures. */
 export function createScale(whole, model) {
     const judge = createJudge(model);
 
@@ -49,15 +51,16 @@ export function createScale(whole, model) {
 
     return function* weigh(message, view, keyCost, traits, bestMean = Infinity) {
         const { bendsText } = traits;
-        const { crib, folded, first } = view;
-        const place = placeOfCrib(message.letters, crib);
-        if (place < 0) return null;
+        const { folded, first } = view;
+        const place = placeOfCrib(message.letters, view.crib);
+        const lacksCrib = place < 0;
+        const crib = lacksCrib ? [] : view.crib;
         // Known words help to find the key, but only the other letters can show that they are right too.
         const isEvidence = folded.isNew.slice().fill(0, place, place + crib.length);
         const priced = yield* price(message, isEvidence, bendsText, bestMean);
         const chanceOfRest = (folded.chanceCost * priced.count) / folded.newLetters;
         const gain = chanceOfRest - priced.cost;
-        let cost = priced.cost + keyCost;
+        let cost = priced.cost + keyCost + (lacksCrib ? WRONG_CRIB_COST : 0);
         if (crib.length > 0)
             cost += placeCost(place, message.letters.length) + Math.min(0, gain) * CODE_REBATE;
         const lead = folded.chanceCost - cost;
@@ -74,6 +77,7 @@ export function createScale(whole, model) {
             view,
             letters,
             traits,
+            lacksCrib,
             margin,
             cribMargin: crib.length > 0 ? lead : -Infinity,
             total: cost + view.cost + oddityCost(message),

@@ -60,7 +60,12 @@ export function* createRun({ whole, ciphers, hints, timeLimitMs, isStopped, ...c
             shown.push({ ...assessed, doubts, verdict: verdictOn(assessed) });
             yield;
         }
-        return { wasCutShort, shown, asTyped: asTyped && isAllClear(asTyped, shown[0]) ? asTyped : null };
+        return {
+            wasCutShort,
+            shown,
+            asTyped: isAllClear(asTyped, shown[0]) ? asTyped : null,
+            doubtsCrib: ranking.doubtsCrib(),
+        };
     }
 
     return { ask, readings, budget, search };

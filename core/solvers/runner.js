@@ -11,6 +11,8 @@ import { cribRefusal } from './known_words';
 import { createRun } from './run';
 import { SEARCHES } from './searches';
 
+const WRONG_CRIB = 'Another key reads better without the known words. Check their spelling, or clear them.';
+
 const failure = (error, more) => ({ state: 'failed', error, canTryAnyway: false, candidates: [], ...more });
 
 function lengthRefusal(cipher, ciphers, count, tryAnyway) {
@@ -88,7 +90,7 @@ export async function solve({
     });
     if (isCancelled()) return { state: 'cancelled', candidates: [] };
 
-    const { wasCutShort, candidates, asTyped } = result;
+    const { wasCutShort, candidates, asTyped, doubtsCrib } = result;
     const wasStopped = wasCutShort && isStopped();
     const ranOutOfTime = wasCutShort && !wasStopped;
     if (candidates.length === 0 && !wasStopped) return noKeyFits(hints, ranOutOfTime);
@@ -100,6 +102,8 @@ export async function solve({
         ranOutOfTime,
         wasStopped,
         letterCount,
-        advice: (!asTyped && !isClaimed(candidates[0]?.verdict) && ask('advice')) || null,
+        advice:
+            (!asTyped && !isClaimed(candidates[0]?.verdict) && (doubtsCrib ? WRONG_CRIB : ask('advice'))) ||
+            null,
     };
 }

@@ -29,10 +29,18 @@ export async function trials(cipher, plains, hide) {
     return plains.flatMap((plain, i) => {
         const text = i % 3 === 2 ? inBlocks(hide(plain)) : hide(plain);
         const whole = runAtOnce(readCiphertext(text));
-        const run = runAtOnce(createRun({ ...context, whole, hints, ciphers: [cipher], isStopped: () => false }));
+        const run = runAtOnce(
+            createRun({ ...context, whole, hints, ciphers: [cipher], isStopped: () => false }),
+        );
         const [best] = runAtOnce(run.search()).shown;
         if (!best) return [];
-        const { output } = applyCipher({ cipher, key: best.proposal.key, clear: best.view.clear, mode: 'decrypt', text });
+        const { output } = applyCipher({
+            cipher,
+            key: best.proposal.key,
+            clear: best.view.clear,
+            mode: 'decrypt',
+            text,
+        });
         return { ...best, isRight: shareRight(output, plain) >= 0.9 };
     });
 }

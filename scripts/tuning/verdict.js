@@ -1,7 +1,7 @@
 // Each row derives one limit of core/english/verdict.js from the tuning texts, by the rule that it states.
-import { printRow } from '../../benchmarks/harness';
+import { percentOf, printRow } from '../../benchmarks/harness';
 import { CIPHERS } from '../../core/ciphers';
-import { excessOf, hasNoise, LIMITS } from '../../core/english/verdict';
+import { excessOf, hasNoise, isClaimed, LIMITS } from '../../core/english/verdict';
 import { encrypt, seededRandom } from '../../tests/support/samples';
 import { ENGLISH, FOREIGN } from './texts';
 import { openings, quantile, trials } from './trials';
@@ -19,7 +19,7 @@ function withLetterLost(plain) {
 }
 
 const row = (name, derived, rule) => printRow(name, LIMITS[name], Number(derived.toPrecision(3)), rule);
-const percentWrong = (runs) => `${((100 * runs.filter(({ isRight }) => !isRight).length) / runs.length).toFixed(1)}%`;
+const percentWrong = (runs) => percentOf(runs, ({ isRight }) => !isRight);
 
 async function tuneEnglish() {
     const byLength = {};
@@ -29,8 +29,16 @@ async function tuneEnglish() {
     row('englishMean', long, '98% of English at 400 letters costs less');
     row('stray', (short - LIMITS.englishMean) * Math.sqrt(25), 'So does 98% at 25 letters, with this');
     row('doubtfulExcess', quantile(byLength[50], 0.995, excessOf), '99.5% at 50 letters is over by less');
-    row('noise', quantile(byLength[400], 0.96, ({ noise }) => noise.excess), '96% at 400 letters has less');
-    row('clearNoise', quantile(byLength[400], 1, ({ noise }) => noise.excess), 'All of it has less');
+    row(
+        'noise',
+        quantile(byLength[400], 0.99, ({ noise }) => noise.excess),
+        '99% at 400 letters has less',
+    );
+    row(
+        'clearNoise',
+        quantile(byLength[400], 1, ({ noise }) => noise.excess),
+        'All of it has less',
+    );
 }
 
 async function tuneMargins() {
@@ -40,8 +48,16 @@ async function tuneMargins() {
         ...(await trials('scytale', openings(ENGLISH, 300, [10, 15, 25]), shuffled)),
         ...(await trials('vigenere', openings(ENGLISH, 100, [12, 20, 50]), under('substitution'))),
     ];
-    row('leastMargin', quantile(decoys, 0.99, ({ margin }) => margin), '99% of texts with no right key fall short');
-    row('sureMargin', quantile(decoys, 1, ({ margin }) => margin), 'All of them do');
+    row(
+        'leastMargin',
+        quantile(decoys, 0.99, ({ margin }) => margin),
+        '99% of texts with no right key fall short',
+    );
+    row(
+        'sureMargin',
+        quantile(decoys, 1, ({ margin }) => margin),
+        'All of them do',
+    );
 }
 
 async function tuneForeign() {
@@ -49,10 +65,15 @@ async function tuneForeign() {
     const right = await trials('caesar', openings(FOREIGN, 400, [50, 100]), under('caesar'));
     const wrong = await trials('caesar', openings(ENGLISH, 400, [50, 100]), nearlyCaesar);
     row('foreignExcess', quantile(right, 0.99, overChance), '99% of other languages are under it');
-    printRow('', '', quantile(wrong, 0.01, overChance).toFixed(0), '99% of English with a letter in four wrong is over');
+    const claimed = percentOf(wrong, ({ verdict }) => isClaimed(verdict));
+    printRow('', '', '', `With it, ${claimed} of English with a letter in four wrong is claimed`);
     const fences = await trials('railFence', openings(ENGLISH, 200, [100, 400]), under('scytale'));
     const nearMisses = [...wrong, ...fences].filter(({ isRight, isForeign }) => !isRight && isForeign);
-    row('convincingForeignMargin', quantile(nearMisses, 0.99, ({ margin }) => margin), '99% of near misses fall short');
+    row(
+        'convincingForeignMargin',
+        quantile(nearMisses, 0.99, ({ margin }) => margin),
+        '99% of near misses fall short',
+    );
 }
 
 /** These limits trade wrong claims against right ones withheld, so each is shown with both sides. */
@@ -62,16 +83,34 @@ async function tuneDoubts() {
         ...(await trials('railFence', openings(ENGLISH, 400, [8, 12, 16]), under('railFence'))),
         ...(await trials('substitution', openings(ENGLISH, 150, [30, 40, 50]), under('substitution'))),
     ].filter((run) => run.margin >= LIMITS.sureMargin && excessOf(run) <= 0);
-    const slipped = (await trials('vigenere', openings(ENGLISH, 150, [200]), withLetterLost)).filter(hasNoise);
-    const sides = (name, runs, valueOf, isWrong = percentWrong) => {
-        const [within, past] = [true, false].map((side) => runs.filter((run) => valueOf(run) <= LIMITS[name] === side));
-        printRow(name, LIMITS[name], '', `Wrong: ${isWrong(within)} of ${within.length} within it, ${isWrong(past)} of ${past.length} past it`);
+    const slipped = (await trials('vigenere', openings(ENGLISH, 150, [200]), withLetterLost)).filter(
+        hasNoise,
+    );
+    const sides = (name, runs, valueOf) => {
+        const [within, past] = [true, false].map((side) =>
+            runs.filter((run) => valueOf(run) <= LIMITS[name] === side),
+        );
+        printRow(
+            name,
+            LIMITS[name],
+            '',
+            `Wrong: ${percentWrong(within)} of ${within.length} within it, ${percentWrong(past)} of ${past.length} past it`,
+        );
     };
     sides('risk', hard, ({ risk }) => risk);
     sides('error', hard, ({ error = 0 }) => error);
-    printRow('brokenShare', LIMITS.brokenShare, '', `${slipped.filter(({ noise, count }) => noise.length <= LIMITS.brokenShare * count).length} of ${slipped.length} texts with a letter lost are within it`);
+    printRow(
+        'brokenShare',
+        LIMITS.brokenShare,
+        '',
+        `${slipped.filter(({ noise, count }) => noise.length <= LIMITS.brokenShare * count).length} of ${slipped.length} texts with a letter lost are within it`,
+    );
     const wrong = hard.filter(({ isRight, mean }) => !isRight && mean <= LIMITS.convincingMean);
-    row('convincingMargin', quantile(wrong, 0.9, ({ margin }) => margin), `90% of wrong readings under ${LIMITS.convincingMean} a letter fall short`);
+    row(
+        'convincingMargin',
+        quantile(wrong, 0.9, ({ margin }) => margin),
+        `90% of wrong readings under ${LIMITS.convincingMean} a letter fall short`,
+    );
 }
 
 export async function tune() {

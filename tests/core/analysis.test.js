@@ -146,6 +146,10 @@ describe('a period is certain', () => {
         expect(new Set(periods)).toEqual(new Set([7]));
     });
 
+    test.each(['A', 'K'])('to be 1 for English under the one shift %s', (keyword) => {
+        expect(certain(bestOf(() => ({ keyword }), 100))).toEqual(PASSAGES.map(() => 1));
+    });
+
     test('to be 1 for one unknown alphabet', () => {
         const texts = PASSAGES.map((passage) =>
             encrypt('substitution', ALPHABET_KEY, firstLetters(passage, 200)),

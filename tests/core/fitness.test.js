@@ -51,6 +51,8 @@ describe('on the bundled table', () => {
         ['Good worning. I read the nemspapers for tmenty minutes.', ['worning', 'nemspapers', 'tmenty']],
         ['It was one of tie best days of my life.', ['tie']],
         ['IREAD THENE MSPAP ERSEV ERYDA Y', [expect.stringContaining('M')]],
+        // The slip leaves only known words: TO GOT HER.
+        ['THEYALLWENTDOWNTOTHERIVERTOGOTHERANDSATDOWN', [expect.stringContaining('GO')]],
         ['Six jumbo jets flew by, quick as a fox.', []],
     ])('in %j it marks %j', (text, expected) => {
         const runs = explainFitness(text, scorer, words).stretches(0, 100);

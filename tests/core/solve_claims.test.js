@@ -15,7 +15,10 @@ describe('claims', () => {
         ['one letter', 'Z'.repeat(200)],
         ['one word', 'abca '.repeat(30)],
         ['German', encrypt('substitution', ALPHABET_KEY, GERMAN)],
-        ['Enigma with ten plugs', encrypt('enigma', CIPHERS.enigma.randomKey(seededRandom(1)), firstLetters(ENGLISH, 150))],
+        [
+            'Enigma with ten plugs',
+            encrypt('enigma', CIPHERS.enigma.randomKey(seededRandom(1)), firstLetters(ENGLISH, 150)),
+        ],
     ])('no cipher reads %s', async (_, text) => {
         const run = await solved('unknown', text);
         expect(run).toMatchObject({

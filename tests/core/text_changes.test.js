@@ -26,7 +26,11 @@ test('an edit inside a clear part never changes what is hidden', () => {
     fc.assert(
         fc.property(part, hidden, part, part, fc.boolean(), (before, middle, after, edited, isFirst) => {
             const text = isFirst ? edited + middle + after : before + middle + edited;
-            const { clear } = followEdit({ before, after, skipsAccents: false }, before + middle + after, text);
+            const { clear } = followEdit(
+                { before, after, skipsAccents: false },
+                before + middle + after,
+                text,
+            );
             expect(partsOf(text, clear).hidden).toBe(middle);
         }),
     );

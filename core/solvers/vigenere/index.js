@@ -48,11 +48,17 @@ function samplesOf({ letters: all, spacing, isNew }, model) {
     });
 }
 
+const looseStarts = (plans) =>
+    plans
+        .filter((plan, i) => i < 2 || plans[0].length % plan.length === 0)
+        .slice(0, LOOSE_PLANS)
+        .map((plan) => [plan, plan.likeliest]);
+
 function* search(ciphertext, { model, hints, propose }) {
     const samples = samplesOf(ciphertext, model);
     const { letters } = samples[0];
     // Known words may stand past the sample, but a text that long needs no help.
-    const crib = letters.length < MOST_LETTERS ? hints.crib : hints.crib.subarray(0, 0);
+    const crib = letters.length < MOST_LETTERS ? hints.crib : [];
     const plans = yield* plansFor(letters, crib);
     const given = plans.filter(({ fixed }) => !fixed.includes(OPEN)).slice(0, GIVEN_KEYS);
     let standing = yield* propose(given.map(({ likeliest }) => samples[0].weigh(likeliest)));
@@ -67,14 +73,15 @@ function* search(ciphertext, { model, hints, propose }) {
         return found;
     }
 
-    function* tryLoosely() {
-        const likely = plans.filter((plan, i) => i < 2 || plans[0].length % plan.length === 0);
-        const starts = likely.slice(0, LOOSE_PLANS).map((plan) => [plan, plan.likeliest]);
-        for (const [plan, start] of [[best.plan, best.shifts], ...starts]) {
+    function* tryLoosely(starts) {
+        for (const [plan, start] of starts) {
             const { shifts, error } = yield* climbLoosely(letters, plan, start, model);
             standing = yield* propose([{ ...samples[0].weigh(shifts), error }]);
         }
     }
+
+    // A long key can be bent to hold wrong words, and only the true key shows that up.
+    if (crib.length > 0) yield* tryLoosely(looseStarts(yield* plansFor(letters, [])));
 
     for (const round of plans.length > 0 ? ROUNDS : []) {
         // Once a key convinces, one wider beam on its plan is the last try.
@@ -96,7 +103,8 @@ function* search(ciphertext, { model, hints, propose }) {
         for (const keys of crib.length === 0 ? partsOf(best.shifts.subarray(0, best.key.keyword.length)) : [])
             yield* tryKeys(best.sample, keys, { length: keys[0].length, fixed: best.plan.fixed });
         standing = yield* propose(found.sort((a, b) => a.total - b.total).slice(0, RUNNERS_UP));
-        if (round === ROUNDS[0] && (standing.isForeign || !isConvincing(standing))) yield* tryLoosely();
+        if (round === ROUNDS[0] && (standing.isForeign || !isConvincing(standing)))
+            yield* tryLoosely([[best.plan, best.shifts], ...looseStarts(plans)]);
         if (isLast || (isConvincing(standing) && standing.proposal.error < SURE_ERROR)) return;
         yield END_OF_TURN;
     }

@@ -1,0 +1,135 @@
+import * as fc from 'fast-check';
+
+import { applyCipher } from '../../core';
+import { ALPHABET_KEY, encrypt, ENGLISH, firstLetters, seededRandom, shareRight } from '../support/samples';
+import { openings, solved } from '../support/solving';
+
+const PLAIN = ENGLISH.slice(ENGLISH.indexOf('We were sitting'), ENGLISH.indexOf(' We were all'));
+
+test.each([
+    [
+        'Puzzle 12: Elq trcvk zrlzqg gsi toemsgf ne wqjry ezr azfarl xyeh fpi kch rs.',
+        'Puzzle 12: The ferry leaves the harbour at seven and nobody must see you go.',
+        { key: { keyword: 'LEMON' }, clear: { before: 'Puzzle 12: ', after: '' } },
+    ],
+    [
+        'demoCTF{bukly_aol_vsk_zavul_iypknl}',
+        'demoCTF{under_the_old_stone_bridge}',
+        { clear: { before: 'demoCTF{', after: '}' } },
+    ],
+    ['qrzbPGS{haqre_gur_byq_fgbar_oevqtr}', 'demoCTF{under_the_old_stone_bridge}', { clear: null }],
+    [
+        'I have kept this secret for long enough, and here it is. Vg jnf gur ohgyre.',
+        'I have kept this secret for long enough, and here it is. It was the butler.',
+        { isAllClear: false },
+    ],
+    ...['NFC', 'NFD'].map((form) => [
+        'Hi ysre ef hup puhgwi oosé, mitwao xts feefwby, ee gbzr mg gsi qjrymzu gceub ulw scap.'.normalize(
+            form,
+        ),
+        'We meet at the little café, behind the station, as soon as the evening train has gone.',
+        { key: { keyword: 'LEMON' }, clear: { skipsAccents: true } },
+    ]),
+    ['LBNEDTY OKEIDHRDOROA OHTEOD', 'LOOKBEH INDTHEREDDOO RTODAY', { key: { rails: 3, offset: 0 } }],
+])('%s is read as %s', async (text, output, more) => {
+    expect(await solved('unknown', text)).toMatchObject({ output, verdict: 'english', ...more });
+});
+
+const KEYS = [
+    ['caesar', { shift: 19 }],
+    ['substitution', ALPHABET_KEY],
+    ['vigenere', { keyword: 'SECRET' }],
+    ['railFence', { rails: 5, offset: 6 }],
+    ['railFence', { rails: 4, offset: 0, moves: 'all' }],
+    ['scytale', { diameter: 7, moves: 'all' }],
+];
+
+const AROUND = [
+    ['Treasure hunt\r\nRound two\r\n\r\n', ''],
+    ['', '\n— Jerome K. Jerome'],
+    ['The message was: "', '" (from the second drawer)'],
+    ['What does this say? ', '\n\nA clue: V stands for U'],
+    [' ', '  \n'],
+];
+
+test.each(KEYS)('%s with %j is read between any clear parts', async (cipher, key) => {
+    for (const [before, after] of AROUND) {
+        const { output, verdict } = await solved(cipher, before + encrypt(cipher, key, PLAIN) + after);
+        expect([output, verdict]).toEqual([before + PLAIN + after, 'english']);
+    }
+});
+
+test('a title leaves the space that a ciphertext begins with', async () => {
+    const [plain, key] = [`A ${PLAIN.toLowerCase()}`, { rails: 3, offset: 3, moves: 'all' }];
+    const text = encrypt('railFence', key, plain);
+    expect(text[0]).toBe(' ');
+    expect((await solved('railFence', `Stage four\n${text}`)).output).toBe(`Stage four\n${plain}`);
+});
+
+test('a line of ciphertext is found among hundreds of clear ones', async () => {
+    const lines = openings(30, 400)
+        .join(' ')
+        .match(/\S+( \S+){3}/g);
+    const around = (text) => [...lines.slice(0, 300), text, ...lines.slice(300)].join('\n');
+    const { output } = await solved('unknown', around(encrypt('vigenere', { keyword: 'SECRET' }, PLAIN)));
+    expect(output).toBe(around(PLAIN));
+});
+
+test('a ciphertext that repeats itself has no clear part', async () => {
+    const plain = `${firstLetters(ENGLISH, 80)}.\n`.repeat(5);
+    const run = await solved('substitution', encrypt('substitution', ALPHABET_KEY, plain));
+    expect(run.clear).toBe(null);
+    expect(shareRight(run.output, plain)).toBeGreaterThan(0.9);
+});
+
+test('noise between clear lines gets no claim, and is not called clear', async () => {
+    const text = `${ENGLISH}\n${seededRandom(2).letters(40)}\nGood luck with that one!`;
+    const run = await solved('vigenere', text);
+    expect(run).toMatchObject({ isAllClear: false, verdict: expect.stringMatching(/doubtful|notEnglish/) });
+});
+
+test.each([
+    ['Dear Kowalczyk,\nWe have read your letter and will come on Friday.\nLove, Zbigniew', true],
+    ['Le vieux pêcheur répare ses filets pendant que les enfants jouent près du phare abandonné.', false],
+])('%j is all clear', async (text, isAlreadyEnglish) => {
+    expect(await solved('caesar', text)).toMatchObject({ isAllClear: true, isAlreadyEnglish });
+});
+
+test('digits that moved before the text was put in blocks get advice that works', async () => {
+    const text = 'MA3G1 T0LAH PETT0 0TAE2 IH0DL ASNTE AE1AT W3ORD M';
+    expect((await solved('railFence', text)).advice).toMatch('Delete the spaces');
+    const { output } = await solved('railFence', text.replace(/ /g, ''));
+    expect(output).toBe('MEETAT1030ATGATE12WITH300DOLLARSANDTHEMAP');
+});
+
+test('clear parts pass through every cipher and setting, and survive the way back', () => {
+    const settings = fc.record({ outputCase: fc.constantFrom('upper', 'preserve'), groupFive: fc.boolean() });
+    fc.assert(
+        fc.property(
+            fc.constantFrom(...KEYS),
+            fc.string(),
+            fc.string(),
+            settings,
+            ([cipher, key], before, after, format) => {
+                const job = { cipher, key, clear: { before, after, skipsAccents: false }, settings: format };
+                const { output } = applyCipher({
+                    ...job,
+                    mode: 'encrypt',
+                    text: `${before}ATTACKATDAWN${after}`,
+                });
+                expect(output).toBe(before + encrypt(cipher, key, 'ATTACKATDAWN', format) + after);
+                const back = applyCipher({ ...job, mode: 'decrypt', text: output, settings: {} }).output;
+                expect(back.slice(before.length, back.length - after.length).replace(/ /g, '')).toBe(
+                    'ATTACKATDAWN',
+                );
+            },
+        ),
+    );
+});
+
+test('clear parts that a text does not hold are ignored', () => {
+    const clear = { before: 'Title\n', after: '', skipsAccents: false };
+    expect(
+        applyCipher({ cipher: 'caesar', key: { shift: 1 }, mode: 'encrypt', text: 'Tit\nab', clear }).output,
+    ).toBe('Uju\nbc');
+});
