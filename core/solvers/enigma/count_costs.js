@@ -9,16 +9,16 @@ const UNPLUGGED = 0.58;
 const ROW = 256;
 
 /** What it costs, against chance, that a letter comes out so many times among `size`: a row for each letter. */
-export function countCostsOf({ board, loose }, size) {
+export function countCostsOf({ loose }, size) {
     const clarity = 1 - ((1 - UNPLUGGED) * loose.length) / 26;
     const rates = LETTER_COSTS.map((cost) => clarity * 26 * probabilityOf(cost) + 1 - clarity);
     const costs = new Int16Array(26 * ROW);
     for (let count = 0; count <= Math.min(size, ROW - 1); count++) {
         // Poisson's odds for the count at each letter's rate, against the rate of 1 that noise has.
         const odds = rates.map((rate) => rate ** count * Math.exp((size / 26) * (1 - rate)));
-        const swapped = loose.reduce((sum, letter) => sum + odds[letter], 0) / loose.length;
+        const swapped = loose.reduce((sum, letter) => sum + odds[letter] / loose.length, 0);
         for (let letter = 0; letter < 26; letter++) {
-            const own = board[letter] === letter ? UNPLUGGED : 1;
+            const own = loose.includes(letter) ? UNPLUGGED : 1;
             const cost = costOf(own * odds[letter] + (1 - own) * swapped);
             costs[letter * ROW + count] = PARTS * cost;
         }

@@ -67,7 +67,7 @@ export function countingPasses(puzzle) {
     const { letters, known } = puzzle;
     const effort = known.hasStepping ? BOUND : FREE;
     const counts = new Uint8Array(26);
-    return SAMPLES.flatMap((most, cycle) => {
+    const passes = SAMPLES.flatMap((most, cycle) => {
         const length = Math.min(letters.length, most);
         let costs;
         function costOf(plain) {
@@ -96,4 +96,6 @@ export function countingPasses(puzzle) {
             };
         });
     });
+    // With the plugs known, counts are only the last resort for a text that hardly reads as English.
+    return known.spare > 0 ? passes : passes.slice(0, 2);
 }

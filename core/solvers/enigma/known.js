@@ -11,6 +11,7 @@ const ORDERS = ROTOR_NAMES.flatMap((left) =>
 /** `orders` are the rotors and reflectors to try. `spare` more plugs may join the `loose` letters. */
 export function unpackKnown({ rotors, reflector, rings, positions, plugs = [], morePlugs }) {
     const board = wirePlugboard(plugs);
+    const spare = morePlugs ? MAX_PLUGS - plugs.length : 0;
     return {
         orders: (reflector ? [reflector] : REFLECTOR_NAMES).flatMap((each) =>
             (rotors ? [rotors] : ORDERS).map((order) => ({ rotors: order, reflector: each })),
@@ -23,8 +24,8 @@ export function unpackKnown({ rotors, reflector, rings, positions, plugs = [], m
         hasOffsets: Boolean(rings && positions),
         plugs,
         board,
-        loose: board.filter((partner, letter) => partner === letter),
-        spare: morePlugs ? MAX_PLUGS - plugs.length : 0,
+        loose: board.filter((partner, letter) => spare > 0 && partner === letter),
+        spare,
     };
 }
 

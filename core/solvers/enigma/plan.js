@@ -44,7 +44,7 @@ export function* planPasses(puzzle, isNamed) {
     const { known, crib } = puzzle;
     const passes = crib.length > 0 ? yield* cribPasses(puzzle) : [];
     if (known.hasOffsets) passes.push(...givenPasses(puzzle));
-    else passes.push(...readingPasses(puzzle), ...(known.spare > 0 ? countingPasses(puzzle) : []));
+    else passes.push(...readingPasses(puzzle), ...countingPasses(puzzle));
     for (const pass of passes) pass.work = workOf(known, pass);
     yield;
     let total = 0;

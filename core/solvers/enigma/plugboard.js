@@ -112,7 +112,7 @@ export function neighboursOf({ known }, setting) {
     const { loose, spare } = known;
     const room = spare - addedPlugs(known, setting.board);
     const neighbours = [];
-    for (const a of spare > 0 ? loose : [])
+    for (const a of loose)
         for (const b of loose.filter((letter) => letter > a))
             for (const joins of [false, true]) {
                 const board = setting.board.slice();

@@ -16,6 +16,10 @@ export const contendersFor = (length) => Math.max(5, Math.round(JUDGED_LETTERS /
 export const nameCostOf = (puzzle, { stepping, board }) =>
     steppingCost(puzzle, stepping) + keyCostOf(puzzle.known, addedPlugs(puzzle.known, board));
 
+/** Gives the cost of a plaintext together with that of naming its setting. */
+export const totalCostOf = (puzzle) => (plain, length, setting) =>
+    puzzle.fineCost(plain, length, setting) + PARTS * nameCostOf(puzzle, setting);
+
 /** A lead's own place may be in a column or a line that is a step out. This one is in another of each. */
 function placeFarFrom(place, length) {
     const distance = length < 26 ? length >> 1 : 13 + 26 * Math.floor((length - 26) / 52);
@@ -26,8 +30,7 @@ function placeFarFrom(place, length) {
 export function* polish(puzzle, setting) {
     const { length } = puzzle.letters;
     const places = [setting.place, placeFarFrom(setting.place, length)];
-    const totalOf = (plain, _, each) =>
-        puzzle.fineCost(plain, length, each) + PARTS * nameCostOf(puzzle, each);
+    const totalOf = totalCostOf(puzzle);
     let rivals;
     for (let round = 0, before = Infinity; round < MOST_ROUNDS; round++, before = setting.cost) {
         const steppings = steppingsNear(setting.stepping, length);
@@ -45,5 +48,6 @@ export function* polish(puzzle, setting) {
         .filter(({ cost }) => cost <= setting.cost + RIVAL_LAG)
         .sort(byCost)
         .filter(({ cost }, i, all) => cost !== all[i - 1]?.cost)
-        .slice(0, contendersFor(length));
+        .slice(0, contendersFor(length))
+        .map((rival) => ({ ...rival, place: places[0] }));
 }

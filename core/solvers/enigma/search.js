@@ -2,6 +2,7 @@ import { topItems } from '../../analysis/top_items';
 import { isConvincing, LIMITS } from '../../english/verdict';
 import { lowest } from '../lowest';
 import { END_OF_TURN } from '../turns';
+import { findDoubts } from './doubts';
 import { looksFlat } from './limits';
 import { keyOf, rigOf } from './machine';
 import { planPasses } from './plan';
@@ -80,6 +81,7 @@ export function* search(ciphertext, context) {
             finalists.map((each) => ({
                 key: keyOf(withPlainestRings(puzzle, each), known),
                 keyCost: nameCostOf(puzzle, each),
+                findDoubts: isNamed && isPromising ? () => findDoubts(puzzle, each) : undefined,
             })),
         );
         const margin = Math.max(standing.margin, ownMargin);
