@@ -107,6 +107,14 @@ describe('an accented letter in a ciphertext', () => {
         expect(screen.queryByText(/is read as/)).toBeNull();
     });
 
+    test('stays passed over through a Swap, until the text has no such letter', async () => {
+        await press('button', 'Pass over accented letters');
+        await press('button', 'Swap');
+        expect(output()).toBe('Hi ysre ef hup puhgwi oosé, mitwao xts feefwby');
+        await type('Input', 'We meet at the little cafe, behind the station');
+        expect(screen.queryByText(/^Left clear/)).toBeNull();
+    });
+
     test('is folded again in the next text', async () => {
         await press('button', 'Pass over accented letters');
         await type('Input', 'Un autre café');

@@ -278,6 +278,23 @@ describe('when storage opens late', () => {
         expect([output(), savedTexts()]).toEqual(['bcd', [['Kept', 'Hello']]]);
     });
 
+    test('a stored key with no text becomes an item, and leaves the key on show alone', async () => {
+        await launchAgainst('disk I/O error');
+        query(`UPDATE draft SET inputText = '', keyJson = '{"caesar":{"shift":9}}'`);
+        await type('Input', 'abc');
+        await press('button', 'Try again');
+        expect(output()).toBe('def');
+        await press('tab', 'Saved');
+        expect(control('button', /^Open Earlier draft.*Shift 9$/)).toBeOnTheScreen();
+    });
+
+    test('a stored draft that the screen shows already makes no item', async () => {
+        await launchAgainst('disk I/O error');
+        await type('Input', 'Hello');
+        await press('button', 'Try again');
+        expect(savedTexts()).toEqual([['Kept', 'Hello']]);
+    });
+
     test('the stored draft is not overwritten while there is no room for it as an item', async () => {
         await launchAgainst('disk I/O error');
         await type('Input', 'meanwhile');

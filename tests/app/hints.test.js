@@ -69,6 +69,12 @@ describe('hints', () => {
         expect(hints()).toEqual(HINTS);
     });
 
+    test('stay when only a clear heading is replaced', async () => {
+        act(() => changeDraft({ clear: { before: HEADING, after: '', skipsAccents: false } }));
+        await type('Input', `Solved on a wet Sunday, with much help\n${PUZZLE}`);
+        expect(hints()).toEqual(HINTS);
+    });
+
     test('given before the text stay for it, and for it alone', async () => {
         await press('button', 'Clear Input');
         act(() => changeDraft(HINTS));

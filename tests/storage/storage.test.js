@@ -110,6 +110,17 @@ describe('SQLite alone', () => {
         expect(await (await openSqliteStorage()).list()).toHaveLength(RELEASE_1.items.length);
     });
 
+    test('brings an old database up to date on a disk with no room for a journal', async () => {
+        await insertDisk(readFileSync('tests/fixtures/release_1.db'));
+        const exec = disk.database.exec.bind(disk.database);
+        jest.spyOn(disk.database, 'exec').mockImplementation((sql, values) => {
+            if (sql.startsWith('BEGIN') && exec('PRAGMA journal_mode')[0].values[0][0] !== 'memory')
+                throw new Error('database or disk is full');
+            return exec(sql, values);
+        });
+        expect(await (await openSqliteStorage()).loadSettings()).toMatchObject({ showsPicture: true });
+    });
+
     test('makes calls take turns, so that a save behind Delete all is kept', async () => {
         const storage = await openSqliteStorage();
         await storage.save(item('old', 1));
