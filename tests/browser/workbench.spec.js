@@ -78,18 +78,19 @@ test('on the smallest phone, a tapped letter stays in view with the pad', async 
 });
 
 test('the page and the output hold still while plugs are typed', async ({ app, page }) => {
+    const plugs = app.control('textbox', 'Plugboard pairs');
+    const places = () =>
+        Promise.all([plugs, app.control('button', 'Copy')].map((part) => part.boundingBox()));
     await app.chooseCipher('Enigma');
     await app.type('Input', ANSWER);
-    const plugs = app.control('textbox', 'Plugboard pairs');
+    await app.control('button', 'Next letter').waitFor();
     await plugs.click();
-    await plugs.evaluate((box) => box.scrollIntoView({ block: 'start' }));
-    const places = () =>
-        Promise.all([plugs, app.control('button', 'Copy')].map((control) => control.boundingBox()));
-    await page.keyboard.type('AB');
-    await expect(app.control('button', 'Copy')).toBeEnabled();
+    await page.getByTestId('picture').evaluate((picture) => picture.scrollIntoView());
+    await expect(page.getByTestId('picture')).toBeInViewport({ ratio: 0.98 });
     const before = await places();
-    await page.keyboard.type(' C');
-    await app.sees('No output. Plug C needs a second letter.');
+    await page.keyboard.type('A');
+    await app.sees('No output. Plug A needs a second letter.');
+    await app.sees('No picture. Plug A needs a second letter.');
     expect(await places()).toEqual(before);
 });
 
