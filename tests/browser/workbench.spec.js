@@ -84,9 +84,11 @@ test('the page and the output hold still while plugs are typed', async ({ app, p
     await app.chooseCipher('Enigma');
     await app.type('Input', ANSWER);
     await app.control('button', 'Next letter').waitFor();
-    await plugs.click();
     await page.getByTestId('picture').evaluate((picture) => picture.scrollIntoView());
     await expect(page.getByTestId('picture')).toBeInViewport({ ratio: 0.98 });
+    // The page learns where it is only once scrolling has rested.
+    await page.waitForTimeout(500);
+    await plugs.click();
     const before = await places();
     await page.keyboard.type('A');
     await app.sees('No output. Plug A needs a second letter.');
