@@ -6,7 +6,7 @@ import { Tappable } from '../../../components/tappable';
 import { CIPHERS } from '../../../core/ciphers';
 import { foundNoCipher, takeCandidate } from '../../../state/solver_run';
 import { CARD_PADDING, CONTROL_RADIUS, SMALL_GAP, themedStyles } from '../../../theme';
-import { describeKeyOf, isShort } from './result_words';
+import { describeKeyOf } from './result_words';
 
 const WIDTH = 204;
 
@@ -24,10 +24,13 @@ function Option({ candidate, inUse, style, children }) {
     );
 }
 
-/** Each key with its fitness per quadgram and how its output begins. */
-function Keys({ candidates, inUse, namedCipher }) {
+/** The keys found, best first, each with its fitness per quadgram and how its output begins. */
+export function Keys({ result }) {
+    const { candidates, inUse } = result;
     const styles = useStyles();
     const { fontScale } = useWindowDimensions();
+    // A key needs its cipher's name unless that stands above it.
+    const namedCipher = foundNoCipher(result) ? null : candidates[0].cipher;
     const nameOf = ({ cipher }) => (cipher === namedCipher ? '' : `${CIPHERS[cipher].name} · `);
     return (
         <ScrollView horizontal keyboardShouldPersistTaps="handled" style={styles.strip}>
@@ -57,8 +60,8 @@ function Keys({ candidates, inUse, namedCipher }) {
     );
 }
 
-/** One under another, since they are chosen between by reading them, letter against letter. */
-function Readings({ candidates, inUse }) {
+/** The close readings of a short text, one under another, since they are compared letter by letter. */
+export function Readings({ candidates, inUse }) {
     const styles = useStyles();
     return (
         <View role="radiogroup" aria-label="Readings found, best first" style={styles.readings}>
@@ -69,17 +72,6 @@ function Readings({ candidates, inUse }) {
             ))}
         </View>
     );
-}
-
-/** What a run found, best first: the close readings of a short text, or else the keys. A tap takes one. */
-export function Candidates({ result }) {
-    const { candidates, inUse } = result;
-    const close = candidates.filter(({ verdict }) => verdict === 'doubtful');
-    if (isShort(result) && close[0] === candidates[0] && close.length > 1)
-        return <Readings candidates={close} inUse={inUse} />;
-    // A key needs its cipher's name unless that stands above it.
-    const namedCipher = foundNoCipher(result) ? null : candidates[0].cipher;
-    return <Keys candidates={candidates} inUse={inUse} namedCipher={namedCipher} />;
 }
 
 const useStyles = themedStyles((palette) => ({

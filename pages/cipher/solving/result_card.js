@@ -7,24 +7,27 @@ import { Card } from '../../../components/card';
 import { formatDecimal } from '../../../components/format';
 import { Message } from '../../../components/message';
 import { CIPHERS } from '../../../core/ciphers';
-import { takeCandidate } from '../../../state/solver_run';
-import { Candidates } from './candidates';
-import { adviceOn, describeFlaw, describeKeyOf, headlineOf } from './result_words';
+import { foundNoCipher, takeCandidate } from '../../../state/solver_run';
+import { Keys, Readings } from './candidates';
+import { adviceOn, closeReadingsOf, describeFlaw, describeKeyOf, headlineOf } from './result_words';
+
+const Fitness = ({ fitness }) => (
+    <AppText kind="hint">
+        {`Fitness ${formatDecimal(fitness.perQuadgram, 2)} per quadgram, ${formatDecimal(fitness.total, 1)} in all`}
+    </AppText>
+);
 
 function KeyInUse({ candidate, doubts }) {
-    const { cipher, fitness } = candidate;
     const flaw = describeFlaw(candidate);
     return (
         <>
             <AppText
                 kind="label"
                 selectable
-            >{`${CIPHERS[cipher].name} · ${describeKeyOf(candidate)}`}</AppText>
-            <AppText kind="hint">
-                {`Fitness ${formatDecimal(fitness.perQuadgram, 2)} per quadgram, ${formatDecimal(fitness.total, 1)} in all`}
-            </AppText>
+            >{`${CIPHERS[candidate.cipher].name} · ${describeKeyOf(candidate)}`}</AppText>
+            <Fitness {...candidate} />
             {flaw && (
-                <AppText kind="hint" tone="caution">
+                <AppText kind="hint" tone={candidate.flaw ? 'caution' : 'muted'}>
                     {flaw}
                 </AppText>
             )}
@@ -37,23 +40,28 @@ function KeyInUse({ candidate, doubts }) {
     );
 }
 
-function NoKeyInUse({ candidates }) {
-    if (candidates.length > 1) return <AppText kind="hint">Tap one of the keys below to take it.</AppText>;
-    return (
-        <ActionButton
-            kind="quiet"
-            label="Take the key found"
-            onPress={() => takeCandidate(candidates[0])}
-            style={styles.take}
-        />
-    );
+function WayToKeys({ result }) {
+    const [best, second] = result.candidates;
+    if (!second)
+        return (
+            <ActionButton
+                kind="quiet"
+                label="Take the key found"
+                onPress={() => takeCandidate(best)}
+                style={styles.take}
+            />
+        );
+    const words = foundNoCipher(result)
+        ? 'Tap one of the best guesses to try it.'
+        : 'Tap a key found to go back to it.';
+    return <AppText kind="hint">{words}</AppText>;
 }
 
-/** The result of any solver: the verdict on the key in use, that key, and the others found. */
-export function ResultCard({ result }) {
-    const { candidates, inUse, doubts, isAllClear } = result;
+function Findings({ result }) {
+    const { candidates, inUse, doubts } = result;
     const [height, setHeight] = useState(0);
     const advice = adviceOn(result);
+    const readings = closeReadingsOf(result);
     return (
         <Card>
             {/* It never shrinks, so that the controls below do not move under the finger that changes the key. */}
@@ -62,15 +70,30 @@ export function ResultCard({ result }) {
                 onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
             >
                 <Message kind="heading" {...headlineOf(result)} />
-                {!isAllClear &&
-                    (inUse ? (
-                        <KeyInUse candidate={inUse} doubts={doubts} />
-                    ) : (
-                        <NoKeyInUse candidates={candidates} />
-                    ))}
+                {inUse &&
+                    (readings ? <Fitness {...inUse} /> : <KeyInUse candidate={inUse} doubts={doubts} />)}
                 {advice !== '' && <AppText kind="hint">{advice}</AppText>}
+                {!inUse && <WayToKeys result={result} />}
             </View>
-            {!isAllClear && candidates.length > 1 && <Candidates result={result} />}
+            {readings ? (
+                <Readings candidates={readings} inUse={inUse} />
+            ) : (
+                candidates.length > 1 && <Keys result={result} />
+            )}
+        </Card>
+    );
+}
+
+/** The result of any solver: the verdict on the key in use, that key, and the others found. */
+export function ResultCard({ result }) {
+    if (!result.isAllClear) return <Findings result={result} />;
+    return (
+        <Card>
+            <Message
+                kind="heading"
+                {...headlineOf(result)}
+                detail="Nothing was changed. To encipher it, choose Encrypt."
+            />
         </Card>
     );
 }

@@ -15,7 +15,15 @@ const VERDICTS = {
 // From about this many letters nearly every text is read, so its length is no likely cause of a failure.
 const AMPLE_LETTERS = 50;
 
-export const isShort = ({ letterCount }) => letterCount < AMPLE_LETTERS;
+const isShort = ({ letterCount }) => letterCount < AMPLE_LETTERS;
+
+const hasFailed = ({ candidates: [best] }) => best.verdict === 'notEnglish';
+
+/** The readings of a short text that only a person can choose between, or null if there is no such choice. */
+export function closeReadingsOf(result) {
+    const close = result.candidates.filter(({ verdict }) => verdict === 'doubtful');
+    return isShort(result) && close[0] === result.candidates[0] && close.length > 1 ? close : null;
+}
 
 /** Whether the result still describes the screen: one of its keys is in use, or it changed nothing. */
 const stands = (result) => Boolean(result.inUse) || (result.isUntouched && foundNoCipher(result));
@@ -33,22 +41,21 @@ export function headlineOf(result) {
 /** A candidate's key in a line, by the name of its pattern if it has one. */
 export const describeKeyOf = ({ cipher, key, pattern }) => pattern ?? CIPHERS[cipher].describeKey(key);
 
-/** Why a candidate's text is not plain English, though its key may be right. */
+/** Where or why a candidate's text is not plain English, though its key may be right. */
 export function describeFlaw({ verdict, flaw }) {
-    if (verdict === 'notEnglish') return null;
     if (flaw) return `Not English from letter ${flaw.letter}: “${flaw.excerpt}…”`;
     return verdict === 'keyFound' ? 'Not plain English: names, codes or another language.' : null;
 }
 
-/** The hints that may have misled the run. A sure key bears out its known words, but a wrong lock only misspells. */
-function suspectsOf({ candidates: [{ verdict }], hasLocks, hasCrib }) {
+/** The hints that may have misled the run. One wrong lock only misspells, so even a sure key may hide it. */
+function suspectsOf(result) {
+    const [{ verdict }] = result.candidates;
+    const isUnexplained = hasFailed(result) || (verdict === 'doubtful' && !isShort(result));
     return [
-        hasLocks && verdict !== 'english' && 'a locked letter',
-        hasCrib && !isClaimed(verdict) && 'a known word',
+        result.hasLocks && verdict !== 'english' && 'a locked letter',
+        result.hasCrib && isUnexplained && 'a known word',
     ].filter(Boolean);
 }
-
-const hasFailed = ({ candidates: [best] }) => best.verdict === 'notEnglish';
 
 /** Whether Find the cipher is the next thing to try. */
 export const suggestsOtherCipher = (result) =>
@@ -62,18 +69,16 @@ export const suggestsOtherCipher = (result) =>
 
 /** What else would help, when the best key is not a sure one. */
 function remedyOf(result) {
-    const { letterCount, hasCrib, advice } = result;
+    const { hasCrib, advice } = result;
     if (advice) return advice;
     if (suggestsOtherCipher(result)) return 'It may be in another cipher: try Find the cipher.';
-    if (isShort(result))
-        return `${letterCount} letters are few. More text${hasCrib ? '' : ' or a known word'} would help.`;
+    if (isShort(result)) return `More text${hasCrib ? '' : ' or a known word'} would help.`;
     const isUnexplained = hasFailed(result) && !result.wasStopped && suspectsOf(result).length === 0;
     return isUnexplained && 'It may be in another language, or in a cipher that is not here.';
 }
 
 /** What to make of the run as a whole, and what to try next. */
 export function adviceOn(result) {
-    if (result.isAllClear) return 'Nothing was changed. To encipher it, choose Encrypt.';
     if (!stands(result)) return '';
     const suspects = suspectsOf(result).join(' or ');
     return [

@@ -71,7 +71,7 @@ export function SolveSection() {
     const isDecrypting = useDraft(({ mode }) => mode === 'decrypt');
     const state = useSolverRun((run) => run.state);
     const waiting = useSolverRun((run) => run.waiting);
-    const [section, reveal] = useReveal();
+    const [latest, reveal] = useReveal();
     // A frame later, when a phone too has laid the result out.
     useEffect(() => {
         if (state === 'idle') return;
@@ -82,15 +82,14 @@ export function SolveSection() {
     const isRunning = state === 'running';
     if (!isDecrypting && !isRunning && !waiting) return null;
     return (
-        <View ref={section} collapsable={false} style={styles.section}>
+        <View style={styles.section}>
             {waiting && !isRunning && <WaitingCard result={waiting} />}
             {isDecrypting && <KnownWords />}
-            {isRunning && <Progress />}
-            {isDecrypting && !isRunning && (
-                <>
-                    <Actions />
-                    <Outcome state={state} />
-                </>
+            {(isRunning || isDecrypting) && (
+                <View ref={latest} collapsable={false} style={styles.section}>
+                    {isRunning ? <Progress /> : <Actions />}
+                    {!isRunning && <Outcome state={state} />}
+                </View>
             )}
         </View>
     );
