@@ -110,7 +110,7 @@ export const enigma = {
     asFound,
 
     describeKey: ({ rotors, reflector, rings, positions, plugs }) =>
-        `${rotors.join(' ')}, reflector ${reflector}, rings ${rings}, start ${positions}, ${plugs.join(' ') || 'no plugs'}`,
+        `${rotors.join('-')}, reflector ${reflector}, rings ${rings}, start ${positions}, ${plugs.join(' ') || 'no plugs'}`,
 
     // The machine is its own inverse, so the mode plays no part.
     run: runMachine,

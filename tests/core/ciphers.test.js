@@ -100,7 +100,7 @@ test('a new meaning for a letter is a swap', () => {
 test.each([
     ['railFence', { rails: 4, offset: 1, moves: 'all' }, '4 rails, offset 1, every character'],
     ['scytale', { diameter: 5 }, 'Diameter 5'],
-    ['enigma', enigma(), 'I II III, reflector B, rings AAA, start AAA, no plugs'],
+    ['enigma', enigma(), 'I-II-III, reflector B, rings AAA, start AAA, no plugs'],
 ])('%s describes %j in a line', (cipher, key, line) => expect(CIPHERS[cipher].describeKey(key)).toBe(line));
 
 describe('text', () => {
