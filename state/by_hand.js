@@ -5,16 +5,15 @@ import { CIPHERS, readKey } from '../core/ciphers';
 import { reassign } from '../core/ciphers/substitution';
 import { changeDraft, showingKey, useDraft } from './draft';
 
-/** Whether a draft is one that can be worked by hand. */
-export const isWorkedByHand = ({ cipher, mode }) => mode === 'decrypt' && Boolean(CIPHERS[cipher].takesLocks);
-
-/** The cipher alphabet of such a draft, unless it is half typed. */
-export const alphabetOf = ({ cipher, keys }) => readKey(cipher, keys[cipher]).key?.alphabet;
+/** The cipher alphabet of a draft that can be worked by hand, unless it is half typed. */
+export function alphabetByHand({ cipher, mode, keys }) {
+    if (mode === 'decrypt' && CIPHERS[cipher].takesLocks) return readKey(cipher, keys[cipher]).key?.alphabet;
+}
 
 /** Says what a cipher letter stands for, and locks it. A letter locked to the same one is released. */
 export function lockLetter(letter, plain) {
     const draft = useDraft.getState();
-    const alphabet = reassign(alphabetOf(draft), letter, plain);
+    const alphabet = reassign(alphabetByHand(draft), letter, plain);
     const released = findKey(omit(draft.locks, letter), (other) => other === plain);
     changeDraft(
         {

@@ -7,7 +7,7 @@ import { Deferred } from '../../../components/deferred';
 import { lacksWordSpaces } from '../../../core/english/word_spaces';
 import { partsOf } from '../../../core/text/clear_parts';
 import { foldUnlessClear } from '../../../core/text/fold';
-import { alphabetOf, isWorkedByHand, unlockAllLetters } from '../../../state/by_hand';
+import { alphabetByHand, unlockAllLetters } from '../../../state/by_hand';
 import { useDraft } from '../../../state/draft';
 import { useOutput } from '../../../state/output';
 import { Worksheet } from './worksheet';
@@ -21,35 +21,35 @@ function asWorksheet(inputText, clear) {
         .trim();
 }
 
-function WorksheetCard() {
-    const inputText = useOutput((shown) => shown.inputText);
-    const clear = useOutput((shown) => shown.clear);
-    const alphabet = useDraft(alphabetOf);
-    const locks = useDraft((draft) => draft.locks);
+function WorksheetCard({ inputText, clear, alphabet, locks }) {
     const text = useMemo(() => asWorksheet(inputText, clear), [inputText, clear]);
-    if (!alphabet || !/[A-Z]/.test(text)) return null;
+    if (!/[A-Z]/.test(text)) return null;
 
     const hasLocks = Object.keys(locks).length > 0;
-    // Between frames, since a lock redraws the key, the output and the picture as well.
     return (
-        <Deferred>
-            {' '}
-            <Card
-                title="By hand"
-                action={
-                    hasLocks && <ActionButton kind="quiet" label="Unlock all" onPress={unlockAllLetters} />
-                }
-            >
-                <AppText kind="hint">
-                    Tap a letter, then what it stands for. Solve without key keeps the locks.
-                </AppText>
-                <Worksheet text={text} alphabet={alphabet} locks={locks} />
-            </Card>
-        </Deferred>
+        <Card
+            title="By hand"
+            action={hasLocks && <ActionButton kind="quiet" label="Unlock all" onPress={unlockAllLetters} />}
+        >
+            <AppText kind="hint">
+                Tap a letter, then what it stands for. Solve without key keeps the locks.
+            </AppText>
+            <Worksheet text={text} alphabet={alphabet} locks={locks} />
+        </Card>
     );
 }
 
 /** Deciphering by hand, a page of the text at a time, for a cipher whose letters can be locked. */
 export function ByHandCard() {
-    return useDraft(isWorkedByHand) && <WorksheetCard />;
+    const inputText = useOutput((shown) => shown.inputText);
+    const clear = useOutput((shown) => shown.clear);
+    const alphabet = useDraft(alphabetByHand);
+    const locks = useDraft((draft) => draft.locks);
+    if (!alphabet) return null;
+    // Between frames, since a lock redraws the key, the output and the picture as well.
+    return (
+        <Deferred>
+            <WorksheetCard inputText={inputText} clear={clear} alphabet={alphabet} locks={locks} />
+        </Deferred>
+    );
 }
