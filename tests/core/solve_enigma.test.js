@@ -158,7 +158,7 @@ describe('Enigma with known words', () => {
 
 describe('Enigma out of reach', () => {
     it.each([
-        ['one plug is missing', { plugs: PLUGS.slice(1) }],
+        ['one plug is missing', { plugs: PLUGS.slice(0, 9) }],
         ['the right ring is two out', { rings: 'BUN' }],
     ])('claims no key that reads for the most part because %s', async (_, slip) => {
         const known = { ...knownOf(KEY, ['rotors', 'reflector', 'rings'], 10), ...slip };

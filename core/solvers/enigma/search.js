@@ -2,7 +2,7 @@ import { topItems } from '../../analysis/top_items';
 import { isConvincing, LIMITS } from '../../english/verdict';
 import { lowest } from '../lowest';
 import { END_OF_TURN } from '../turns';
-import { findDoubts } from './doubts';
+import { doubtsOf } from './doubts';
 import { looksFlat } from './limits';
 import { keyOf, rigOf } from './machine';
 import { planPasses } from './plan';
@@ -77,11 +77,12 @@ export function* search(ciphertext, context) {
         const finalists = isPromising ? yield* polish(puzzle, setting) : [setting];
         const ownMargin = -finalists[0].cost / PARTS;
         if (!isNamed && ownMargin < 0) return;
+        const findDoubts = doubtsOf(puzzle, finalists[0]);
         const standing = yield* propose(
             finalists.map((each) => ({
                 key: keyOf(withPlainestRings(puzzle, each), known),
                 keyCost: nameCostOf(puzzle, each),
-                findDoubts: isNamed && isPromising ? () => findDoubts(puzzle, each) : undefined,
+                findDoubts,
             })),
         );
         const margin = Math.max(standing.margin, ownMargin);
