@@ -7,7 +7,10 @@ import { beginParse, OUTLOOK, SPACER, STATE_SIZE, WORD_END, wordEndingAt } from 
 const REACH = 8;
 // Later changes seldom win back more than this.
 const COMEBACK = 25;
-const LETTERS_PER_STEP = 400;
+// A few names at the start of a good text cost at most this much extra.
+const BAD_OPENING = 120;
+// Most texts that are given up show it at once, so the first steps are short.
+const STEP = { least: 24, most: 400 };
 
 /** Marks for a text whose word breaks are unknown, but for its end. */
 export const noBreaks = (length) => new Uint8Array(length).fill(WORD_END, length - 1);
@@ -35,10 +38,11 @@ export function createParse(model, spacing) {
             advance(states, at, at + STATE_SIZE, letters[i], marks[i]);
     }
 
-    /** The same with pauses. It gives up once the mean cost of a letter passes `ceiling`, and says how far it got. */
-    function* followInSteps(letters, ceiling = Infinity, step = LETTERS_PER_STEP) {
+    /** The same with pauses. It gives up once letters cost well over `ceiling` each, and says how far it got. */
+    function* followInSteps(letters, ceiling = Infinity) {
         let done = 0;
-        while (done < length && !(costTo(done) > ceiling * done)) {
+        while (done < length && !(costTo(done) > ceiling * done + BAD_OPENING)) {
+            const step = Math.min(STEP.most, Math.max(STEP.least, done));
             follow(letters, done, (done = Math.min(length, done + step)));
             yield;
         }

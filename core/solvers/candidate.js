@@ -32,7 +32,7 @@ export function candidateOf(reading, scorer) {
         key: proposal.key,
         clear: view.clear,
         opening: openingOf(reading),
-        fitness: scorer.scoreLetters(message.letters),
+        fitness: reading.fitness ?? scorer.scoreLetters(message.letters),
         verdict,
         flaw: verdict !== 'notEnglish' && hasNoise(reading) ? flawOf(reading) : null,
         ...doubts,

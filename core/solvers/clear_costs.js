@@ -1,12 +1,12 @@
 // What a text costs as typed, from each of its ends inward, for as far as it may be clear.
 import { RANDOM_LETTER_COST } from '../english/costs';
+import { flagRebate } from '../english/flag_label';
 import { createJudge } from '../english/judge';
 import { oddityCost } from '../english/oddities';
 import { splitMessage } from '../text/message';
 
 // A walk ends this far into what reads worse than chance: about 40 letters of ciphertext, and more than any name.
 const DEEPEST_LOSS = 160;
-const LETTERS_PER_STEP = 50;
 
 /**
  * Gives each edge a `head` and a `tail`, if the walk from that end reaches it: the `letters` up to there, their
@@ -22,12 +22,12 @@ export function* priceEdges(edges, { text, letters, isNew }, model) {
         const { length } = message.letters;
         if (length === 0) return { letters: 0, cost: 0, gain: 0 };
         const first = firstOf(length);
-        const { cost, chance } = yield* judge(
-            message,
-            everyLetter.subarray(0, length),
-            RANDOM_LETTER_COST,
-            LETTERS_PER_STEP,
-        );
+        const {
+            cost: asWords,
+            chance,
+            costsTo,
+        } = yield* judge(message, everyLetter.subarray(0, length), RANDOM_LETTER_COST);
+        const cost = asWords - flagRebate(message, costsTo, model);
         // A repeat costs nothing under any view, but is no clearer than what it repeats.
         const newShare = isNew.subarray(first, first + length).reduce((sum, flag) => sum + flag) / length;
         return { letters: length, cost: (cost + oddityCost(message)) * newShare, gain: chance - cost };

@@ -1,5 +1,4 @@
 // A job is one cipher's search on one view.
-import { isConvincing } from '../english/verdict';
 import { readCiphertext } from './ciphertext';
 import { placeOfCrib } from './known_words';
 import { NO_READING } from './ranking';
@@ -32,10 +31,6 @@ export function jobsFor(ciphers, views, { whole, ranking, budget, hints, ...cont
         const viewHints = { ...hints, crib };
         const { length } = ciphertext.letters;
         if (length < Math.max(fewestToTry(cipher), crib.length) || refusal?.(ciphertext, viewHints)) return;
-
-        // A key that convinces under one view may do better still under this one.
-        const [leader] = ranking.readings;
-        if (leader?.cipher === cipher && isConvincing(leader)) yield* ranking.add(job, [leader.proposal]);
         yield* search(ciphertext, {
             ...context,
             hints: viewHints,

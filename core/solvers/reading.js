@@ -3,6 +3,7 @@
 import { runOnCharacters, runOnLetters } from '../ciphers';
 import { looseCostAt } from '../english/any_language';
 import { RANDOM_LETTER_COST } from '../english/costs';
+import { flagRebate } from '../english/flag_label';
 import { createJudge } from '../english/judge';
 import { oddityCost } from '../english/oddities';
 import { LIMITS, mayBeEnglish } from '../english/verdict';
@@ -35,6 +36,14 @@ export function* decipher(cipher, key, { clear, hidden, ciphertext }) {
 /** Gives `weigh(message, view, keyCost, traits, bestMean)`: a reading's figures. */
 export function createScale(whole, model) {
     const judge = createJudge(model);
+
+    // Most keys leave the cases and the gaps alone.
+    let last = {};
+    function oddityOf({ cases, gaps }) {
+        if (last.cases !== cases || last.gaps !== gaps)
+            last = { cases, gaps, cost: oddityCost({ cases, gaps }) };
+        return last.cost;
+    }
 
     /** The cost as English words or, if that is less, as any language. */
     function* price(message, isEvidence, bendsText, bestMean) {
@@ -80,7 +89,11 @@ export function createScale(whole, model) {
             lacksCrib,
             margin,
             cribMargin: crib.length > 0 ? lead : -Infinity,
-            total: cost + view.cost + oddityCost(message),
+            total:
+                cost +
+                view.cost +
+                oddityOf(message) -
+                (priced.isForeign ? 0 : flagRebate(message, priced.costsTo, model)),
         };
     };
 }

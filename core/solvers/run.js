@@ -4,20 +4,24 @@ import { createBudget, TIME_LIMIT_MS } from './budget';
 import { fewestToTry, jobsFor, openView } from './jobs';
 import { createRanking } from './ranking';
 import { SEARCHES } from './searches';
-import { takeTurns } from './turns';
+import { mayGainUnder, takeTurns } from './turns';
 import { viewsOf } from './views';
 
 const MOST_SHOWN = 5;
+// Odds of about 1 in 20.
+const CLOSE_LAG = 20;
 
-/** The best reading and its alternates. A key that is shown under one view is not shown again under a worse one. */
-function shownOf(readings) {
+/** The best reading and its alternates. A key that is shown under one view is shown under another only if that is close. */
+function shownOf(readings, scorer) {
     const [best, ...others] = readings;
     if (best?.traits.alternatesByFitness && others.every(({ cipher }) => cipher === best.cipher)) {
         const alternates = others.filter(({ view }) => view === best.view);
-        return [best, ...alternates.sort((a, b) => b.proposal.fitness - a.proposal.fitness)];
+        const fitnessOf = (reading) =>
+            (reading.fitness ??= scorer.scoreLetters(reading.message.letters)).total;
+        return [best, ...alternates.sort((a, b) => fitnessOf(b) - fitnessOf(a))];
     }
     const keys = readings.map(({ cipher, proposal }) => cipher + JSON.stringify(proposal.key));
-    return readings.filter((_, i) => keys.indexOf(keys[i]) === i);
+    return readings.filter(({ total }, i) => keys.indexOf(keys[i]) === i || total < best.total + CLOSE_LAG);
 }
 
 /**
@@ -40,10 +44,22 @@ export function* createRun({ whole, ciphers, hints, timeLimitMs, isStopped, ...c
         canEnd: () => readings.length > 0 || hints.crib.length > 0,
     });
 
+    /** The best key may do better still under another view, whose own search did not find it. */
+    function* carryOver(leader) {
+        const { cipher, proposal, traits } = leader;
+        for (const view of views.filter((each) => !each.repeatsLetters && mayGainUnder(each, leader))) {
+            const key = traits.keyFrom?.(proposal.key, view.first - leader.view.first) ?? proposal.key;
+            yield* ranking.add({ cipher, view: yield* openView(view, whole, hints.crib) }, [
+                { ...proposal, key },
+            ]);
+        }
+    }
+
     /** Gives the readings to show, each with its `verdict` and its search's `doubts`. The text as typed rivals them all. */
     function* search() {
         const jobs = jobsFor(ciphers, views, { ...context, whole, ranking, budget, hints });
         const wasCutShort = yield* takeTurns(jobs, readings, budget);
+        if (readings.length > 0) yield* carryOver(readings[0]);
         const unsplit = yield* openView(
             views.find(({ clear }) => !clear),
             whole,
@@ -51,7 +67,7 @@ export function* createRun({ whole, ciphers, hints, timeLimitMs, isStopped, ...c
         );
         const asTyped = yield* ranking.weigh(whole, unsplit, 0, {}, readings[0]?.mean);
         const shown = [];
-        for (const reading of shownOf(readings).slice(0, MOST_SHOWN)) {
+        for (const reading of shownOf(readings, context.scorer).slice(0, MOST_SHOWN)) {
             const { proposal } = reading;
             const { error = proposal.error, ...doubts } = proposal.findDoubts
                 ? yield* proposal.findDoubts()

@@ -6,16 +6,29 @@ export const END_OF_TURN = 'endOfTurn';
 
 // A view that is at most this much less likely than the first is searched in full. Any other has one turn to show more.
 const FULL_SEARCH_LAG = 20;
+// The commonest words cost this for each letter.
+const LEAST_MEAN = 3;
+// Another view may also mend the words beside its edges, and an oddity or two.
+const UNSEEN_GAIN = 30;
 
 /** Whether other searches can give up. Names and codes do not stop a key from being sure. */
 const isSettled = (leader) =>
     isConvincing(leader) || (leader.margin >= LIMITS.convincingMargin && isClaimed(verdictOn(leader)));
 
+/** Whether the leader's cipher could do better under another view, with the letters that both hide read as well. */
+export function mayGainUnder({ first, count, cost }, { view, costsTo }) {
+    const costUpTo = (letter) => costsTo[Math.max(0, Math.min(costsTo.length - 1, letter - view.first))];
+    const shared = Math.min(first + count, view.first + view.count) - Math.max(first, view.first);
+    const saved = costUpTo(first) + costUpTo(Infinity) - costUpTo(first + count);
+    return cost - view.cost + LEAST_MEAN * (count - Math.max(0, shared)) - saved < UNSEEN_GAIN;
+}
+
 function deservesTurn({ cipher, view }, leader, isFirstTurn) {
     const [hasCipher, hasView] = [cipher === leader?.cipher, view === leader?.view];
     if (hasCipher && hasView) return true;
     if (view.lag > WORST_LAG && leader?.margin >= LIMITS.sureMargin && !hasView) return false;
-    if (leader && isSettled(leader)) return isFirstTurn && (hasCipher || hasView);
+    if (leader && isSettled(leader))
+        return isFirstTurn && (hasView || (hasCipher && mayGainUnder(view, leader)));
     return isFirstTurn || hasView || view.lag <= FULL_SEARCH_LAG;
 }
 

@@ -17,6 +17,8 @@ test.each([
         'demoCTF{under_the_old_stone_bridge}',
         { clear: { before: 'demoCTF{', after: '}' } },
     ],
+    ['HTB{haqre_gur_byq_fgbar_oevqtr}', 'HTB{under_the_old_stone_bridge}', {}],
+    ['actf{wpfgt_vjg_qnf_uvqpg_dtkfig}', 'actf{under_the_old_stone_bridge}', {}],
     ['qrzbPGS{haqre_gur_byq_fgbar_oevqtr}', 'demoCTF{under_the_old_stone_bridge}', { clear: null }],
     [
         'I have kept this secret for long enough, and here it is. Vg jnf gur ohgyre.',

@@ -110,4 +110,10 @@ function* search(ciphertext, { model, hints, propose }) {
     }
 }
 
-export const vigenereSearch = { fewestLetters: 12, search };
+/** The key that reads the same text from `skipped` letters further on. */
+function keyFrom({ keyword }, skipped) {
+    const turn = skipped % keyword.length;
+    return { keyword: keyword.slice(turn) + keyword.slice(0, turn) };
+}
+
+export const vigenereSearch = { fewestLetters: 12, keyFrom, search };
