@@ -3,10 +3,13 @@ import { RANDOM_LETTER_COST } from '../english/costs';
 import { flagRebate } from '../english/flag_label';
 import { createJudge } from '../english/judge';
 import { oddityCost } from '../english/oddities';
-import { splitMessage } from '../text/message';
+import { capitalsOf, splitMessage } from '../text/message';
 
 // A walk ends this far into what reads worse than chance: about 40 letters of ciphertext, and more than any name.
 const DEEPEST_LOSS = 160;
+const CONTEXT_CHARACTERS = 20;
+// A flag's label is no context for what it holds.
+const LAST_WORD = /[A-Za-z']+[^A-Za-z{]*$/;
 
 /**
  * Gives each edge a `head` and a `tail`, if the walk from that end reaches it: the `letters` up to there, their
@@ -14,21 +17,22 @@ const DEEPEST_LOSS = 160;
  */
 export function* priceEdges(edges, { text, letters, isNew }, model) {
     const judge = createJudge(model);
-    const everyLetter = new Uint8Array(letters.length).fill(1);
     const pieces = [];
 
     function* price(i, firstOf) {
-        const message = splitMessage(text.slice(edges[i].at, edges[i + 1].at).trim());
-        const { length } = message.letters;
+        const [from, to] = [edges[i].at, edges[i + 1].at];
+        const length = capitalsOf(text.slice(from, to)).length;
         if (length === 0) return { letters: 0, cost: 0, gain: 0 };
-        const first = firstOf(length);
-        const {
-            cost: asWords,
-            chance,
-            costsTo,
-        } = yield* judge(message, everyLetter.subarray(0, length), RANDOM_LETTER_COST);
+        // After the word before it, a piece costs what it does in the whole text, so that many pieces add up to that.
+        const [context = ''] =
+            text.slice(Math.max(0, from - CONTEXT_CHARACTERS), from).match(LAST_WORD) ?? [];
+        const message = splitMessage((context + text.slice(from, to)).trim());
+        if (context) message.cases.fill(0, 0, 1);
+        const isOwn = new Uint8Array(message.letters.length).fill(1, -length);
+        const { cost: asWords, chance, costsTo } = yield* judge(message, isOwn, RANDOM_LETTER_COST);
         const cost = asWords - flagRebate(message, costsTo, model);
         // A repeat costs nothing under any view, but is no clearer than what it repeats.
+        const first = firstOf(length);
         const newShare = isNew.subarray(first, first + length).reduce((sum, flag) => sum + flag) / length;
         return { letters: length, cost: (cost + oddityCost(message)) * newShare, gain: chance - cost };
     }

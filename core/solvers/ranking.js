@@ -65,13 +65,13 @@ export function createRanking(whole, model) {
         return readings.find(({ cipher, view }) => cipher === job.cipher && view === job.view) ?? NO_READING;
     }
 
-    /** The chance that the true reading is a better or a clearly different one: among those ranked, or `other`. */
-    function riskOf(reading, other) {
+    /** The chance that the true reading is a better or a clearly different one: among those ranked, or `others`. */
+    function riskOf(reading, others) {
         const isRival = (rival) =>
             rival &&
             ((rival.total < reading.total && !areTwins(rival, reading)) ||
                 differingShare(reading, rival) > CLEARLY_DIFFERENT);
-        const totals = [readings.find(isRival), ...[other, outsider].filter(isRival)].map(
+        const totals = [readings.find(isRival), ...[...others, outsider].filter(isRival)].map(
             (rival) => rival?.total ?? Infinity,
         );
         return chanceOfRival(Math.min(...totals) - reading.total);

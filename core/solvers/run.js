@@ -55,24 +55,29 @@ export function* createRun({ whole, ciphers, hints, timeLimitMs, isStopped, ...c
         }
     }
 
+    function* unchangedUnder(view) {
+        const { folded } = yield* openView(view, whole, hints.crib);
+        return yield* ranking.weigh(folded, view, 0, {}, readings[0]?.mean);
+    }
+
     /** Gives the readings to show, each with its `verdict` and its search's `doubts`. The text as typed rivals them all. */
     function* search() {
         const jobs = jobsFor(ciphers, views, { ...context, whole, ranking, budget, hints });
         const wasCutShort = yield* takeTurns(jobs, readings, budget);
         if (readings.length > 0) yield* carryOver(readings[0]);
-        const unsplit = yield* openView(
-            views.find(({ clear }) => !clear),
-            whole,
-            hints.crib,
-        );
-        const asTyped = yield* ranking.weigh(whole, unsplit, 0, {}, readings[0]?.mean);
+        const asTyped = yield* unchangedUnder(views.find(({ clear }) => !clear));
+        // Many clear lines, priced one by one, drift from the price of the whole.
+        const rivals = [
+            asTyped,
+            ...(readings[0]?.view.clear ? [yield* unchangedUnder(readings[0].view)] : []),
+        ];
         const shown = [];
         for (const reading of shownOf(readings, context.scorer).slice(0, MOST_SHOWN)) {
             const { proposal } = reading;
             const { error = proposal.error, ...doubts } = proposal.findDoubts
                 ? yield* proposal.findDoubts()
                 : {};
-            const assessed = { ...reading, error, risk: ranking.riskOf(reading, asTyped) };
+            const assessed = { ...reading, error, risk: ranking.riskOf(reading, rivals) };
             shown.push({ ...assessed, doubts, verdict: verdictOn(assessed) });
             yield;
         }

@@ -73,8 +73,8 @@ test('a line of ciphertext is found among hundreds of clear ones', async () => {
         .join(' ')
         .match(/\S+( \S+){3}/g);
     const around = (text) => [...lines.slice(0, 300), text, ...lines.slice(300)].join('\n');
-    const { output } = await solved('unknown', around(encrypt('vigenere', { keyword: 'SECRET' }, PLAIN)));
-    expect(output).toBe(around(PLAIN));
+    const run = await solved('unknown', around(encrypt('vigenere', { keyword: 'SECRET' }, PLAIN)));
+    expect(run).toMatchObject({ output: around(PLAIN), verdict: 'english' });
 });
 
 test('a ciphertext that repeats itself has no clear part', async () => {
