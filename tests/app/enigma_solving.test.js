@@ -162,6 +162,16 @@ describe('a long search', () => {
         expect(output()).toBe('BDZGO');
     });
 
+    test('has its result discarded only on request', async () => {
+        tap('radio', 'Encrypt');
+        await stop();
+        await type('Input', 'AAAAA');
+        expectText('The Enigma search has ended');
+        await press('button', 'Discard');
+        expect(screen.queryByText('The Enigma search has ended')).toBeNull();
+        expect(output()).toBe('BDZGO');
+    });
+
     test('is not ended by a solve from Analysis', async () => {
         act(() => solveInCipher('Khoor zruog'));
         expectText('A search is running in Cipher. Stop it there first.');

@@ -152,6 +152,15 @@ test('one Undo takes back the key and its clear parts, and a restart keeps both'
     expect(output()).toBe('demoCTF{under_the_old_stone_bridge}');
 });
 
+test('a verdict is for its clear parts too, and a tap on its key brings them back', async () => {
+    await find('demoCTF{bukly_aol_vsk_zavul_iypknl}');
+    await press('button', 'Decrypt all');
+    expectText('This output was not judged');
+    await press('radio', /^Shift 7/);
+    expect(output()).toBe('demoCTF{under_the_old_stone_bridge}');
+    expectText(CLAIM);
+});
+
 test('a letter lost near the end leaves the key found, and the card says where the text breaks', async () => {
     const ciphertext = encrypt('vigenere', LEMON, ENGLISH);
     const slip = ENGLISH.indexOf('With me');

@@ -110,9 +110,11 @@ describe('known words', () => {
         expect(field('Shift')).toHaveDisplayValue('3');
     });
 
-    test('are named as a possible cause of a failure', async () => {
+    test('are named as a possible cause of a failure, until they are changed', async () => {
         await chooseCipher('Vigenère');
         await solveKnowing('xylophone quiz', encrypt('vigenere', { keyword: 'SECRET' }, ANSWER));
         expectText(/A known word may be wrong/);
+        await type('Known words', 'George');
+        expect(screen.queryByText(/A known word may be wrong/)).toBeNull();
     });
 });

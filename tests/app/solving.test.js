@@ -261,6 +261,27 @@ test("a solver's own error is not blamed on the reference data", async () => {
     expectText('The solver stopped on an error of its own: a slip');
 });
 
+describe('a long run that ends with no key', () => {
+    let end;
+    beforeEach(async () => {
+        await chooseCipher('Enigma');
+        solve.mockReturnValueOnce(new Promise((resolve) => (end = resolve)));
+        await press('button', 'Solve without key');
+    });
+
+    test('gives its reason, even if the draft has moved on', async () => {
+        await press('radio', 'Encrypt');
+        await act(async () => end({ state: 'failed', error: 'No key gives the known words' }));
+        expectText('The search in Cipher failed. No key gives the known words.');
+    });
+
+    test('says so if it was stopped', async () => {
+        await press('button', 'Stop');
+        await act(async () => end({ state: 'done', candidates: [], wasStopped: true }));
+        expectText('Stopped before any key was found. The key is unchanged.');
+    });
+});
+
 test('check 7: keyless Substitution, with the fitness that Analysis gives', async () => {
     await chooseCipher('Substitution');
     await type('Input', encrypt('substitution', ALPHABET_KEY, PLAIN));
