@@ -17,12 +17,17 @@ import { SavedPage } from '../saved/saved_page';
 import { ToolsPage } from '../tools/tools_page';
 import { TabBar } from './tab_bar';
 
+// A module runs at its first use, so start-up runs no page but Cipher.
 const TABS = [
-    { id: 'cipher', label: 'Cipher', icon: 'lock-outline', Page: memo(CipherPage) },
-    { id: 'analysis', label: 'Analysis', icon: 'chart-bar', Page: memo(AnalysisPage) },
-    { id: 'tools', label: 'Tools', icon: 'calculator-variant-outline', Page: memo(ToolsPage) },
-    { id: 'saved', label: 'Saved', icon: 'bookmark-outline', Page: memo(SavedPage) },
+    { id: 'cipher', label: 'Cipher', icon: 'lock-outline', draw: () => <CipherPage /> },
+    { id: 'analysis', label: 'Analysis', icon: 'chart-bar', draw: () => <AnalysisPage /> },
+    { id: 'tools', label: 'Tools', icon: 'calculator-variant-outline', draw: () => <ToolsPage /> },
+    { id: 'saved', label: 'Saved', icon: 'bookmark-outline', draw: () => <SavedPage /> },
 ];
+
+const Page = memo(function Page({ draw }) {
+    return draw();
+});
 
 function useBackToCipher(isElsewhere) {
     useFocusEffect(
@@ -65,7 +70,7 @@ export function HomePage({ navigation }) {
                 <StorageBanner />
             </View>
             <View role="main" style={styles.fill}>
-                {TABS.filter(({ id }) => visited.includes(id)).map(({ id, Page }) => (
+                {TABS.filter(({ id }) => visited.includes(id)).map(({ id, draw }) => (
                     <View
                         key={id}
                         aria-hidden={id !== current}
@@ -75,10 +80,10 @@ export function HomePage({ navigation }) {
                         <CrashGuard>
                             {/* The first screen is wanted at once. Another is built while its tab lights up. */}
                             {id === 'cipher' ? (
-                                <Page />
+                                <Page draw={draw} />
                             ) : (
                                 <Deferred>
-                                    <Page />
+                                    <Page draw={draw} />
                                 </Deferred>
                             )}
                         </CrashGuard>
