@@ -45,17 +45,19 @@ export function LongText({ text, scrollsTo, onCopy, onLines, ...props }) {
 
     // On a phone a new line is laid out after the effect has run, so a change of size scrolls too.
     const isFollowing = useRef(false);
+    const lastTop = useRef(0);
     const follow = useCallback(() => {
         if (scrollsTo === 'end' && isFollowing.current)
             list.current.getNativeScrollRef().scrollToEnd({ animated: false });
     }, [scrollsTo]);
     useEffect(() => {
         isFollowing.current = true;
-        if (scrollsTo === 'start') list.current.scrollToOffset({ offset: 0, animated: false });
+        // Even a scroll to where it stands makes a browser lay the page out.
+        if (scrollsTo === 'start' && lastTop.current > 0)
+            list.current.scrollToOffset({ offset: 0, animated: false });
         follow();
     }, [text, scrollsTo, follow, box.height]);
 
-    const lastTop = useRef(0);
     function handleScroll({ nativeEvent: { contentOffset } }) {
         if (contentOffset.y < lastTop.current - line) isFollowing.current = false;
         lastTop.current = contentOffset.y;

@@ -1,4 +1,4 @@
-// Some parts of a draft belong to another: clear parts and hints to the text, locks and a keyword to the alphabet.
+// Some parts of a draft belong to another: locks and a keyword to the alphabet, clear parts and hints to the text.
 import { readKey } from './ciphers';
 import { alphabetFromKeyword } from './ciphers/substitution';
 import { hasHints, isAnotherPuzzle, NO_HINTS } from './hints';
@@ -10,6 +10,21 @@ import { partsOf } from './text/clear_parts';
 export const isBuiltByKeyword = (typedKey) =>
     Boolean(typedKey.keyword) &&
     alphabetFromKeyword(String(typedKey.keyword)) === readKey('substitution', typedKey).key?.alphabet;
+
+function locksFollowAlphabet({ keys, locks }) {
+    const kept = locksKeptBy(keys.substitution, locks);
+    return Object.keys(kept).length < Object.keys(locks).length
+        ? { settled: { locks: kept }, loss: 'locks' }
+        : {};
+}
+
+function keywordFollowsAlphabet({ keys }, before) {
+    const { keyword, ...key } = keys.substitution;
+    const isStale = keyword && key.alphabet !== before.keys.substitution.alphabet;
+    return isStale && !isBuiltByKeyword(keys.substitution)
+        ? { settled: { keys: { ...keys, substitution: key } } }
+        : {};
+}
 
 function clearFollowsText(draft, before, changes) {
     if (!draft.clear || 'clear' in changes || draft.inputText === before.inputText) return {};
@@ -27,22 +42,7 @@ function hintsFollowText(draft, before, changes) {
     return isGiven || hidden.length >= before.hintedText.length ? { settled: { hintedText: hidden } } : {};
 }
 
-function locksFollowAlphabet({ keys, locks }) {
-    const kept = locksKeptBy(keys.substitution, locks);
-    return Object.keys(kept).length < Object.keys(locks).length
-        ? { settled: { locks: kept }, loss: 'locks' }
-        : {};
-}
-
-function keywordFollowsAlphabet({ keys }, before) {
-    const { keyword, ...key } = keys.substitution;
-    const isStale = keyword && key.alphabet !== before.keys.substitution.alphabet;
-    return isStale && !isBuiltByKeyword(keys.substitution)
-        ? { settled: { keys: { ...keys, substitution: key } } }
-        : {};
-}
-
-const RULES = [clearFollowsText, hintsFollowText, locksFollowAlphabet, keywordFollowsAlphabet];
+const RULES = [locksFollowAlphabet, keywordFollowsAlphabet, clearFollowsText, hintsFollowText];
 
 /** The `draft` after some changes, and its `losses`: 'clear', 'hints' or 'locks', where they could not follow. */
 export function settleDraft(before, changes) {

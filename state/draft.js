@@ -1,8 +1,8 @@
 import mapValues from 'lodash/mapValues';
 
 import { CIPHERS } from '../core/ciphers';
-import { randomKey } from '../core/ciphers/random_key';
 import { withOffsetInRange } from '../core/ciphers/rail_fence';
+import { randomKey } from '../core/ciphers/random_key';
 import { settleDraft } from '../core/draft_rules';
 import { NO_HINTS } from '../core/hints';
 import { clearOrNull } from '../core/text/clear_edits';
@@ -27,7 +27,7 @@ export const [useDraft, draftHistory] = createWithHistory(DEFAULT_DRAFT);
 
 const LOSSES = {
     clear: 'That edit crossed the edge of a clear part, so the whole text now goes through the cipher.',
-    hints: 'The locks and hints were for the old text. Undo brings both back.',
+    hints: 'Your locks and hints were for the old text, and went with it. Undo brings them back.',
     locks: 'Locks that this key contradicts were released. Undo brings them back.',
 };
 

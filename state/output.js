@@ -35,21 +35,21 @@ function explainBlank(error, inputText) {
     return inputText === '' ? null : 'No output. The input has no letters, and Settings removes the rest.';
 }
 
-export function outputOf({ cipher, mode, keys, inputText, clear }) {
+export function outputOf({ cipher, mode, keys, inputText: text, clear }) {
     const settings = useSettings.getState();
-    const { output, error } = applyCipher({
-        cipher,
-        mode,
-        key: keys[cipher],
-        text: inputText,
-        clear,
-        settings,
-    });
-    return { output, whyBlank: output === '' ? explainBlank(error, inputText) : null };
+    const { output, error } = applyCipher({ cipher, mode, key: keys[cipher], text, clear, settings });
+    return { output, whyBlank: output === '' ? explainBlank(error, text) : null };
 }
 
+let last = {};
+
 /** The output for the draft as it is this instant. Actions use this, never the one on show. */
-export const presentOutput = () => outputOf(useDraft.getState());
+export function presentOutput() {
+    const [draft, settings] = [useDraft.getState(), useSettings.getState()];
+    if (draft !== last.draft || settings !== last.settings)
+        last = { draft, settings, result: outputOf(draft) };
+    return last.result;
+}
 
 // More than a burst of typing adds between two outputs.
 const PASTE_LENGTH = 60;
@@ -128,7 +128,7 @@ export function copyOutput() {
 /** The puzzle stays the same, seen from its other side, so its hints and clear parts stay too. */
 export function swapOutput() {
     const draft = useDraft.getState();
-    const { output } = outputOf(draft);
+    const { output } = presentOutput();
     const mode = draft.mode === 'encrypt' ? 'decrypt' : 'encrypt';
     const take = (inputText) => changeDraft({ inputText, mode, clear: draft.clear, ...hintsOf(draft) });
     if (output !== '') offerText(output, take, shortenInput);

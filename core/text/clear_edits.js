@@ -2,6 +2,9 @@ import { isAnotherText } from './change';
 import { holdsClear, partsOf } from './clear_parts';
 import { accentedLettersOf } from './fold';
 
+// A hidden part as long as this does not turn up in another text by chance.
+const UNMISTAKABLE_LENGTH = 12;
+
 /** `{ before, after }` once an edit has been made, or null if it cut across the edge of one. */
 function endsAfterEdit(clear, oldText, text) {
     if (holdsClear(text, clear)) return clear;
@@ -9,7 +12,8 @@ function endsAfterEdit(clear, oldText, text) {
     if (hidden === '') return null;
     if (text.endsWith(hidden + after)) return { before: text.slice(0, -(hidden + after).length), after };
     if (text.startsWith(before + hidden)) return { before, after: text.slice((before + hidden).length) };
-    return null;
+    const start = before && after && hidden.length >= UNMISTAKABLE_LENGTH ? text.indexOf(hidden) : -1;
+    return start < 0 ? null : { before: text.slice(0, start), after: text.slice(start + hidden.length) };
 }
 
 /** Clear parts as the draft holds them: null if they leave nothing alone. */

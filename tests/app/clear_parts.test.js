@@ -56,6 +56,7 @@ describe('a label and a last line that are clear', () => {
         ['Puzzle 12: ', '\n— Mark Twain, author'],
         ['Puzzle 12: ', '\n— Twain'],
         ['', '\n— Mark Twain'],
+        ['Riddle 3: ', '\n— Samuel Clemens'],
     ])('follow an edit to %j and %j', async (before, after) => {
         await type('Input', `${before}Phhw ph dw qrrq${after}`);
         expect(output()).toBe(`${before}Meet me at noon${after}`);

@@ -41,6 +41,11 @@ const pause = () => jest.advanceTimersByTime(PAUSE_MS);
 const pressBackspace = () => typeInputText(draft().inputText.slice(0, -1));
 const typeShift = (digit) => draft().cipher === 'caesar' && typeKeyField('shift', `${digit}${digit}`);
 
+function lockByHand(cipherLetter, plain) {
+    changeDraft({ cipher: 'substitution', mode: 'decrypt' });
+    lockLetter(cipherLetter, plain);
+}
+
 const actions = fc.array(
     fc.oneof(
         action(pressKey, letter),
@@ -57,7 +62,7 @@ const actions = fc.array(
         action(clearInputText),
         action(drawRandomKey),
         action(swapOutput),
-        action(lockLetter, letter, letter),
+        action(lockByHand, letter, letter),
         action(unlockLetter, letter),
         action(unlockAllLetters),
         action(

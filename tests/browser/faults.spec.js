@@ -126,3 +126,13 @@ test('a half-typed key leaves the output its height, so that the page does not j
     await expect(app.output).toHaveText('');
     expect(await app.control('button', 'Swap').boundingBox()).toEqual(before);
 });
+
+test('a new text shows from its start, wherever the old one was scrolled to', async ({ app }) => {
+    const region = app.control('region', 'Output');
+    await app.type('Input', 'word '.repeat(2000));
+    await expect(app.output).toContainText('zrug');
+    await region.evaluate((box) => (box.scrollTop = 3000));
+    await app.type('Input', 'text '.repeat(2000));
+    await expect(app.output).toContainText('whaw');
+    await expect.poll(() => region.evaluate((box) => box.scrollTop)).toBe(0);
+});
