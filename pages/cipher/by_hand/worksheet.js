@@ -40,7 +40,7 @@ function Legend({ hasDoubts }) {
 
 function describe({ isLocked, isDoubtful }) {
     if (isLocked) return 'locked';
-    return isDoubtful ? 'doubtful' : 'not chosen';
+    return isDoubtful ? 'doubtful' : 'not\u00a0chosen';
 }
 
 /** A page of the text with its reading, over the pad that changes it. */
