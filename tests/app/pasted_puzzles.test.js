@@ -75,6 +75,16 @@ test.each([
         /^Caesar · Shift 13$/,
     ],
     [
+        'a title over a ciphertext that begins with a space',
+        ...between(
+            'Puzzle of the week\n',
+            'railFence',
+            { rails: 3, offset: 1, moves: 'all' },
+            'The ferry leaves the harbour at seven, and nobody must see you go.',
+        ),
+        /^Rail Fence · 3 rails, offset 1, every character$/,
+    ],
+    [
         'a short first line of ciphertext',
         ...between('', 'vigenere', LEMON, `Dear Tom,\n${ANSWER}`),
         /^Vigenère · Keyword LEMON$/,
