@@ -1,8 +1,9 @@
 // What a phone needs of the shared controls, and a browser cannot show.
 import { fireEvent, render, screen } from '@testing-library/react-native';
-import { AccessibilityInfo, Platform, ScrollView, StyleSheet, Text } from 'react-native';
+import { AccessibilityInfo, Dimensions, Platform, ScrollView, StyleSheet, Text } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 
+import { Choice, optionsFrom } from '../../components/choice';
 import { Pager } from '../../components/pager';
 import { Spinner } from '../../components/spinner';
 import { BarRows } from '../../pages/analysis/bar_rows';
@@ -71,4 +72,16 @@ test('rows of bars line up their figures without a width that large text could o
     const figures = screen.getAllByText(/\d/).map(({ props }) => props);
     expect(figures.map(({ children }) => children.length)).toEqual([2, 3, 2, 3]);
     expect(figures.filter(({ style }) => 'width' in StyleSheet.flatten(style))).toEqual([]);
+});
+
+test('a choice gives up columns before large text would break a word', () => {
+    const options = optionsFrom({ a: 'Letters', b: 'Words', c: 'Coincidence' });
+    render(<Choice label="Section" options={options} perRow={3} />, { wrapper });
+    function columnsIn(width) {
+        const group = screen.getByLabelText('Section');
+        fireEvent(group, 'layout', { nativeEvent: { layout: { width } } });
+        return Math.round(100 / parseFloat(StyleSheet.flatten(group.children[0].props.style).width));
+    }
+    expect(Dimensions.get('window').fontScale).toBe(2);
+    expect([900, 400, 370, 0].map(columnsIn)).toEqual([3, 2, 1, 1]);
 });

@@ -157,14 +157,18 @@ describe('on a phone', () => {
         expect(control('tab', 'Saved')).toBeSelected();
     });
 
-    test('a long swipe shows the actions until the row is tapped, and a short one does not', async () => {
+    test('a long or quick swipe shows the actions until the row is tapped, and a short one does not', async () => {
         await launchAndSave('Test');
-        async function swipe(translationX) {
+        async function swipe(translationX, velocityX = 0) {
             const { gesture } = screen.UNSAFE_getAllByType(GestureDetector).at(-1).props;
-            act(() => fireGestureHandler(gesture, [{ translationX: -10 }, { translationX }]));
+            act(() => fireGestureHandler(gesture, [{ translationX: -10 }, { translationX, velocityX }]));
             await wait(600);
         }
         await swipe(-40);
+        expect(screen.queryByText('Rename')).toBeNull();
+        await swipe(-40, -1500);
+        expectText('Rename');
+        await swipe(120);
         expect(screen.queryByText('Rename')).toBeNull();
         await swipe(-120);
         expectText('Rename');

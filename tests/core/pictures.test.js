@@ -173,7 +173,7 @@ test('a transposition numbers the lit item of its ciphertext as the sentence doe
 
 test.each([
     ['railFence', { rails: 3, offset: 0 }, 'ABCDEFGHI', 0, 0],
-    ['railFence', { rails: 3, offset: 0 }, ALPHABET, 0, 1],
+    ['railFence', { rails: 3, offset: 0 }, 'ABCDEFGHIJ', 0, 1],
     ['railFence', { rails: 3, offset: 0 }, ALPHABET, 9, 2],
     ['scytale', { diameter: 2 }, 'ABCDEFGHIJ', 0, 0],
     ['scytale', { diameter: 2 }, ALPHABET, 0, 2],
@@ -186,3 +186,8 @@ test.each([
         expect(cells.filter(({ text, y }) => text === '…' && y < strip.y)).toHaveLength(count);
     },
 );
+
+test.each(MODES)('a picture of every character leaves out the clear parts in %s mode', (mode) => {
+    const clear = { before: 'Title: ', after: '!', skipsAccents: false };
+    expect(itemsOf('Title: a 1!', { mode, movesAll: true, clear })).toEqual(['a', ' ', '1']);
+});
