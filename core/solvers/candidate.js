@@ -2,7 +2,7 @@
 import { hasNoise } from '../english/verdict';
 import { joinMessage } from '../text/message';
 
-const OPENING_LETTERS = 40;
+const OPENING_LETTERS = 50;
 const EXCERPT_LETTERS = 16;
 
 /** Some letters of a plaintext with what stands between them, in one line. */

@@ -28,5 +28,5 @@ export function* edgesOf(text) {
             note(match.index + (match[1]?.length ?? 0), 'end', cost);
         yield;
     }
-    return Array.from(Int32Array.from(edges.keys()).sort(), (at) => edges.get(at));
+    return [...edges.values()].sort((a, b) => a.at - b.at);
 }

@@ -17,13 +17,15 @@ function differingShare({ letters, view: { first, count } }, other) {
     return differing / (end - first);
 }
 
-const areSame = (a, b) => a === b || a.every((item, i) => item === b[i]);
+const areSame = (a, b) => a.every((item, i) => item === b[i]);
 
 /** Whether two readings give the same letters, with the same gaps between them. */
 function areTwins(a, b) {
+    const from = Math.min(a.view.first, b.view.first);
+    const to = Math.max(a.view.first + a.view.count, b.view.first + b.view.count);
     const [gaps, others] = [a.message.gaps, b.message.gaps];
     return (
-        areSame(a.letters, b.letters) &&
+        areSame(a.letters.subarray(from, to), b.letters.subarray(from, to)) &&
         (gaps === others || gaps.length !== others.length || areSame(gaps.slice(1, -1), others.slice(1, -1)))
     );
 }
