@@ -1,9 +1,11 @@
 import * as fc from 'fast-check';
 import { enigma } from '../../core/ciphers/enigma';
 import { runMachine, wirePlugboard } from '../../core/ciphers/enigma_machine';
+import { enigmaSearch } from '../../core/solvers/enigma';
 import { unpackKnown } from '../../core/solvers/enigma/known';
 import { createLegs, decipher, keyOf, rigOf, scramblersOf } from '../../core/solvers/enigma/machine';
 import { givenSetting, withPlainestRings } from '../../core/solvers/enigma/stepping';
+import { END_OF_TURN } from '../../core/solvers/turns';
 import { toLetters } from '../../core/text/alphabet';
 import { capitalsOf } from '../../core/text/message';
 import { encrypt, ENGLISH, seededRandom, shareRight } from '../support/samples';
@@ -197,5 +199,21 @@ describe('Find the cipher', () => {
     it('finds Enigma without plugs', async () => {
         const run = await solved('unknown', encrypt('enigma', { ...KEY, plugs: [] }, english(60)));
         expect(run).toMatchObject({ cipher: 'enigma', output: english(60), verdict: 'english' });
+    });
+
+    it.each([
+        ['whose letters are uneven', english(100), -Infinity],
+        ['that another cipher has begun to read', seededRandom(1).letters(100), 20],
+    ])('does no work on a text %s', (_, text, margin) => {
+        const context = { isNamed: false, leader: () => ({ cipher: 'vigenere', margin }) };
+        const pauses = [...enigmaSearch.search({ letters: toLetters(text) }, context)];
+        expect(pauses.filter((pause) => pause !== END_OF_TURN)).toEqual([]);
+    });
+
+    it('points to Enigma with plugs only if the letters are even', () => {
+        const adviceOn = (text) =>
+            enigmaSearch.advice({ letters: toLetters(text) }, { known: {}, crib: [] }, false);
+        expect(adviceOn(encrypt('enigma', KEY, english(100)))).toMatch(/Enigma with plugs/);
+        expect(adviceOn(english(100))).toBeNull();
     });
 });

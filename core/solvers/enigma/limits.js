@@ -39,7 +39,7 @@ export function refusalOf({ letters }, { known, crib }) {
 function helpFor({ hasRotors, rings, positions, spare }, letterCount, crib) {
     if (crib.length > 0 && letterCount > MOST_LETTERS)
         return `Known words help only within the first ${MOST_LETTERS} letters.`;
-    if (spare === 0) return 'If there may be more plugs than those typed, say so.';
+    if (spare === 0) return 'If there may be more plugs than those typed, tick May be more.';
     const words = crib.length < GOOD_CRIB && `${GOOD_CRIB} or more known letters, best the opening ones`;
     const parts = [!hasRotors && 'the rotors', !rings && 'the rings', !positions && 'the start'].filter(
         Boolean,

@@ -1,0 +1,43 @@
+// Decides which of the settings that the passes find are polished and put before the words.
+import { topItems } from '../../analysis/top_items';
+import { doubtsOf } from './doubts';
+import { keyOf } from './machine';
+import { contendersFor, nameCostOf, polish } from './polish';
+import { withPlainestRings } from './stepping';
+import { PARTS } from './trigrams';
+
+// A short text with names in it may cost this much more than chance.
+const WORST_COST = 15 * PARTS;
+
+/** Gives `proposalsFrom(setting, length)`, for a setting that has its cost on so many letters. */
+export function createProposer(puzzle, isNamed) {
+    const records = {};
+
+    /** A setting's place, from 0, among the best so far of those that were priced alike; or −1. */
+    function placeOf({ cost, cribPlace }, length) {
+        const kind = cribPlace === undefined ? length : 'crib';
+        const costs = records[kind] ?? [];
+        if (costs.includes(cost)) return -1;
+        records[kind] = topItems([...costs, cost], (a, b) => a - b, contendersFor(length));
+        return records[kind].indexOf(cost);
+    }
+
+    function* finalistsFrom(setting, length) {
+        const place = placeOf(setting, length);
+        if (place >= 0 && setting.cost < WORST_COST) return yield* polish(puzzle, setting);
+        // Noise is proposed only so that there is a best key to show, and to keep at a Stop.
+        return place === 0 && isNamed ? [setting] : [];
+    }
+
+    return function* proposalsFrom(setting, length) {
+        const finalists = yield* finalistsFrom(setting, length);
+        // Among so many keys one always reads a little, and it must not crowd out another cipher's best guess.
+        if (finalists.length === 0 || (!isNamed && finalists[0].cost > 0)) return [];
+        const findDoubts = doubtsOf(puzzle, finalists[0]);
+        return finalists.map((each) => ({
+            key: keyOf(withPlainestRings(puzzle, each), puzzle.known),
+            keyCost: nameCostOf(puzzle, each),
+            findDoubts,
+        }));
+    };
+}
