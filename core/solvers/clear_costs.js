@@ -3,10 +3,13 @@ import { RANDOM_LETTER_COST } from '../english/costs';
 import { flagRebate } from '../english/flag_label';
 import { createJudge } from '../english/judge';
 import { oddityCost } from '../english/oddities';
+import { ALPHABET } from '../text/alphabet';
 import { capitalsOf, splitMessage } from '../text/message';
 
 // A walk ends this far into what reads worse than chance: about 40 letters of ciphertext, and more than any name.
 const DEEPEST_LOSS = 160;
+// Puzzles often come with a table of the alphabet, as geocaches' hints do. A row of it costs what a word does.
+const KEY_ROW = { fewestLetters: 8, cost: 30 };
 const CONTEXT_CHARACTERS = 20;
 // A flag's label is no context for what it holds.
 const LAST_WORD = /[A-Za-z']+[^A-Za-z{]*$/;
@@ -21,7 +24,8 @@ export function* priceEdges(edges, { text, letters, isNew }, model) {
 
     function* price(i, firstOf) {
         const [from, to] = [edges[i].at, edges[i + 1].at];
-        const length = capitalsOf(text.slice(from, to)).length;
+        const capitals = capitalsOf(text.slice(from, to));
+        const { length } = capitals;
         if (length === 0) return { letters: 0, cost: 0, gain: 0 };
         // After the word before it, a piece costs what it does in the whole text, so that many pieces add up to that.
         const [context = ''] =
@@ -30,11 +34,16 @@ export function* priceEdges(edges, { text, letters, isNew }, model) {
         if (context) message.cases.fill(0, 0, 1);
         const isOwn = new Uint8Array(message.letters.length).fill(1, -length);
         const { cost: asWords, chance, costsTo } = yield* judge(message, isOwn, RANDOM_LETTER_COST);
-        const cost = asWords - flagRebate(message, costsTo, model);
+        const isKeyRow = length >= KEY_ROW.fewestLetters && ALPHABET.includes(capitals);
+        const cost = isKeyRow ? KEY_ROW.cost : asWords - flagRebate(message, costsTo, model);
         // A repeat costs nothing under any view, but is no clearer than what it repeats.
         const first = firstOf(length);
         const newShare = isNew.subarray(first, first + length).reduce((sum, flag) => sum + flag) / length;
-        return { letters: length, cost: (cost + oddityCost(message)) * newShare, gain: chance - cost };
+        return {
+            letters: length,
+            cost: (cost + (isKeyRow ? 0 : oddityCost(message))) * newShare,
+            gain: chance - cost,
+        };
     }
 
     for (const [side, first, step] of [

@@ -12,8 +12,11 @@ const KINDS = [
     { before: /[.!?)\-–—]["”’)]?[ \u00a0](?=.)/g, after: /([.!?]["”’)]?)[ \u00a0](?=.)/g, cost: 12 },
 ];
 
+// Dearer than any view that is searched, so a split at a mere space needs words that read well as typed.
+const ANY_SPACE = { before: /\s(?=\S)/g, after: /(\S)\s/g, cost: 45 };
+
 /** The edges of a text in order, with its two ends. Each has its place `at`, and its cost as a `start` and an `end`. */
-export function* edgesOf(text) {
+export function* edgesOf(text, atAnySpace) {
     const edges = new Map();
     function note(at, side, cost) {
         if (!edges.has(at)) edges.set(at, { at, start: Infinity, end: Infinity });
@@ -21,7 +24,7 @@ export function* edgesOf(text) {
     }
     note(0, 'start', 0);
     note(text.length, 'end', 0);
-    for (const { before, after, cost } of KINDS) {
+    for (const { before, after, cost } of atAnySpace ? [...KINDS, ANY_SPACE] : KINDS) {
         for (const match of text.matchAll(before)) note(match.index + match[0].length, 'start', cost);
         yield;
         for (const match of after ? text.matchAll(after) : [])

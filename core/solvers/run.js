@@ -1,5 +1,5 @@
 // One run, from a request that has passed its checks to the best readings with their verdicts.
-import { isAllClear, verdictOn } from '../english/verdict';
+import { isAllClear, LIMITS, verdictOn } from '../english/verdict';
 import { createBudget, TIME_LIMIT_MS } from './budget';
 import { fewestToTry, jobsFor, openView } from './jobs';
 import { createRanking } from './ranking';
@@ -29,7 +29,8 @@ function shownOf(readings, scorer) {
  * first of those that has an answer says of the likeliest view.
  */
 export function* createRun({ whole, ciphers, hints, timeLimitMs, isStopped, ...context }) {
-    const views = yield* viewsOf(whole, context.model, Math.min(...ciphers.map(fewestToTry)));
+    const fewest = Math.min(...ciphers.map(fewestToTry));
+    const views = yield* viewsOf(whole, context.model, fewest);
     const { ciphertext, crib } = yield* openView(views[0], whole, hints.crib);
     const ask = (part) =>
         ciphers
@@ -44,10 +45,12 @@ export function* createRun({ whole, ciphers, hints, timeLimitMs, isStopped, ...c
         canEnd: () => readings.length > 0 || hints.crib.length > 0,
     });
 
-    /** The best key may do better still under another view, whose own search did not find it. */
+    /** The best key may do better still under another view, whose own search did not find it. Its noise may be clear words. */
     function* carryOver(leader) {
         const { cipher, proposal, traits } = leader;
-        for (const view of views.filter((each) => !each.repeatsLetters && mayGainUnder(each, leader))) {
+        const hasGarbled = leader.margin >= LIMITS.leastMargin && leader.noise.excess > LIMITS.noise / 2;
+        const others = hasGarbled ? yield* viewsOf(whole, context.model, fewest, true) : views;
+        for (const view of others.filter((each) => !each.repeatsLetters && mayGainUnder(each, leader))) {
             const key = traits.keyFrom?.(proposal.key, view.first - leader.view.first) ?? proposal.key;
             yield* ranking.add({ cipher, view: yield* openView(view, whole, hints.crib) }, [
                 { ...proposal, key },

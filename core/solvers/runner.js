@@ -1,5 +1,5 @@
 import { loadEnglish } from '../english/model';
-import { isClaimed, mayBeEnglish } from '../english/verdict';
+import { isClaimed, LIMITS, mayBeEnglish } from '../english/verdict';
 import { createRandom, createSearchStream } from '../random';
 import { runInSlices } from '../slices';
 import { toLetters } from '../text/alphabet';
@@ -80,7 +80,7 @@ export async function solve({
             candidates.push(candidateOf(reading, scorer));
             yield;
         }
-        return { ...result, candidates };
+        return { ...result, candidates, hasLead: shown[0]?.margin >= LIMITS.sureMargin };
     }
     const result = await runInSlices(conclude(), (workedMs) => {
         budget.spend(workedMs);
@@ -90,7 +90,7 @@ export async function solve({
     });
     if (isCancelled()) return { state: 'cancelled', candidates: [] };
 
-    const { wasCutShort, candidates, asTyped, doubtsCrib } = result;
+    const { wasCutShort, candidates, asTyped, doubtsCrib, hasLead } = result;
     const wasStopped = wasCutShort && isStopped();
     const ranOutOfTime = wasCutShort && !wasStopped;
     if (candidates.length === 0 && !wasStopped) return noKeyFits(hints, ranOutOfTime);
@@ -103,7 +103,9 @@ export async function solve({
         wasStopped,
         letterCount,
         advice:
-            (!asTyped && !isClaimed(candidates[0]?.verdict) && (doubtsCrib ? WRONG_CRIB : ask('advice'))) ||
+            (!asTyped &&
+                !isClaimed(candidates[0]?.verdict) &&
+                (doubtsCrib ? WRONG_CRIB : !hasLead && ask('advice'))) ||
             null,
     };
 }

@@ -84,9 +84,9 @@ function withAccentsAside(view, text) {
  * `hidden` text, which is `count` letters from the `first`, and its `lag` behind the likeliest.
  * It `repeatsLetters` if an earlier view hides the same letters, and differs only in the characters around them.
  */
-export function* viewsOf(whole, model, fewestLetters) {
+export function* viewsOf(whole, model, fewestLetters, atAnySpace = false) {
     const { text, letters } = whole;
-    const edges = yield* edgesOf(text);
+    const edges = yield* edgesOf(text, atAnySpace);
     const all = { from: 0, to: text.length, first: 0, count: letters.length, splitCost: 0, cost: 0, lag: 0 };
     const splits = [all];
     if (edges.length > 2) {
@@ -113,7 +113,7 @@ export function* viewsOf(whole, model, fewestLetters) {
         const clear = isAll && !skipsAccents ? null : { before, after, skipsAccents };
         views.push({
             ...view,
-            id: views.length,
+            id: [from, to, skipsAccents],
             lag,
             clear,
             hidden,

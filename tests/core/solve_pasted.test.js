@@ -17,6 +17,17 @@ test.each([
         'demoCTF{under_the_old_stone_bridge}',
         { clear: { before: 'demoCTF{', after: '}' } },
     ],
+    ['The answer is sbegl gjb naq abguvat ryfr', 'The answer is forty two and nothing else', {}],
+    [
+        'Message = Elq trcvk zrlzqg gsi toemsgf ne wqjry ezr azfarl xyeh fpi kch rs.',
+        'Message = The ferry leaves the harbour at seven and nobody must see you go.',
+        { key: { keyword: 'LEMON' } },
+    ],
+    [
+        'Hint\nOruvaq gur fvta\n\nA|B|C|D|E|F|G|H|I|J|K|L|M\nN|O|P|Q|R|S|T|U|V|W|X|Y|Z',
+        'Hint\nBehind the sign\n\nA|B|C|D|E|F|G|H|I|J|K|L|M\nN|O|P|Q|R|S|T|U|V|W|X|Y|Z',
+        {},
+    ],
     ['HTB{haqre_gur_byq_fgbar_oevqtr}', 'HTB{under_the_old_stone_bridge}', {}],
     ['actf{wpfgt_vjg_qnf_uvqpg_dtkfig}', 'actf{under_the_old_stone_bridge}', {}],
     ['qrzbPGS{haqre_gur_byq_fgbar_oevqtr}', 'demoCTF{under_the_old_stone_bridge}', { clear: null }],
