@@ -17,10 +17,3 @@ export function placeOfCrib(letters, crib) {
     }
     return -1;
 }
-
-/** Why the known words as `typed` cannot serve for a text of `count` letters, if so. */
-export function cribRefusal(typed, crib, count) {
-    if (typed.trim() !== '' && crib.length === 0) return 'The known words hold no letters from A to Z';
-    if (crib.length > count)
-        return `The known words have ${crib.length} letters, but the text has only ${count}`;
-}

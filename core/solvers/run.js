@@ -1,28 +1,14 @@
 // One run, from a request that has passed its checks to the best readings with their verdicts.
-import { isAllClear, LIMITS, verdictOn } from '../english/verdict';
+import { isAllClear, isClaimed, LIMITS } from '../english/verdict';
 import { createBudget, TIME_LIMIT_MS } from './budget';
 import { fewestToTry, jobsFor, openView } from './jobs';
 import { createRanking } from './ranking';
 import { SEARCHES } from './searches';
+import { shownOf } from './shown';
 import { mayGainUnder, takeTurns } from './turns';
 import { viewsOf } from './views';
 
-const MOST_SHOWN = 5;
-// Odds of about 1 in 20.
-const CLOSE_LAG = 20;
-
-/** The best reading and its alternates. A key that is shown under one view is shown under another only if that is close. */
-function shownOf(readings, scorer) {
-    const [best, ...others] = readings;
-    if (best?.traits.alternatesByFitness && others.every(({ cipher }) => cipher === best.cipher)) {
-        const alternates = others.filter(({ view }) => view === best.view);
-        const fitnessOf = (reading) =>
-            (reading.fitness ??= scorer.scoreLetters(reading.message.letters)).total;
-        return [best, ...alternates.sort((a, b) => fitnessOf(b) - fitnessOf(a))];
-    }
-    const keys = readings.map(({ cipher, proposal }) => cipher + JSON.stringify(proposal.key));
-    return readings.filter(({ total }, i) => keys.indexOf(keys[i]) === i || total < best.total + CLOSE_LAG);
-}
+const WRONG_CRIB = 'Another key reads better without the known words. Check their spelling, or clear them.';
 
 /**
  * Finds the views of the `whole` text, and sets up the searches of `ciphers` on them. `ask(part)` gives what the
@@ -63,33 +49,25 @@ export function* createRun({ whole, ciphers, hints, timeLimitMs, isStopped, ...c
         return yield* ranking.weigh(folded, view, 0, {}, readings[0]?.mean);
     }
 
-    /** Gives the readings to show, each with its `verdict` and its search's `doubts`. The text as typed rivals them all. */
+    function adviceOn(best) {
+        if (isClaimed(best?.verdict)) return null;
+        if (ranking.doubtsCrib()) return WRONG_CRIB;
+        return best?.margin >= LIMITS.sureMargin ? null : (ask('advice') ?? null);
+    }
+
+    /** Gives the readings `shown`, the text `asTyped` if it needs no key, and `advice` if nothing was found. */
     function* search() {
         const jobs = jobsFor(ciphers, views, { ...context, whole, ranking, budget, hints });
         const wasCutShort = yield* takeTurns(jobs, readings, budget);
         if (readings.length > 0) yield* carryOver(readings[0]);
         const asTyped = yield* unchangedUnder(views.find(({ clear }) => !clear));
+        const rivals = [asTyped];
         // Many clear lines, priced one by one, drift from the price of the whole.
-        const rivals = [
-            asTyped,
-            ...(readings[0]?.view.clear ? [yield* unchangedUnder(readings[0].view)] : []),
-        ];
-        const shown = [];
-        for (const reading of shownOf(readings, context.scorer).slice(0, MOST_SHOWN)) {
-            const { proposal } = reading;
-            const { error = proposal.error, ...doubts } = proposal.findDoubts
-                ? yield* proposal.findDoubts()
-                : {};
-            const assessed = { ...reading, error, risk: ranking.riskOf(reading, rivals) };
-            shown.push({ ...assessed, doubts, verdict: verdictOn(assessed) });
-            yield;
-        }
-        return {
-            wasCutShort,
-            shown,
-            asTyped: isAllClear(asTyped, shown[0]) ? asTyped : null,
-            doubtsCrib: ranking.doubtsCrib(),
-        };
+        if (readings[0]?.view.clear) rivals.push(yield* unchangedUnder(readings[0].view));
+        const shown = yield* shownOf(ranking, rivals, context.scorer);
+        return isAllClear(asTyped, shown[0])
+            ? { wasCutShort, shown, asTyped, advice: null }
+            : { wasCutShort, shown, asTyped: null, advice: adviceOn(shown[0]) };
     }
 
     return { ask, readings, budget, search };
