@@ -52,7 +52,8 @@ export function* createRun({ whole, ciphers, hints, timeLimitMs, isStopped, ...c
     function adviceOn(best) {
         if (isClaimed(best?.verdict)) return null;
         if (ranking.doubtsCrib()) return WRONG_CRIB;
-        return best?.margin >= LIMITS.sureMargin ? null : (ask('advice') ?? null);
+        // A partly right reading shows that the cipher is found, and that no other is worth a try.
+        return !context.isNamed && best?.margin >= LIMITS.sureMargin ? null : (ask('advice') ?? null);
     }
 
     /** Gives the readings `shown`, the text `asTyped` if it needs no key, and `advice` if nothing was found. */
