@@ -36,7 +36,8 @@ for (const viewport of [
             await app.press('button', 'Generate');
             const copy = page.getByRole('button', { name: /^Copy / });
             await expect(copy.last()).toBeInViewport({ ratio: 1 });
-            await copy.first().click();
+            // A click that has to wait for the scroll would scroll the page itself.
+            await copy.last().press('Enter');
             await app.sees('Copied');
             await expect(copy.last()).toBeInViewport({ ratio: 1 });
         });
