@@ -1,10 +1,8 @@
 // Known words, after Turing and Welchman: take one letter's plug, and follow what it implies until two plugs clash.
-import { decipher, legAt, MIDDLE_STRIDE, rowOf, steppingOf, wrap } from './machine';
+import { decipher, legAt, MIDDLE_STRIDE, rowOf, SLOW_SIZE, steppingOf, wrap } from './machine';
 import { bitsOf } from './menu';
 import { addedPlugs } from './plugboard';
-import { givenSetting, leadOf, settingOf } from './stepping';
-
-const EVERY_LETTER = [...Array(26).keys()];
+import { settingOf } from './stepping';
 
 /**
  * The ways in which the slow rotors may stand at each link, against where they stand at the first. Each has as bits
@@ -64,11 +62,8 @@ export function createBombe(puzzle, { place, links, settled, steppings, length }
         }
     }
 
-    function followAll(middles) {
-        for (let i = 0; i < middles.length; i++) {
-            middleRow = middles[i] * MIDDLE_STRIDE;
-            follow(0, given, all);
-        }
+    function followEveryMiddle() {
+        for (middleRow = 0; middleRow < SLOW_SIZE; middleRow += MIDDLE_STRIDE) follow(0, given, all);
     }
 
     /** A survivor as a lead. It is priced on the text around the words, as if the other letters had no plugs. */
@@ -89,15 +84,13 @@ export function createBombe(puzzle, { place, links, settled, steppings, length }
 
     return function* scan(rig) {
         ({ slow, inward, outward } = rig);
-        const only = known.hasOffsets && leadOf(puzzle, givenSetting(known, rig), anchor);
-        const middles = only ? [Math.floor(only.row / MIDDLE_STRIDE)] : EVERY_LETTER;
         const leads = [];
-        for (const right of only ? [only.right] : EVERY_LETTER) {
+        for (let right = 0; right < 26; right++) {
             offsets = links.map(({ at }) => wrap(right + at - links[0].at) * 26);
-            for (const left of only ? [(only.row % MIDDLE_STRIDE) / 26] : EVERY_LETTER) {
+            for (let left = 0; left < 26; left++) {
                 rows = rowsAt(left);
                 survivors = [];
-                followAll(middles);
+                followEveryMiddle();
                 if (survivors.length === 0) continue;
                 for (const survivor of survivors) leads.push(leadFrom(rig, right, survivor));
                 yield;

@@ -1,17 +1,14 @@
 // Ten plugs leave six letters unplugged. So the bombe need never try all 26 plugs for a letter: each pass bets that
 // one letter has none, and a few such bets cost far less.
 import { createBombe } from './bombe';
-import { SLOW_SIZE, steppingOf } from './machine';
-import { fitsAt, linksAt, menuOf } from './menu';
+import { EVERY_LETTER, SLOW_SIZE, steppingOf } from './machine';
+import { linksAt, menuOf, placesOfCrib } from './menu';
 import { steppingsWithin } from './stepping';
 
-const EVERY_LETTER = [...Array(26).keys()];
 const UNPLUGGED = 6 / 26;
 const FITTED_LETTERS = 100;
 // A link takes about as long as this many letters of a scan.
 const LINK_WORK = 5;
-// Known words mostly open a message, and else often close it.
-const PLACE_CHANCES = { first: 0.6, last: 0.1, any: 0.3 };
 
 // The middle rotor turns alone within the words, or now and then takes the left one along.
 const FAMILIES = [
@@ -38,15 +35,10 @@ function menusAt({ crib, letters, known }, place, length) {
 
 /** A pass for each place of the known words, each menu there, and each family of steppings. */
 export function* cribPasses(puzzle) {
-    const { crib, letters, known, textLength } = puzzle;
-    const places = [...letters.keys()].filter((place) => fitsAt(crib, letters, place));
+    const { crib, letters } = puzzle;
     const passes = [];
-    for (const place of places) {
+    for (const { place, chance: placeChance } of placesOfCrib(puzzle)) {
         const length = Math.min(letters.length, Math.max(FITTED_LETTERS, place + crib.length));
-        const placeChance =
-            PLACE_CHANCES.any / places.length +
-            (place === 0 ? PLACE_CHANCES.first : 0) +
-            (place === textLength - crib.length ? PLACE_CHANCES.last : 0);
         const shared = {
             length,
             steppings: steppingsWithin(length),
@@ -60,7 +52,7 @@ export function* cribPasses(puzzle) {
                 passes.push({
                     ...shared,
                     chance: placeChance * chance * familyChance,
-                    scanWork: (known.hasOffsets ? 1 : SLOW_SIZE) * work,
+                    scanWork: SLOW_SIZE * work,
                     createScan: () => createBombe(puzzle, { place, links, settled, steppings, length }),
                 });
         yield;

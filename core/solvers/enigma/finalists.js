@@ -8,6 +8,8 @@ import { PARTS } from './trigrams';
 
 // A short text with names in it may cost this much more than chance.
 const WORST_COST = 15 * PARTS;
+// Plugs bend any short text until it beats chance, so fewer of those are polished.
+const PLUGGED_RECORDS = 3;
 
 /** Gives `proposalsFrom(setting, length)`, for a setting that has its cost on so many letters. */
 export function createProposer(puzzle, isNamed) {
@@ -18,7 +20,8 @@ export function createProposer(puzzle, isNamed) {
         const kind = cribPlace === undefined ? length : 'crib';
         const costs = records[kind] ?? [];
         if (costs.includes(cost)) return -1;
-        records[kind] = topItems([...costs, cost], (a, b) => a - b, contendersFor(length));
+        const kept = puzzle.known.spare > 0 ? PLUGGED_RECORDS : contendersFor(length);
+        records[kind] = topItems([...costs, cost], (a, b) => a - b, kept);
         return records[kind].indexOf(cost);
     }
 

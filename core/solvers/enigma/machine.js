@@ -10,6 +10,8 @@ import { ALPHABET, toCapitals, toLetters } from '../../text/alphabet';
 export const MIDDLE_STRIDE = 26 * 26;
 export const SLOW_SIZE = 26 * MIDDLE_STRIDE;
 
+export const EVERY_LETTER = [...ALPHABET].map((_, letter) => letter);
+
 export const wrap = (value) => ((value % 26) + 26) % 26;
 export const rowOf = (left, middle) => (middle % 26) * MIDDLE_STRIDE + (left % 26) * 26;
 export const steppingOf = (middle, right) => wrap(middle) * 26 + wrap(right);

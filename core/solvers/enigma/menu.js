@@ -1,12 +1,26 @@
 // Known words link each of their letters to a letter of the ciphertext. A **menu** is the order in which to follow
 // those links from the letters whose plugs are settled, so that a wrong start contradicts itself as soon as it can.
+import { probabilityOf } from '../../english/costs';
+import { placeCost } from '../known_words';
 
+const CLOSING_CHANCE = 0.1;
 // One turnover at most falls within this many letters.
 const MOST_LINKS = 26;
 
 /** Whether the known words can stand at a place. The machine never puts a letter on itself. */
 export const fitsAt = (crib, letters, place) =>
     place + crib.length <= letters.length && crib.every((letter, i) => letter !== letters[place + i]);
+
+/** Each `place` where the known words can stand, if there are any, with the `chance` that they do. */
+export function placesOfCrib({ crib, letters }) {
+    const places = [...letters.keys()].filter((place) => crib.length > 0 && fitsAt(crib, letters, place));
+    // After the opening, the close of a message is their likeliest place.
+    const closing = (place) => (place + crib.length === letters.length ? CLOSING_CHANCE : 0);
+    return places.map((place) => ({
+        place,
+        chance: probabilityOf(placeCost(place, places.length)) + closing(place),
+    }));
+}
 
 /** Each link joins two letters, which are also its `ends` as bits, `at` a place within the words. */
 export function linksAt(crib, letters, place) {

@@ -13,7 +13,7 @@ export function* puzzleOf(ciphertext, { model, draw, hints: { crib, known } }) {
     const letters = ciphertext.letters.subarray(0, MOST_LETTERS);
     const trigrams = yield* trigramsOf(model);
 
-    /** What the known words cost at a place, with `letterAt` giving the plaintext. They are free if they have none. */
+    /** What the known words cost at their place. They are free if they have none. */
     function cribCost(plain, length, place = length) {
         let cost = 0;
         for (let i = place, j = 0; i < length && j < crib.length; i++, j++)
@@ -27,7 +27,6 @@ export function* puzzleOf(ciphertext, { model, draw, hints: { crib, known } }) {
 
     return {
         letters,
-        textLength: ciphertext.letters.length,
         crib,
         known: unpackKnown(known),
         draw,

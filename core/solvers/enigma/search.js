@@ -13,7 +13,7 @@ import { WORST_LAG } from './trigrams';
 // Chance gives a margin like this once in a million searches. Some plugs may still be wrong, so the search then goes
 // on for a little more work, unless the words are convinced.
 const TELLING_MARGIN = 60;
-const LAST_WORK = 5e7;
+const LAST_WORK = 3e7;
 
 // While the cipher is unknown, the others first have some turns to themselves. A short Vigenère needs up to five to
 // show itself. A longer one needs fewer, and on a phone there is no time for more.

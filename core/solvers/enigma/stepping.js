@@ -1,9 +1,8 @@
 // A scan finds a **lead**: `{ rig, place, row, right, board }`, the offsets at one place in the text. It says nothing
 // of when the rotors turn, so the lead is tried under each stepping that the known parts allow.
 import { costOf } from '../../english/costs';
-import { decipher, legAt, MIDDLE_STRIDE, rowOf, steppingOf, windowsOf, wrap } from './machine';
+import { decipher, EVERY_LETTER, legAt, MIDDLE_STRIDE, rowOf, steppingOf, windowsOf, wrap } from './machine';
 
-const EVERY_LETTER = [...Array(26).keys()];
 const SHORT_TEXT = 100;
 const LETTERS_PER_STEP = 8000;
 
