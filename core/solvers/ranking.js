@@ -20,7 +20,7 @@ function differingShare({ letters, view: { first, count } }, other) {
 const areSame = (a, b) => a.every((item, i) => item === b[i]);
 
 /** Whether two readings give the same letters, with the same gaps between them. */
-function areTwins(a, b) {
+export function areTwins(a, b) {
     const from = Math.min(a.view.first, b.view.first);
     const to = Math.max(a.view.first + a.view.count, b.view.first + b.view.count);
     const [gaps, others] = [a.message.gaps, b.message.gaps];

@@ -2,7 +2,7 @@
 import { isAllClear, isClaimed, LIMITS } from '../english/verdict';
 import { createBudget, TIME_LIMIT_MS } from './budget';
 import { fewestToTry, jobsFor, openView } from './jobs';
-import { createRanking } from './ranking';
+import { areTwins, createRanking } from './ranking';
 import { SEARCHES } from './searches';
 import { shownOf } from './shown';
 import { mayGainUnder, takeTurns } from './turns';
@@ -66,7 +66,9 @@ export function* createRun({ whole, ciphers, hints, timeLimitMs, isStopped, ...c
         // Many clear lines, priced one by one, drift from the price of the whole.
         if (readings[0]?.view.clear) rivals.push(yield* unchangedUnder(readings[0].view));
         const shown = yield* shownOf(ranking, rivals, context.scorer);
-        return isAllClear(asTyped, shown[0])
+        // A key that changes nothing is no answer, and would send the user's next message in the clear.
+        const changesNothing = shown[0] && shown[0].verdict !== 'notEnglish' && areTwins(shown[0], asTyped);
+        return changesNothing || isAllClear(asTyped, shown[0])
             ? { wasCutShort, shown, asTyped, advice: null }
             : { wasCutShort, shown, asTyped: null, advice: adviceOn(shown[0]) };
     }

@@ -103,9 +103,15 @@ test('noise between clear lines gets no claim, and is not called clear', async (
 
 test.each([
     ['Dear Kowalczyk,\nWe have read your letter and will come on Friday.\nLove, Zbigniew', true],
+    ['hello', true],
     ['Le vieux pêcheur répare ses filets pendant que les enfants jouent près du phare abandonné.', false],
 ])('%j is all clear', async (text, isAlreadyEnglish) => {
     expect(await solved('caesar', text)).toMatchObject({ isAllClear: true, isAlreadyEnglish });
+});
+
+test('a key that changes nothing is no answer, whatever noise the text holds', async () => {
+    const text = ENGLISH.replace('about it.', 'about qzxkjvwq kqzvxjpw fjqzkxvw zzqkx it.');
+    expect(await solved('caesar', text)).toMatchObject({ key: { shift: 0 }, isAllClear: true });
 });
 
 test('digits that moved before the text was put in blocks get advice that works', async () => {
