@@ -3,7 +3,7 @@
 const { buildSync } = require('esbuild');
 const { execFileSync } = require('node:child_process');
 
-const PARTS = ['verdict'];
+const PARTS = ['verdict', 'restarts'];
 
 const asked = PARTS.filter((part) => process.argv.includes(part));
 for (const part of asked.length > 0 ? asked : PARTS) {

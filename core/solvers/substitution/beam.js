@@ -8,7 +8,6 @@ import { lowest } from '../lowest';
 import { createPartialKeys } from './partial_keys';
 
 const WORST_LAG = 42;
-const FINALISTS = 20;
 const PATHS_PER_STEP = 64;
 
 /** The best `count` keys that a beam of `width` finds for the free letters of a `given`, over `span` letters from `start`. */
@@ -70,7 +69,5 @@ export function* beamKeys(spacing, { advance }, { given, start, span, width, cou
         if (!partial.isKnown[letters[place]]) yield* branchOn(letters[place]);
         yield* readAt(place);
     }
-    const finalists = topItems(paths, (a, b) => a.cost - b.cost, FINALISTS);
-    finalists.sort((a, b) => partial.netCostOf(a) - partial.netCostOf(b));
-    return finalists.slice(0, count).map(partial.complete);
+    return topItems(paths, (a, b) => a.cost - b.cost, count).map(partial.complete);
 }

@@ -1,3 +1,4 @@
+import { costOfAny } from '../../english/costs';
 import { searchTableOf } from './search_table';
 import { createSwapBoard } from './swap_board';
 
@@ -5,6 +6,8 @@ import { createSwapBoard } from './swap_board';
 const WORK_PER_STEP = 15000;
 // The words are asked only about swaps that raise the quadgram cost by less than this.
 const WORTH_JUDGING = 45;
+/** The words hold a letter only loosely if another meaning costs less than this much more. */
+export const LOOSE_LAG = 45;
 // Temperatures are in the unit of costs, for 50 letters. Word breaks make the landscape steeper.
 const WAVE = { swaps: 10000, hot: 23, cold: 15 };
 const SPACED_HEAT = 1.45;
@@ -14,10 +17,12 @@ const ALLOWANCES = Float64Array.from({ length: 1024 }, (_, draw) => -Math.log((d
 
 /** Letters of like frequency are more often each other's true meaning, so their swaps get more tickets. */
 function ticketsFor({ swaps, counts }) {
-    return swaps.flatMap((swap) => {
+    const tickets = [];
+    for (const swap of swaps) {
         const [a, b] = [counts[swap.a] + 1.5, counts[swap.b] + 1.5];
-        return new Array(Math.ceil((8 * Math.min(a, b)) / Math.max(a, b))).fill(swap);
-    });
+        for (let left = (8 * Math.min(a, b)) / Math.max(a, b); left > 0; left--) tickets.push(swap);
+    }
+    return tickets;
 }
 
 /** The ways to improve a key under one spacing. Each is a generator, so that it can be paused. */
@@ -27,9 +32,19 @@ export function* createClimber(
     draw,
 ) {
     const board = yield* createSwapBoard(symbols, yield* searchTableOf(tables), freeLetters);
-    const { key, swaps, setKey, riseOf, makeSwap } = board;
+    const { key, counts, swaps, setKey, riseOf, makeSwap } = board;
     const tickets = ticketsFor(board);
     const swapsPerStep = Math.ceil(WORK_PER_STEP / letters.length);
+    let lagged = {};
+    let work = 0;
+
+    /** Counts a swap as judged by its words, which is some ten times the work of scoring its quadgrams. */
+    function isTimeToPause({ terms }) {
+        work += 10 * terms.length;
+        if (work < WORK_PER_STEP) return false;
+        work = 0;
+        return true;
+    }
 
     /** About how much the swap would raise the word cost of the key last parsed. */
     function wordRiseOf(swap, limit) {
@@ -68,8 +83,7 @@ export function* createClimber(
         let cost = parseUnder(key).cost();
         for (let i = 0, sinceGain = 0; sinceGain < swaps.length; i++, sinceGain++) {
             const swap = swaps[i % swaps.length];
-            const isPromising = riseOf(swap) < WORTH_JUDGING;
-            if (isPromising && wordRiseOf(swap, 0) < 0) {
+            if (riseOf(swap) < WORTH_JUDGING && wordRiseOf(swap, 0) < 0) {
                 makeSwap(swap);
                 // The rise was an estimate, and only a true gain is sure to lead to an end.
                 const swapped = parseUnder(key).cost();
@@ -79,22 +93,26 @@ export function* createClimber(
                     parseUnder(key);
                 }
             }
-            if (isPromising || i % 16 === 0) yield;
+            if (isTimeToPause(swap)) yield;
         }
         return { key: key.slice(0, 26), cost };
     }
 
-    /** For each cipher letter, how much dearer the words get under its best other meaning, up to `limit`. */
-    function* rivalLags(ofKey, limit) {
+    /** For each cipher letter, how much dearer the words get if it has any other meaning, up to LOOSE_LAG. */
+    function* rivalLags(ofKey) {
+        const reading = ofKey.filter((_, letter) => counts[letter] > 0).join();
+        if (lagged.reading === reading) return lagged.lags;
         setKey(ofKey);
-        const lags = new Array(26).fill(limit);
+        const rises = Array.from(ofKey, () => []);
         parseUnder(key);
         for (const swap of swaps) {
-            if (riseOf(swap) > WORTH_JUDGING + 2 * limit) continue;
-            const lag = wordRiseOf(swap, limit);
-            for (const letter of [swap.a, swap.b]) lags[letter] = Math.min(lags[letter], lag);
-            yield;
+            if (riseOf(swap) > WORTH_JUDGING + 2 * LOOSE_LAG) continue;
+            const rise = wordRiseOf(swap, LOOSE_LAG);
+            if (rise < LOOSE_LAG) for (const letter of [swap.a, swap.b]) rises[letter].push(rise);
+            if (isTimeToPause(swap)) yield;
         }
+        const lags = rises.map((each) => (each.length > 0 ? costOfAny(each) : LOOSE_LAG));
+        lagged = { reading, lags };
         return lags;
     }
 

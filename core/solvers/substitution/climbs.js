@@ -1,7 +1,7 @@
 // The ways to reach a good key on one track. Each ends in a polish, and gives `{ key, cost }`.
 // On a short text a beam also gives its runners-up, as `rivals`.
 import { beamKeys } from './beam';
-import { createClimber } from './climber';
+import { createClimber, LOOSE_LAG } from './climber';
 import { frequencyOrderedKey } from './frequency_order';
 import { FREE, freeLettersOf } from './givens';
 import { ENOUGH_LETTERS } from './tracks';
@@ -10,8 +10,7 @@ const BEAM_SPAN = 32;
 // Each beam starts this share of the text past the last, which spreads the starts evenly.
 const GOLDEN_STEP = 0.618;
 const MENDING_WIDTH = 200;
-// The words hold a letter only loosely if another meaning costs less than this much more.
-const LOOSE_LAG = 45;
+const RUNNERS_UP = 20;
 
 function* createClimbs({ spacing, given }, { model, draw, counts }) {
     const { letters } = spacing;
@@ -24,7 +23,7 @@ function* createClimbs({ spacing, given }, { model, draw, counts }) {
     }
 
     function* runBeam(beam) {
-        const count = letters.length < ENOUGH_LETTERS ? Infinity : 1;
+        const count = letters.length < ENOUGH_LETTERS ? RUNNERS_UP + 1 : 1;
         const [best, ...rivals] = yield* beamKeys(spacing, model, { ...beam, count });
         return { ...(yield* polish(best)), rivals };
     }
@@ -39,7 +38,7 @@ function* createClimbs({ spacing, given }, { model, draw, counts }) {
      * `shaken` of the others, and lets the beam set them all at once.
      */
     function* byMending(key, shaken) {
-        const lags = yield* rivalLags(key, LOOSE_LAG);
+        const lags = yield* rivalLags(key);
         const isLoose = (letter) =>
             lags[letter] < LOOSE_LAG || !letters.includes(letter) || draw() < shaken * 2 ** 31;
         const held = given.map((plain, letter) => (plain === FREE && isLoose(letter) ? FREE : key[letter]));

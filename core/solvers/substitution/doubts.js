@@ -8,8 +8,8 @@ import { ENOUGH_LETTERS } from './tracks';
 
 // A letter is doubtful if another meaning costs less than this much more.
 const DOUBT_LAG = 25;
-// Names and codes are spelt as their makers like, so the words can say little more than this for their letters.
-const UNVOUCHED_LAG = 15;
+// Names and codes are spelt as their makers like, so what the words say of their letters counts for this much.
+const UNVOUCHED_WEIGHT = 1 / 3;
 // What a keyword that no search can spell would cost, from what a shuffled alphabet asks for the same meanings.
 const UNSEEN_KEYWORD = { share: 0.85, less: 45 };
 const MOST_PATTERN_RISK = 0.15;
@@ -29,12 +29,12 @@ function vouchedLetters({ key, track: { spacing } }, { cases, gaps }) {
     return vouched;
 }
 
-/** For each cipher letter, how much dearer the words get under its best other meaning, up to `limit`. */
-export function* lagsOf(finding, limit, context) {
-    const lags = yield* (yield* climbsOf(finding.track, context)).rivalLags(finding.key, limit);
+/** For each cipher letter, how much dearer the words get if it has any other meaning. */
+export function* lagsOf(finding, context) {
+    const lags = [...(yield* (yield* climbsOf(finding.track, context)).rivalLags(finding.key))];
     const vouched = vouchedLetters(finding, context.ciphertext);
     for (const letter of freeLettersOf(finding.track.given))
-        if (!vouched.has(letter)) lags[letter] = Math.min(lags[letter], UNVOUCHED_LAG);
+        if (!vouched.has(letter)) lags[letter] *= UNVOUCHED_WEIGHT;
     return lags;
 }
 
@@ -50,7 +50,7 @@ export function* findDoubts(finding, findings, context) {
     const unseenCost = UNSEEN_KEYWORD.share * (shuffledCost + locksCost) - UNSEEN_KEYWORD.less - locksCost;
     // To swap two meanings is also to leave the pattern.
     const saving = pattern ? Math.max(0, unseenCost - keyCost) : 0;
-    const lags = (yield* lagsOf(finding, DOUBT_LAG, context)).map((lag) => lag + saving);
+    const lags = (yield* lagsOf(finding, context)).map((lag) => lag + saving);
     for (const rival of rivals)
         for (let letter = 0; letter < 26; letter++)
             if (rival.key[letter] !== key[letter]) lags[letter] = Math.min(lags[letter], rival.total - total);

@@ -14,14 +14,23 @@ import { ENOUGH_LETTERS, prepareTracks } from './tracks';
 // Next to no English costs less than this a letter, nor any keyword in its layout less than this in all.
 const LOWEST_MEAN = 5;
 const CHEAPEST_KEYWORD = 55;
+const PLAIN_MEAN = 8;
 // The climbs read a text of this many letters, or nothing does.
 const TOO_LONG_TO_WALK = 100;
+// A shuffled alphabet is seldom sure on fewer letters, so unless it is asked for it gets few restarts.
+const HOPELESS = { letters: 20, restarts: 2 };
 const SHOWN_RIVALS = { most: 5, lag: 20 };
 
-function* search(ciphertext, { model, scorer, draw, hints, propose, leader }) {
+function* search(ciphertext, { model, scorer, draw, hints, isNamed, propose, leader }) {
     const { letters, newLetters, chanceCost } = ciphertext;
     const canLead = (keyCost) =>
         chanceCost - keyCost - LOWEST_MEAN * (newLetters - hints.crib.length) > leader().margin;
+
+    // Where another cipher reads plain English, only an alphabet near one of the plain patterns could do better.
+    const patterned = plainPatternsFor(letters, scorer);
+    const isTaken =
+        isConvincing(leader()) && leader().mean <= PLAIN_MEAN && !isConvincing(yield* propose([]));
+    if (isTaken && patterned.length === 0) return;
 
     const context = { model, draw, ciphertext, counts: countLetters(letters) };
     const tracksOf = yield* prepareTracks(ciphertext, model);
@@ -44,9 +53,11 @@ function* search(ciphertext, { model, scorer, draw, hints, propose, leader }) {
                 })),
         );
 
+    /** Says whether a pattern has left nothing to look for. */
     function* fitAndOffer() {
-        yield* fitKeyword(findings, context);
+        const isExplained = yield* fitKeyword(findings, context);
         yield* offer(SHOWN_RIVALS.most);
+        return isExplained && isConvincing(leader());
     }
 
     function* walkVocabulary() {
@@ -58,14 +69,14 @@ function* search(ciphertext, { model, scorer, draw, hints, propose, leader }) {
         }
     }
 
-    yield* findings.addPatterned(plainPatternsFor(letters, scorer));
-    yield* offer(SHOWN_RIVALS.most);
+    yield* findings.addPatterned(patterned);
+    if (yield* fitAndOffer()) return;
     const climb = createRestarts(tracks, context, findings, () => offer(1));
-    for (let restart = 0; restart < MOST_RESTARTS; restart++) {
+    const restarts = isNamed || newLetters >= HOPELESS.letters ? MOST_RESTARTS : HOPELESS.restarts;
+    for (let restart = 0; restart < restarts; restart++) {
         if (canLead(findings.shuffledCost)) {
             const isSettled = yield* climb(restart);
-            yield* fitAndOffer();
-            if (isSettled) return;
+            if ((yield* fitAndOffer()) || isSettled) return;
             yield END_OF_TURN;
         }
         if (restart === 0 && newLetters < TOO_LONG_TO_WALK) yield* walkVocabulary();

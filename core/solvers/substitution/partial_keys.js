@@ -99,10 +99,6 @@ export function createPartialKeys({ letters, symbols, tables }, given, size) {
         return frequencyOrderedKey(countLetters(letters), met);
     }
 
-    /** A path's cost less the prices, which mean nothing once no letter is left to come. */
-    const netCostOf = (path) =>
-        prices.reduce((cost, price, plain) => cost - price * ((path.taken >> plain) & 1), path.cost);
-
     return {
         root: { slot: 0, cost: 0, taken },
         keys,
@@ -112,6 +108,5 @@ export function createPartialKeys({ letters, symbols, tables }, given, size) {
         costOfGrams,
         extend,
         complete,
-        netCostOf,
     };
 }

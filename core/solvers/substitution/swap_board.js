@@ -24,7 +24,7 @@ function termsOfSwap(a, b, { weights, places }) {
     for (const place of places[a]) terms.push(((weights[a][place] - weights[b][place]) << 12) | place);
     for (const place of places[b])
         if (weights[a][place] === 0) terms.push((-weights[b][place] << 12) | place);
-    return Int32Array.from(terms);
+    return new Int32Array(terms);
 }
 
 /**
@@ -38,11 +38,9 @@ export function* createSwapBoard(symbols, table, freeLetters) {
     const letterWeights = weighLetters(symbols, cells.length);
     const swaps = [];
     for (const [rank, a] of freeLetters.entries()) {
-        for (const b of freeLetters.slice(rank + 1)) {
-            if (counts[a] + counts[b] === 0) continue;
-            swaps.push({ a, b, terms: termsOfSwap(a, b, letterWeights) });
-            yield;
-        }
+        for (const b of freeLetters.slice(rank + 1))
+            if (counts[a] + counts[b] > 0) swaps.push({ a, b, terms: termsOfSwap(a, b, letterWeights) });
+        yield;
     }
 
     function setKey(newKey) {

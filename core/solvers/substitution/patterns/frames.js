@@ -46,12 +46,12 @@ function allowsTurn(chains, turn) {
 
 /** For each layout that the `sure` meanings allow, what they say of its row. In K1 and K2 each has its place at once. */
 export function firstFramesOf(sure, layouts) {
-    const chains = chainsOf(sure);
+    let chains;
     return layouts.flatMap((layout) => {
         const { keysCipher, keysPlain, turn } = layout;
         const row = new Array(26).fill(EMPTY);
         if (keysCipher && keysPlain)
-            return allowsTurn(chains, turn) ? [{ layout, chains, row, placed: 0 }] : [];
+            return allowsTurn((chains ??= chainsOf(sure)), turn) ? [{ layout, chains, row, placed: 0 }] : [];
         let placed = 0;
         for (let letter = 0; letter < 26; letter++) {
             const plain = sure[letter];

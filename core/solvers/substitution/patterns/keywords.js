@@ -15,15 +15,15 @@ export const LAYOUTS = FORMS.flatMap((form) =>
     Array.from({ length: 26 }, (_, turn) => ({ ...form, turn, cost: costOf(turn === 0 ? 1 / 20 : 1 / 100) })),
 ).filter(({ name, turn }) => name !== 'K3' || turn > 0);
 
-/** Writes the row that starts with these letters, and gives the length of its head. */
-export function writeRow(row, keyword) {
+/** The row that starts with a keyword's letters. */
+export function rowOf(keyword, row = new Uint8Array(26)) {
     let [size, taken] = [0, 0];
     for (let i = 0; i < keyword.length; i++) {
         if (!((taken >> keyword[i]) & 1)) row[size++] = keyword[i];
         taken |= 1 << keyword[i];
     }
-    for (let letter = 0, at = size; letter < 26; letter++) if (!((taken >> letter) & 1)) row[at++] = letter;
-    return size;
+    for (let letter = 0; letter < 26; letter++) if (!((taken >> letter) & 1)) row[size++] = letter;
+    return row;
 }
 
 export function keyOf(row, { keysCipher, keysPlain, turn }) {
@@ -51,8 +51,7 @@ export function weighKeyword(model, keyword) {
 
 /** The key that a keyword of this `cost` and these `words` gives in a layout, as the findings take it. */
 export function keywordKey(layout, { cost, words }) {
-    const row = new Uint8Array(26);
-    writeRow(row, words.flat());
+    const row = rowOf(words.flat());
     const keyword = words.map(toCapitals).join(' ');
     return {
         key: keyOf(row, layout),

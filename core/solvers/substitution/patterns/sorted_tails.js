@@ -5,7 +5,7 @@ import { LAYOUTS } from './keywords';
 // A keyword seldom holds more neighbours in the alphabet than R, S, T, U and V.
 const LONGEST_SKIP = 5;
 // The work on K3 doubles with each letter of its head.
-const LONGEST_K3_HEAD = 13;
+const LONGEST_HEADS = { K1: 18, K2: 18, K3: 13 };
 // Only K3 leaves a choice. If a layout has more frames than this, its tail is longer than was asked.
 const MOST_FRAMES = 6;
 
@@ -40,15 +40,18 @@ function tailsOf(first, headSize) {
     return frames;
 }
 
-/** The frames that have the `sure` meanings, and a head of at most `headSize` letters. */
-export function* findFrames(sure, headSize) {
+/** The frames of a `form` that have the `sure` meanings, and a head of at most `headSize` letters. */
+export function* findFrames(sure, form, headSize) {
     const found = [];
-    for (const first of firstFramesOf(sure, LAYOUTS)) {
-        let size = first.placed ? headSize : Math.min(headSize, LONGEST_K3_HEAD);
+    for (const first of firstFramesOf(
+        sure,
+        LAYOUTS.filter(({ name }) => name === form),
+    )) {
+        let size = Math.min(headSize, LONGEST_HEADS[form]);
         let frames = tailsOf(first, size);
         while (frames.length > MOST_FRAMES) frames = tailsOf(first, --size);
         found.push(...frames);
-        yield;
+        if (form === 'K3') yield;
     }
     return found;
 }
