@@ -1,7 +1,11 @@
 import * as fc from 'fast-check';
 
 import { alphabetFromKeyword } from '../../core/ciphers/substitution';
+import { givenByLocks } from '../../core/solvers/substitution/givens';
+import { firstFramesOf } from '../../core/solvers/substitution/patterns/frames';
+import { LAYOUTS } from '../../core/solvers/substitution/patterns/keywords';
 import * as walk from '../../core/solvers/substitution/patterns/vocabulary_walk';
+import * as restarts from '../../core/solvers/substitution/restarts';
 import { ALPHABET } from '../../core/text/alphabet';
 import { capitalsOf } from '../../core/text/message';
 import { ATBASH, keyedAlphabet } from '../support/keyed_alphabets';
@@ -74,6 +78,30 @@ test.each([
     expect(await solve(hide(plain, keyedAlphabet(keyword, form, turn)))).toMatchObject({ output: plain });
 });
 
+test('the walk ends once a reading convinces', async () => {
+    const walks = jest.spyOn(walk, 'legsOfWalk');
+    const run = await solve(hide('MYLIVERTHATWASOUTOFORDER', keyedAlphabet('FORTUNE', 'K2', 12)));
+    expect(run.output).toBe('MYLIVERTHATWASOUTOFORDER');
+    expect(walks.mock.results[0].value.at(-1).next().done).toBe(false);
+});
+
+test.each([
+    ['caesar', { shift: 3 }],
+    ['vigenere', { keyword: 'LEMON' }],
+])('nothing is climbed where %s has read the text', async (cipher, key) => {
+    const climbs = jest.spyOn(restarts, 'createRestarts');
+    expect(await solved('unknown', encrypt(cipher, key, ENGLISH))).toMatchObject({ cipher, key });
+    expect(climbs).not.toHaveBeenCalled();
+});
+
+test.each([
+    ['a letter that stands for itself', { A: 'A' }, []],
+    ['two that stand for each other', { A: 'B', B: 'A' }, [13]],
+])('K3 has few turns for %s', (_, meanings, turns) => {
+    const layouts = firstFramesOf(givenByLocks(meanings), LAYOUTS).map(({ layout }) => layout);
+    expect(layouts.filter(({ name }) => name === 'K3').map(({ turn }) => turn)).toEqual(turns);
+});
+
 test('reads Atbash in a few words, with the cipher unknown', async () => {
     expect(await solved('unknown', 'GSV LDO PMLDH GSV DZB')).toMatchObject({
         cipher: 'substitution',
@@ -93,9 +121,10 @@ test('a turned alphabet is Caesar, and has no keyword', async () => {
 
 test.each([
     ['Caesar', keyedAlphabet('CAB', 'K2', 3)],
+    ['Caesar', 'DYFGHIJKLMNOPQRSTUVWXEZABC'],
     ['Atbash', ATBASH.replace('YX', 'XY')],
 ])('an alphabet that is nearly %s is not taken for it', async (_, alphabet) => {
-    const plain = wordsUpTo(SITTING, 200);
+    const plain = ENGLISH;
     expect(await solved('unknown', hide(plain, alphabet))).toMatchObject({ output: plain });
 });
 

@@ -3,8 +3,10 @@ import { loadScorer } from '../../core';
 import { loadEnglish } from '../../core/english/model';
 import { runAtOnce } from '../../core/slices';
 import { createRestarts } from '../../core/solvers/substitution/restarts';
+import { toCapitals } from '../../core/text/alphabet';
 import { capitalsOf } from '../../core/text/message';
 import { climbingOn } from '../support/climbing';
+import { ENGLISH } from '../support/samples';
 import { openings } from '../support/solving';
 
 let model;
@@ -35,13 +37,32 @@ test('a mending reads texts that a polish leaves with wrong words', () => {
     expect(countRead(60, mended) - countRead(60, annealed)).toBeGreaterThanOrEqual(7);
 });
 
-test('one restart, with its mendings, reads most texts of 45 letters', () => {
-    function restarted({ tracks, context, findings }) {
-        function* neverSure() {
-            return { margin: 0 };
-        }
-        runAtOnce(createRestarts(tracks, context, findings, neverSure)(0));
-        return findings.best();
+/** The best finding of one restart. */
+function restarted({ tracks, context, findings }) {
+    function* neverSure() {
+        return { margin: 0 };
     }
+    runAtOnce(createRestarts(tracks, context, findings, neverSure)(0));
+    return findings.best();
+}
+
+test('one restart, with its mendings, reads most texts of 45 letters', () => {
     expect(countRead(45, restarted)).toBeGreaterThanOrEqual(42);
+});
+
+test('one restart glances at all the places of a crib in a short text', () => {
+    const climbings = openings(20, 35)
+        .map(capitalsOf)
+        .map((plain) => climbingOn(plain, model, plain.slice(-5)));
+    expect(climbings.filter((climbing) => climbing.reads(restarted(climbing))).length).toBeGreaterThanOrEqual(
+        16,
+    );
+});
+
+test('a crib is tried at the start first, though it suits another place better', () => {
+    const { letters, tracks } = climbingOn(ENGLISH, model, 'BAD');
+    const [start, next] = [...new Set(tracks.map(({ given }) => given))];
+    const readAt = (given, place) =>
+        toCapitals(letters.subarray(place, place + 3).map((letter) => given[letter]));
+    expect([readAt(start, 0), readAt(next, capitalsOf(ENGLISH).indexOf('BAD'))]).toEqual(['BAD', 'BAD']);
 });

@@ -2,6 +2,7 @@ import { createSearchStream } from '../../core/random';
 import { runAtOnce } from '../../core/slices';
 import { readCiphertext } from '../../core/solvers/ciphertext';
 import { climbsOf } from '../../core/solvers/substitution/climbs';
+import { placeCrib } from '../../core/solvers/substitution/crib_placings';
 import { createFindings } from '../../core/solvers/substitution/findings';
 import { givenByLocks } from '../../core/solvers/substitution/givens';
 import { shareAlike } from '../../core/solvers/substitution/restarts';
@@ -12,12 +13,14 @@ import { ALPHABET_KEY, encrypt } from './samples';
 const TRUE_KEY = invert(toLetters(ALPHABET_KEY.alphabet));
 
 /** The parts of a Substitution search, set up on an enciphered text so that each can be run alone. */
-export function climbingOn(plain, model) {
+export function climbingOn(plain, model, crib) {
     const ciphertext = runAtOnce(readCiphertext(encrypt('substitution', ALPHABET_KEY, plain)));
     const { letters } = ciphertext;
     const context = { model, ciphertext, counts: countLetters(letters), draw: createSearchStream(1) };
     const given = givenByLocks({});
-    const tracks = runAtOnce(prepareTracks(ciphertext, model))(given);
+    const tracksOf = runAtOnce(prepareTracks(ciphertext, model));
+    const givens = crib ? runAtOnce(placeCrib(toLetters(crib), tracksOf(given), context)) : [given];
+    const tracks = givens.flatMap(tracksOf);
     return {
         ...ciphertext,
         context,

@@ -60,14 +60,10 @@ export function* findDoubts(finding, findings, context) {
     );
     const wrong = doubtful.reduce((sum, letter) => sum + counts[letter] * chanceOfRival(lags[letter]), 0);
     const { length } = ciphertext.letters;
-    // The shorter the text, the more of its rivals no climb has met.
-    const error = (wrong / length) * Math.max(1, ENOUGH_LETTERS / length);
+    // The shorter the text, the more of its rivals no climb has met, and the more one wrong word matters.
+    const error = (wrong / length) * Math.max(1, ENOUGH_LETTERS / length) ** 2;
 
-    const patternLags = [
-        saving,
-        ciphertext.chanceCost - total,
-        ...rivals.map((rival) => rival.total - total),
-    ];
+    const patternLags = [saving, ...rivals.map((rival) => rival.total - total)];
     const isSure = patternLags.reduce((risk, lag) => risk + chanceOfRival(lag), 0) <= MOST_PATTERN_RISK;
-    return { doubtfulLetters: toCapitals(doubtful), error, ...(isSure && pattern.names) };
+    return { doubtfulLetters: toCapitals(doubtful), error, ...(isSure && pattern?.names) };
 }
