@@ -8,12 +8,17 @@ import { PARTS } from './trigrams';
 
 // A short text with names in it may cost this much more than chance.
 const WORST_COST = 15 * PARTS;
+// The best noise gains up to this on a sample. It is dear to polish and to judge on a text that goes on from there.
+const WORST_SAMPLE_COST = -50 * PARTS;
 // Plugs bend any short text until it beats chance, so fewer of those are polished.
 const PLUGGED_RECORDS = 3;
+// Noise is proposed only so that there is a best key to show, and to keep at a Stop. The words read this much of it.
+const NOISE_LETTERS = 5000;
 
 /** Gives `proposalsFrom(setting, length)`, for a setting that has its cost on so many letters. */
 export function createProposer(puzzle, isNamed) {
     const records = {};
+    let noiseLetters = isNamed ? NOISE_LETTERS : 0;
 
     /** A setting's place, from 0, among the best so far of those that were priced alike; or −1. */
     function placeOf({ cost, cribPlace }, length) {
@@ -27,9 +32,11 @@ export function createProposer(puzzle, isNamed) {
 
     function* finalistsFrom(setting, length) {
         const place = placeOf(setting, length);
-        if (place >= 0 && setting.cost < WORST_COST) return yield* polish(puzzle, setting);
-        // Noise is proposed only so that there is a best key to show, and to keep at a Stop.
-        return place === 0 && isNamed ? [setting] : [];
+        const worst = length < puzzle.letters.length ? WORST_SAMPLE_COST : WORST_COST;
+        if (place >= 0 && setting.cost < worst) return yield* polish(puzzle, setting);
+        if (place !== 0 || noiseLetters <= 0) return [];
+        noiseLetters -= puzzle.textLength;
+        return [setting];
     }
 
     return function* proposalsFrom(setting, length) {

@@ -3,11 +3,10 @@ import { costOf } from '../../english/costs';
 import { scramblersOf } from './machine';
 import { OPENING_ONE, OPENING_TWO, PARTS } from './trigrams';
 
-const HEAT = { from: 0.22, to: 0.17 };
 // Each stage has its share of the moves. Costs stray with the root of a text's length, so the first one's heat does too.
 const stagesFor = (length) => [
-    { table: 'rough', share: 1, from: HEAT.from * Math.sqrt(length), to: HEAT.to * Math.sqrt(length) },
-    { table: 'fine', share: 0.2, from: 1, to: 0.7 },
+    { table: 'rough', share: 1, from: 0.22 * Math.sqrt(length), to: 0.17 * Math.sqrt(length) },
+    { table: 'fine', share: 0.35, from: 1.4, to: 0.8 },
 ];
 const LETTERS_PER_STEP = 20000;
 

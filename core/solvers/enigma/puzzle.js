@@ -27,6 +27,7 @@ export function* puzzleOf(ciphertext, { model, draw, hints: { crib, known } }) {
 
     return {
         letters,
+        textLength: ciphertext.letters.length,
         crib,
         known: unpackKnown(known),
         draw,

@@ -10,10 +10,10 @@ import { puzzleOf } from './puzzle';
 import { rank, settingsOf } from './stepping';
 import { WORST_LAG } from './trigrams';
 
-// Chance gives a margin like this once in a million searches. Some plugs may still be wrong, so the search then goes
-// on for a little more work, unless the words are convinced.
-const TELLING_MARGIN = 60;
-const LAST_WORK = 3e7;
+// Chance gives a `margin` of 40 once in 10,000 searches. Where plugs are sought, a key that is partly right can give
+// more, so the search asks for more, and then still does some `lastWork`.
+const FIXED_PLUGS = { margin: 40, lastWork: 0 };
+const OPEN_PLUGS = { margin: 60, lastWork: 3e7 };
 
 // While the cipher is unknown, the others first have some turns to themselves. A short Vigenère needs up to five to
 // show itself. A longer one needs fewer, and on a phone there is no time for more.
@@ -47,7 +47,8 @@ function* runPasses(puzzle, { isNamed, propose, report }) {
     const passes = yield* planPasses(puzzle, isNamed);
     const proposalsFrom = createProposer(puzzle, isNamed);
     let [done, total] = [0, passes.reduce((sum, { work }) => sum + work, 0)];
-    let bestMargin = TELLING_MARGIN;
+    const ending = spare > 0 ? OPEN_PLUGS : FIXED_PLUGS;
+    let bestMargin = ending.margin;
 
     for (const pass of passes) {
         const scan = pass.createScan();
@@ -57,7 +58,7 @@ function* runPasses(puzzle, { isNamed, propose, report }) {
                 if (isConvincing(standing)) return;
                 // Known words may be all the language that a text has.
                 const margin = Math.max(standing.margin, standing.cribMargin ?? -Infinity);
-                if (margin > bestMargin) [bestMargin, total] = [margin, done + (spare > 0 ? LAST_WORK : 0)];
+                if (margin > bestMargin) [bestMargin, total] = [margin, done + ending.lastWork];
             }
             done += pass.work / orders.length;
             if (done >= total) return;
