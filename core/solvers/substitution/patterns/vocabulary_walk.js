@@ -8,7 +8,7 @@ const SAMPLE_LETTERS = 40;
 // A key is dropped once its letters cost more than this each, past a slack. That keeps 98% of English openings,
 // and drops a wrong key after four letters.
 const LIMIT = { perLetter: 13, slack: 22 };
-const SHORTLIST = { most: 30, lag: 45 };
+const SHORTLIST = 30;
 const WORDS_PER_STEP = 32;
 // Common words come first, so the walk can often end early.
 const LEGS = 6;
@@ -55,16 +55,22 @@ export function legsOfWalk(letters, { vocabulary, unspaced }) {
     let id = 0;
 
     function* leg() {
-        const passed = [];
-        let lowest = Infinity;
+        let passed = [];
+        let ceiling = Infinity;
         let word;
-        const passesOf = FORMS.map((form) => (turn, excess) => {
-            const cost = excess + costAsKeyword(id);
-            if (cost > lowest + SHORTLIST.lag) return;
-            const layout = LAYOUTS.find((each) => each.name === form.name && each.turn === turn);
-            if (!layout) return;
-            passed.push({ layout, cost, keyword: { cost: costAsKeyword(id), words: [[...word]] } });
-            lowest = Math.min(lowest, cost);
+        const passesOf = FORMS.map(({ name }) => {
+            const layouts = LAYOUTS.filter((layout) => layout.name === name);
+            return (turn, excess) => {
+                const cost = excess + costAsKeyword(id);
+                const layout = cost < ceiling && layouts.find((each) => each.turn === turn);
+                if (!layout) return;
+                passed = topItems(
+                    [...passed, { layout, cost, id, word }],
+                    (a, b) => a.cost - b.cost,
+                    SHORTLIST,
+                );
+                ceiling = passed[SHORTLIST - 1]?.cost ?? Infinity;
+            };
         });
 
         function tryWord(capitals) {
@@ -87,8 +93,9 @@ export function legsOfWalk(letters, { vocabulary, unspaced }) {
             tryWord(match[0]);
             if (id % WORDS_PER_STEP === 0) yield;
         }
-        const best = topItems(passed, (a, b) => a.cost - b.cost, SHORTLIST.most);
-        return best.map(({ layout, keyword }) => keywordKey(layout, keyword));
+        return passed.map((each) =>
+            keywordKey(each.layout, { cost: costAsKeyword(each.id), words: [[...each.word]] }),
+        );
     }
     return Array.from({ length: LEGS }, leg);
 }
