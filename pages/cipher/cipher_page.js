@@ -6,7 +6,6 @@ import { Deferred } from '../../components/deferred';
 import { NoticeBar } from '../../components/notice_bar';
 import { ScrollPage, useReveal } from '../../components/scroll_page';
 import { useArrival } from '../../state/arrival';
-import { useDraft } from '../../state/draft';
 import { useIsCramped } from '../../state/room';
 import { useTabs } from '../../state/tabs';
 import { COLUMN, NOTICE_ROOM, PAGE_GAP } from '../../theme';
@@ -41,7 +40,6 @@ function Destination({ part, children }) {
 }
 
 export function CipherPage() {
-    const mode = useDraft((draft) => draft.mode);
     const isShown = useTabs(({ current }) => current === 'cipher');
     const isCramped = useIsCramped();
     const { bottom } = useSafeAreaInsets();
@@ -61,7 +59,7 @@ export function CipherPage() {
                 {!isCramped && <CipherBar />}
                 <ScrollPage reachesBottom={!isUpright}>
                     <Destination part="input">
-                        <InputCard mode={mode} />
+                        <InputCard />
                     </Destination>
                     <SolveSection />
                     <Destination part="key">

@@ -22,7 +22,8 @@ function ModeSwitch() {
 }
 
 /** On its own, so that a keystroke redraws nothing else. */
-export function InputCard({ mode }) {
+export function InputCard() {
+    const mode = useDraft((draft) => draft.mode);
     const inputText = useDraft((draft) => draft.inputText);
     const skipsOtherScript = useOutput((output) => output.skipsOtherScript);
     return (

@@ -1,5 +1,5 @@
 import invert from 'lodash/invert';
-import { memo } from 'react';
+import { memo, useCallback, useLayoutEffect, useRef } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '../../../components/app_text';
@@ -11,18 +11,18 @@ import { BAR_TEXT_SCALE, themedStyles, TOUCH_SIZE, usePalette } from '../../../t
 
 const MOST_KEYS_IN_ROW = 14;
 
-/** On its own, so that a lock redraws only the keys that it changes. */
-const PadKey = memo(function PadKey({ letter, option, owner, isPresent, width }) {
+/** On its own, so that a lock or another cipher letter redraws only the keys that it changes. */
+const PadKey = memo(function PadKey({ option, owner, isLockedHere, isPresent, width, onLock }) {
     const styles = useStyles();
     const palette = usePalette();
-    const tone = owner === letter ? 'onAccent' : 'text';
+    const tone = isLockedHere ? 'onAccent' : 'text';
     return (
         <Tappable
             aria-label={`Lock as ${option}${owner ? `, now locked to ${owner}` : ''}`}
-            onPress={() => lockLetter(letter, option)}
+            onPress={() => onLock(option)}
             style={{ width }}
         >
-            <View style={[styles.key, isPresent && styles.present, owner === letter && styles.locked]}>
+            <View style={[styles.key, isPresent && styles.present, isLockedHere && styles.locked]}>
                 <AppText kind="label" tone={tone} maxFontSizeMultiplier={BAR_TEXT_SCALE}>
                     {option}
                 </AppText>
@@ -38,14 +38,20 @@ export function LetterPad({ letter, plain, locks, width }) {
     const lockedTo = invert(locks);
     const keyWidth = Math.floor(width / Math.min(MOST_KEYS_IN_ROW, Math.floor(width / TOUCH_SIZE)));
     const isLocked = letter in locks;
+    const shownLetter = useRef(letter);
+    useLayoutEffect(() => {
+        shownLetter.current = letter;
+    }, [letter]);
+    const lock = useCallback((option) => lockLetter(shownLetter.current, option), []);
     return (
         <View role="group" aria-label={`What ${letter} stands for`} style={styles.pad}>
             {Array.from(ALPHABET, (option) => (
                 <PadKey
                     key={option}
-                    letter={letter}
                     option={option}
                     owner={lockedTo[option]}
+                    isLockedHere={lockedTo[option] === letter}
+                    onLock={lock}
                     isPresent={option === plain}
                     width={keyWidth}
                 />

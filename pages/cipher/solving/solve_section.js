@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useDeferredValue, useEffect } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/app_text';
@@ -68,7 +68,8 @@ function Outcome({ state }) {
 
 /** Solving without a key. It belongs to Decrypt, but a long run and its result stay in sight in either mode. */
 export function SolveSection() {
-    const isDecrypting = useDraft(({ mode }) => mode === 'decrypt');
+    // Between frames, since a Swap has a whole new text to lay out first.
+    const isDecrypting = useDeferredValue(useDraft(({ mode }) => mode === 'decrypt'));
     const state = useSolverRun((run) => run.state);
     const waiting = useSolverRun((run) => run.waiting);
     const [latest, reveal] = useReveal();
