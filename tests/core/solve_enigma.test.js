@@ -6,7 +6,7 @@ import { unpackKnown } from '../../core/solvers/enigma/known';
 import { createLegs, decipher, keyOf, rigOf, scramblersOf } from '../../core/solvers/enigma/machine';
 import { givenSetting, withPlainestRings } from '../../core/solvers/enigma/stepping';
 import { END_OF_TURN } from '../../core/solvers/turns';
-import { toLetters } from '../../core/text/alphabet';
+import { toCapitals, toLetters } from '../../core/text/alphabet';
 import { capitalsOf } from '../../core/text/message';
 import { encrypt, ENGLISH, seededRandom, shareRight } from '../support/samples';
 import { openings, solved } from '../support/solving';
@@ -171,6 +171,12 @@ describe('Enigma out of reach', () => {
             key: slip,
             advice: expect.stringMatching(/^Check/),
         });
+    });
+
+    it('never uses more plugs than the board has', async () => {
+        const letters = runMachine(toLetters(english(300)), { ...KEY, plugs: [...PLUGS, 'EJ', 'PQ'] });
+        const { candidates } = await solved('enigma', toCapitals(letters), { known: knownOf(KEY, WHEELS) });
+        expect(Math.max(...candidates.map(({ key }) => key.plugs.length))).toBe(10);
     });
 
     it('says how many letters the missing parts need', async () => {

@@ -7,6 +7,8 @@ import { steppingsWithin } from './stepping';
 
 const UNPLUGGED = 6 / 26;
 const FITTED_LETTERS = 100;
+// A survivor has most of its plugs already, so few moves finish it.
+const FOLLOW_UP = { fits: 3, climbs: 1, moves: 500 };
 // A link takes about as long as this many letters of a scan.
 const LINK_WORK = 5;
 
@@ -39,14 +41,7 @@ export function* cribPasses(puzzle) {
     const passes = [];
     for (const { place, chance: placeChance } of placesOfCrib(puzzle)) {
         const length = Math.min(letters.length, Math.max(FITTED_LETTERS, place + crib.length));
-        const shared = {
-            length,
-            steppings: steppingsWithin(length),
-            costOf: puzzle.roughCost,
-            fits: 3,
-            climbs: 1,
-            moves: 500,
-        };
+        const shared = { ...FOLLOW_UP, length, steppings: steppingsWithin(length), costOf: puzzle.roughCost };
         for (const { links, settled, work, chance } of menusAt(puzzle, place, length))
             for (const { steppings, chance: familyChance } of FAMILIES)
                 passes.push({
