@@ -202,16 +202,20 @@ describe('Enigma out of reach', () => {
 });
 
 describe('Find the cipher', () => {
-    it('finds Enigma without plugs', async () => {
-        const run = await solved('unknown', encrypt('enigma', { ...KEY, plugs: [] }, english(60)));
-        expect(run).toMatchObject({ cipher: 'enigma', output: english(60), verdict: 'english' });
+    it.each([
+        ['a short text', english(60)],
+        ['a text so long that a Vigenère key bends its opening', capitalsOf(openings(10, 400).join(''))],
+    ])('finds Enigma without plugs in %s', async (_, plain) => {
+        const run = await solved('unknown', encrypt('enigma', { ...KEY, plugs: [] }, plain));
+        expect(run).toMatchObject({ cipher: 'enigma', output: plain, verdict: 'english' });
     });
 
     it.each([
         ['whose letters are uneven', english(100), -Infinity],
         ['that another cipher has begun to read', seededRandom(1).letters(100), 20],
     ])('does no work on a text %s', (_, text, margin) => {
-        const context = { isNamed: false, leader: () => ({ cipher: 'vigenere', margin }) };
+        const figures = { margin, mean: 8, count: 100, wordCost: 800, chance: 1400, noise: { excess: 0 } };
+        const context = { isNamed: false, leader: () => ({ cipher: 'vigenere', ...figures }) };
         const pauses = [...enigmaSearch.search({ letters: toLetters(text) }, context)];
         expect(pauses.filter((pause) => pause !== END_OF_TURN)).toEqual([]);
     });

@@ -6,8 +6,8 @@ import { MIDDLE_STRIDE, SLOW_SIZE, wrap } from './machine';
 import { steppingsWithin } from './stepping';
 import { WORST_LAG } from './trigrams';
 
-// The text is taken in lines of 26, with the middle rotor one further on each. Half the columns hold no turnover half
-// the time, which makes them as telling as all the columns with the turnover in a wrong place, for half the work.
+// The text is taken in lines of 26, with the middle rotor one further on each. About half the columns often hold no
+// turnover, which makes them as telling as all the columns with the turnover in a wrong place, for half the work.
 const COLUMNS = 15;
 const FIRST_COLUMNS = [0, 13, 6, 19];
 // Each sample has a pass for each first column. A longer one shows more plugs, but more often holds a double step.

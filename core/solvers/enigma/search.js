@@ -1,4 +1,4 @@
-import { isConvincing, LIMITS } from '../../english/verdict';
+import { isConvincing, verdictOn } from '../../english/verdict';
 import { lowest } from '../lowest';
 import { END_OF_TURN } from '../turns';
 import { createProposer } from './finalists';
@@ -73,7 +73,7 @@ export function* search(ciphertext, context) {
     if (isNamed) return yield* runPasses(yield* puzzleOf(ciphertext, context), context);
 
     const { letters } = ciphertext;
-    const isOutdone = () => leader().cipher !== 'enigma' && leader().margin >= LIMITS.leastMargin;
+    const isOutdone = () => leader().cipher !== 'enigma' && verdictOn(leader()) !== 'notEnglish';
     if (!looksFlat(letters)) return;
     for (let turn = 0; turn < turnsToWait(letters.length); turn++) yield END_OF_TURN;
     if (isOutdone()) return;
