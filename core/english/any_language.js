@@ -33,3 +33,19 @@ export function* loosen([singles, pairs, triples]) {
 /** What the letter at `place` costs in any language. */
 export const looseCostAt = ({ loose }, letters, place) =>
     loose[((letters[place - 2] ?? X) * SYMBOLS + (letters[place - 1] ?? X)) * SYMBOLS + letters[place]];
+
+// More letters add time and no certainty. The golden ratio spreads them over the text, and over a key's columns.
+const SAMPLE_LETTERS = 1000;
+const GOLDEN = 0.6180339887;
+
+/** The mean cost in any language of the letters that `isEvidence` flags. */
+export function looseMean(model, letters, isEvidence) {
+    const { length } = letters;
+    let [cost, count] = [0, 0];
+    for (let i = 0; i < Math.min(length, SAMPLE_LETTERS); i++) {
+        const place = length > SAMPLE_LETTERS ? Math.floor(((i * GOLDEN) % 1) * length) : i;
+        cost += isEvidence[place] * looseCostAt(model, letters, place);
+        count += isEvidence[place];
+    }
+    return cost / count;
+}

@@ -7,6 +7,14 @@ const AT_START = 1 / 2;
 /** What it costs to say where in `count` letters the crib stands. */
 export const placeCost = (place, count) => costOf(place === 0 ? AT_START : (1 - AT_START) / count);
 
+// Known words are whole words, but for one time in thirty at either end.
+const CUT_WORD_COST = 15;
+
+/** What it costs that a crib of this `length` begins or ends inside a word of a text with these `gaps`. */
+export const cutWordsCost = (gaps, place, length) =>
+    CUT_WORD_COST *
+    [place, place + length].filter((at) => at > 0 && at < gaps.length - 1 && gaps[at] === '').length;
+
 /** Where `letters` first hold the crib, or −1. No crib stands at 0. */
 export function placeOfCrib(letters, crib) {
     if (crib.length === 0) return 0;

@@ -47,7 +47,8 @@ export function createRanking(whole, model) {
         yield;
         // To leave a part clear and the rest unchanged is only to leave the whole unchanged.
         if (view.clear && areSame(message.letters, view.folded.letters)) return;
-        const figures = yield* weigh(message, view, keyCost, SEARCHES[cipher], readings[0]?.mean);
+        const traits = { ...SEARCHES[cipher], ...proposal.traits };
+        const figures = yield* weigh(message, view, keyCost, traits, readings[0]?.mean);
         const reading = { ...figures, cipher, proposal };
         if (reading.lacksCrib) {
             if (!(outsider?.total <= reading.total)) outsider = reading;
@@ -67,13 +68,13 @@ export function createRanking(whole, model) {
         return readings.find(({ cipher, view }) => cipher === job.cipher && view === job.view) ?? NO_READING;
     }
 
-    /** The chance that the true reading is a better or a clearly different one: among those ranked, or `others`. */
-    function riskOf(reading, others) {
+    /** The chance that the true reading is a better or a clearly different one: among those ranked, or `other`. */
+    function riskOf(reading, other) {
         const isRival = (rival) =>
             rival &&
             ((rival.total < reading.total && !areTwins(rival, reading)) ||
                 differingShare(reading, rival) > CLEARLY_DIFFERENT);
-        const totals = [readings.find(isRival), ...[...others, outsider].filter(isRival)].map(
+        const totals = [readings.find(isRival), ...[other, outsider].filter(isRival)].map(
             (rival) => rival?.total ?? Infinity,
         );
         return chanceOfRival(Math.min(...totals) - reading.total);

@@ -1,27 +1,23 @@
 // A reading is the plaintext under one key and one view, with its `total`: the cost of its words, of naming its
 // key, and of the view.
 import { runOnCharacters, runOnLetters } from '../ciphers';
-import { looseCostAt } from '../english/any_language';
+import { looseMean } from '../english/any_language';
 import { RANDOM_LETTER_COST } from '../english/costs';
 import { flagRebate } from '../english/flag_label';
 import { createJudge } from '../english/judge';
 import { oddityCost } from '../english/oddities';
-import { LIMITS, mayBeEnglish } from '../english/verdict';
 import { joinMessage, splitMessage } from '../text/message';
-import { placeCost, placeOfCrib } from './known_words';
+import { cutWordsCost, placeCost, placeOfCrib } from './known_words';
 
 // A reading this much dearer for each letter than the best so far is judged on its opening alone.
 const HOPELESS_LAG = 3;
 // Few puzzles are in another language, and no language costs under this for each letter as English words.
 const FOREIGN_COST = 15;
 const FOREIGN_MEAN = 10;
-const FOREIGN_SAMPLE = 1000;
 // What goes with known words may be a code, so most of its cost over chance is forgiven. The rest keeps the order.
 const CODE_REBATE = 0.9;
 // Known words may be misspelt or misremembered, perhaps once in a hundred.
 const WRONG_CRIB_COST = 20;
-// Nearly all, and not all, so that such readings keep their order.
-const BENT_DISCOUNT = 0.999;
 
 /** The view's plaintext under a key, with any accent folded for the judge. */
 export function* decipher(cipher, key, { clear, hidden, ciphertext }) {
@@ -51,10 +47,10 @@ export function createScale(whole, model) {
         const { cost: wordCost, count, chance, mean } = judged;
         yield;
         if (bendsText || mean < FOREIGN_MEAN) return { ...judged, wordCost };
-        let [loose, sampled] = [0, 0];
-        for (let i = 0; i < isEvidence.length && sampled < FOREIGN_SAMPLE; sampled += isEvidence[i++])
-            loose += isEvidence[i] * looseCostAt(model, message.letters, i);
-        const cost = chance + (loose / sampled - RANDOM_LETTER_COST) * count + FOREIGN_COST;
+        const cost =
+            chance +
+            (looseMean(model, message.letters, isEvidence) - RANDOM_LETTER_COST) * count +
+            FOREIGN_COST;
         return cost < wordCost ? { ...judged, wordCost, cost, isForeign: true } : { ...judged, wordCost };
     }
 
@@ -70,12 +66,12 @@ export function createScale(whole, model) {
         const chanceOfRest = (folded.chanceCost * priced.count) / folded.newLetters;
         const gain = chanceOfRest - priced.cost;
         let cost = priced.cost + keyCost + (lacksCrib ? WRONG_CRIB_COST : 0);
-        if (crib.length > 0)
+        if (crib.length > 0) {
             cost += placeCost(place, message.letters.length) + Math.min(0, gain) * CODE_REBATE;
+            if (folded.spacing.mayBeWords) cost += cutWordsCost(message.gaps, place, crib.length);
+        }
+        const isByWords = crib.length === 0 && !priced.isForeign;
         const lead = folded.chanceCost - cost;
-        // What such a key makes of a text that is not English must not outrank a sure key of another cipher.
-        if (bendsText && !mayBeEnglish(priced))
-            cost += Math.max(0, lead - LIMITS.leastMargin) * BENT_DISCOUNT;
 
         const letters = whole.letters.slice();
         letters.set(message.letters, first);
@@ -93,7 +89,7 @@ export function createScale(whole, model) {
                 cost +
                 view.cost +
                 oddityOf(message) -
-                (priced.isForeign ? 0 : flagRebate(message, priced.costsTo, model)),
+                (isByWords ? flagRebate(message, priced.costsTo, model) : 0),
         };
     };
 }

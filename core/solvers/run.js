@@ -44,11 +44,6 @@ export function* createRun({ whole, ciphers, hints, timeLimitMs, isStopped, ...c
         }
     }
 
-    function* unchangedUnder(view) {
-        const { folded } = yield* openView(view, whole, hints.crib);
-        return yield* ranking.weigh(folded, view, 0, {}, readings[0]?.mean);
-    }
-
     function adviceOn(best) {
         if (isClaimed(best?.verdict)) return null;
         if (ranking.doubtsCrib()) return WRONG_CRIB;
@@ -61,11 +56,13 @@ export function* createRun({ whole, ciphers, hints, timeLimitMs, isStopped, ...c
         const jobs = jobsFor(ciphers, views, { ...context, whole, ranking, budget, hints });
         const wasCutShort = yield* takeTurns(jobs, readings, budget);
         if (readings.length > 0) yield* carryOver(readings[0]);
-        const asTyped = yield* unchangedUnder(views.find(({ clear }) => !clear));
-        const rivals = [asTyped];
-        // Many clear lines, priced one by one, drift from the price of the whole.
-        if (readings[0]?.view.clear) rivals.push(yield* unchangedUnder(readings[0].view));
-        const shown = yield* shownOf(ranking, rivals, context.scorer);
+        const unsplit = yield* openView(
+            views.find(({ clear }) => !clear),
+            whole,
+            hints.crib,
+        );
+        const asTyped = yield* ranking.weigh(whole, unsplit, 0, {}, readings[0]?.mean);
+        const shown = yield* shownOf(ranking, asTyped, context.scorer);
         // A key that changes nothing is no answer, and would send the user's next message in the clear.
         const changesNothing = shown[0] && shown[0].verdict !== 'notEnglish' && areTwins(shown[0], asTyped);
         return changesNothing || isAllClear(asTyped, shown[0])

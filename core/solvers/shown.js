@@ -18,13 +18,13 @@ function chooseAmong(readings, scorer) {
     return readings.filter(({ total }, i) => keys.indexOf(keys[i]) === i || total < best.total + CLOSE_LAG);
 }
 
-/** The readings to show, each with its search's `doubts`, and its `verdict` against the ranked and the other `rivals`. */
-export function* shownOf({ readings, riskOf }, rivals, scorer) {
+/** The readings to show, each with its search's `doubts`, and its `verdict` against the others and the text `asTyped`. */
+export function* shownOf({ readings, riskOf }, asTyped, scorer) {
     const shown = [];
     for (const reading of chooseAmong(readings, scorer).slice(0, MOST_SHOWN)) {
         const { proposal } = reading;
         const { error = proposal.error, ...doubts } = proposal.findDoubts ? yield* proposal.findDoubts() : {};
-        const assessed = { ...reading, error, risk: riskOf(reading, rivals) };
+        const assessed = { ...reading, error, risk: riskOf(reading, asTyped) };
         shown.push({ ...assessed, doubts, verdict: verdictOn(assessed) });
         yield;
     }

@@ -22,8 +22,6 @@ const PROPOSALS = { ofShortText: 24, ofLongText: 6 };
 const KEYS_PER_STEP = 50;
 // A longer text needs no help from known words, and would be slow to try them on.
 const MOST_SYMBOLS_FOR_CRIB = 400;
-// Most puzzles that move the spaces too show it in their ragged gaps, so where the gaps allow both, letters go first.
-const EVERY_CHARACTER_COST = 3;
 
 const byCost = (a, b) => a.cost - b.cost;
 
@@ -127,9 +125,9 @@ function searchOf(cipher, keyCostOf) {
             for (const stream of streams)
                 shortlist.push(...(yield* shortlistOf(cipher, turnKeys, stream, hints.crib)));
             const proposals = topItems(shortlist, byCost, count).map(({ key, keyCost }) => {
-                if (key.moves) return { key, keyCost: keyCost + EVERY_CHARACTER_COST };
                 // Gaps that the key explains are no chance, so it earns back what the judge charges for them.
-                const explainsGaps = hasGapsBetweenLines(cipher.layoutOf(key, letters.length), ciphertext);
+                const explainsGaps =
+                    !key.moves && hasGapsBetweenLines(cipher.layoutOf(key, letters.length), ciphertext);
                 return { key, keyCost: keyCost - (explainsGaps ? spacing.chanceCost : 0) };
             });
             if (isConvincing(yield* propose(proposals))) return;

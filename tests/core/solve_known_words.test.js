@@ -4,18 +4,21 @@ import { outputOf, solved } from '../support/solving';
 
 const PLAIN = firstLetters(ENGLISH, 150);
 
-test.each([3, 5, 7])(
-    'a flag of no language under a key of %d comes out by its label, unclaimed',
-    async (length) => {
-        const random = seededRandom(length);
+test('a flag of no language comes out by its label, and is neither claimed nor denied', async () => {
+    const random = seededRandom(1);
+    for (const length of [3, 4, 5, 6, 6, 7, 7, 7, 7, 7]) {
         const plain = `secretCTF{${random.letters(7)}_${random.letters(7)}}`;
         const text = encrypt('vigenere', { keyword: random.letters(length) }, plain);
-        expect(await solved('vigenere', text, { crib: 'Secret ctf' })).toMatchObject({
-            output: plain,
-            verdict: 'doubtful',
-        });
-    },
-);
+        const run = await solved('vigenere', text, { crib: 'Secret ctf' });
+        expect(run).toMatchObject({ output: plain, verdict: 'doubtful' });
+    }
+});
+
+test('known words are no evidence for the few letters beside them', async () => {
+    const text = encrypt('caesar', { shift: 9 }, 'the treasure is buried under it');
+    expect((await solved('caesar', text)).verdict).toBe('english');
+    expect((await solved('caesar', text, { crib: 'the treasure is buried under' })).verdict).toBe('doubtful');
+});
 
 test('known words in mid-text give a Vigenère key too long to be found without them', async () => {
     const plain = firstLetters(ENGLISH, 45);

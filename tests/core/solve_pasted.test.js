@@ -72,6 +72,11 @@ test.each(KEYS)('%s with %j is read between any clear parts', async (cipher, key
     }
 });
 
+test('a key is shown once, and not again with the title garbled', async () => {
+    const { candidates } = await solved('unknown', `Round two\n${encrypt('caesar', { shift: 19 }, PLAIN)}`);
+    expect(candidates.filter(({ key }) => key.shift === 19)).toHaveLength(1);
+});
+
 test('a title leaves the space that a ciphertext begins with', async () => {
     const [plain, key] = [`A ${PLAIN.toLowerCase()}`, { rails: 3, offset: 3, moves: 'all' }];
     const text = encrypt('railFence', key, plain);

@@ -49,6 +49,8 @@ function* search(ciphertext, { model, scorer, draw, hints, isNamed, propose, lea
                 .map((finding) => ({
                     key: { alphabet: toCapitals(invert(finding.key)) },
                     keyCost: finding.keyCost,
+                    // Atbash and the shifts are too few to bend a text.
+                    traits: { bendsText: !finding.pattern || 'keyword' in finding.pattern.names },
                     findDoubts: () => findDoubts(finding, findings, context),
                 })),
         );

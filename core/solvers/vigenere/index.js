@@ -103,8 +103,10 @@ function* search(ciphertext, { model, hints, propose }) {
         for (const keys of crib.length === 0 ? partsOf(best.shifts.subarray(0, best.key.keyword.length)) : [])
             yield* tryKeys(best.sample, keys, { length: keys[0].length, fixed: best.plan.fixed });
         standing = yield* propose(found.sort((a, b) => a.total - b.total).slice(0, RUNNERS_UP));
-        if (round === ROUNDS[0] && (standing.isForeign || !isConvincing(standing)))
+        if (round === ROUNDS[0] && (standing.isForeign || !isConvincing(standing))) {
+            yield END_OF_TURN;
             yield* tryLoosely([[best.plan, best.shifts], ...looseStarts(plans)]);
+        }
         if (isLast || (isConvincing(standing) && standing.proposal.error < SURE_ERROR)) return;
         yield END_OF_TURN;
     }
