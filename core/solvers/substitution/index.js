@@ -14,6 +14,7 @@ import { ENOUGH_LETTERS, prepareTracks } from './tracks';
 // Next to no English costs less than this a letter, nor any keyword in its layout less than this in all.
 const LOWEST_MEAN = 5;
 const CHEAPEST_KEYWORD = 55;
+// A reading with dearer letters than this may be a Substitution that another cipher has half read.
 const PLAIN_MEAN = 8;
 // The climbs read a text of this many letters, or nothing does.
 const TOO_LONG_TO_WALK = 100;
