@@ -22,14 +22,15 @@ const SPELLED_LENGTH = 7;
 const OPEN_END = 8;
 const OPEN = 9;
 const MOST_OPEN = 9;
-// There is room for the one that the next letter opens.
-export const STATE_SIZE = OPEN + 3 * (MOST_OPEN + 1);
+// There is room for the two that the next letter opens.
+export const STATE_SIZE = OPEN + 3 * (MOST_OPEN + 2);
 
 const UNREACHED = 1e8;
 const WORD_START = BREAK * 27 + BREAK;
 // A split that is dearer than the best by this much is dropped, allowing for what the next letter may cost.
 const SLACK = 45;
 const NEXT_LETTER = 15;
+const SECOND_SLACK = 12;
 
 /** Sets the state at `at` to the start of a text, or to a place that may be inside a word. */
 export function beginParse(states, at, mayBeInside) {
@@ -72,9 +73,12 @@ export function createParseStep({ children, wordAt, prefixCosts, costAfter, spel
                 spelling = BREAK * 27 + letter;
                 spelledLength = 1;
             }
-            states[openEnd++] = 0;
-            states[openEnd++] = before;
-            states[openEnd++] = states[from + ENDINGS + 1];
+            const last = states[from + SECOND_ENDING] <= before + SECOND_SLACK ? SECOND_ENDING : ENDINGS;
+            for (let ending = ENDINGS; ending <= last; ending += 2) {
+                states[openEnd++] = 0;
+                states[openEnd++] = states[from + ending];
+                states[openEnd++] = states[from + ending + 1];
+            }
         }
 
         let outlook = spelled;

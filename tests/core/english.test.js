@@ -102,6 +102,10 @@ test.each([
     ).toBe(verdict);
 });
 
+test('a word may follow the second-best split', async () => {
+    expect(await splitWords('ishantgoatanyratesaidalice')).toMatch('shant go at any');
+});
+
 test('word breaks keep an accented letter that is clear', async () => {
     expect(await splitWords('meetatthecafébehindthestation', { skipsAccents: true })).toBe(
         'meet at the café behind the station',

@@ -4,7 +4,7 @@
 import { countingPasses } from './counting_scan';
 import { cribPasses } from './crib_passes';
 import { givenPasses } from './given_passes';
-import { readingPasses } from './reading_scan';
+import { stretchPasses } from './stretch_scan';
 
 // Work is counted in letters deciphered. Node does about 100 million a second, and Hermes 10.
 const MOST_WORK = 4e9;
@@ -25,7 +25,7 @@ export function* planPasses(puzzle, isNamed) {
     const { known } = puzzle;
     const passes = known.hasOffsets
         ? givenPasses(puzzle)
-        : [...(yield* cribPasses(puzzle)), ...readingPasses(puzzle), ...countingPasses(puzzle)];
+        : [...(yield* cribPasses(puzzle)), ...stretchPasses(puzzle), ...countingPasses(puzzle)];
     for (const pass of passes) pass.work = workOf(known, pass);
     yield;
     let total = 0;

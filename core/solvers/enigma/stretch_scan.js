@@ -59,7 +59,7 @@ function* scan({ letters, known: { board }, trigrams }, rig, from, slack) {
 }
 
 /** Each pass reads another stretch, and lets worse ones through. */
-export function readingPasses(puzzle) {
+export function stretchPasses(puzzle) {
     const { letters, known } = puzzle;
     const length = Math.min(letters.length, FITTED_LETTERS);
     const { slack, moreSlack, fits, climbs } = known.hasRotors ? FEW_RIGS : MANY_RIGS;
