@@ -10,6 +10,14 @@ import { viewsOf } from './views';
 
 const WRONG_CRIB = 'Another key reads better without the known words. Check their spelling, or clear them.';
 
+// Noise this near an end may be a word or two that read well under any key, and then more clear ones.
+const END_LETTERS = 20;
+
+const garblesAnEnd = ({ margin, noise: { start, length, excess }, view }) =>
+    margin >= LIMITS.leastMargin &&
+    excess > LIMITS.noise / 2 &&
+    Math.min(start, view.count - start - length) <= END_LETTERS;
+
 /**
  * Finds the views of the `whole` text, and sets up the searches of `ciphers` on them. `ask(part)` gives what the
  * first of those that has an answer says of the likeliest view.
@@ -34,8 +42,7 @@ export function* createRun({ whole, ciphers, hints, timeLimitMs, isStopped, ...c
     /** The best key may do better still under another view, whose own search did not find it. Its noise may be clear words. */
     function* carryOver(leader) {
         const { cipher, proposal, traits } = leader;
-        const hasGarbled = leader.margin >= LIMITS.leastMargin && leader.noise.excess > LIMITS.noise / 2;
-        const others = hasGarbled ? yield* viewsOf(whole, context.model, fewest, true) : views;
+        const others = garblesAnEnd(leader) ? yield* viewsOf(whole, context.model, fewest, true) : views;
         for (const view of others.filter((each) => !each.repeatsLetters && mayGainUnder(each, leader))) {
             const key = traits.keyFrom?.(proposal.key, view.first - leader.view.first) ?? proposal.key;
             yield* ranking.add({ cipher, view: yield* openView(view, whole, hints.crib) }, [
