@@ -4,7 +4,7 @@ import { ALPHABET } from '../text/alphabet';
 
 export const costOf = (probability) => -10 * Math.log10(probability);
 
-export const probabilityOf = (cost) => 10 ** (-cost / 10);
+export const probabilityOf = (cost) => Math.exp((-cost * Math.LN10) / 10);
 
 export const RANDOM_LETTER_COST = costOf(1 / 26);
 
@@ -15,10 +15,15 @@ export const LETTERS_BY_FREQUENCY = [...LETTER_COSTS.keys()].sort(
     (a, b) => LETTER_COSTS[a] - LETTER_COSTS[b] || a - b,
 );
 
+// What trails by more than this is under a millionth of the best.
+const NEGLIGIBLE_LAG = 60;
+
 /** The cost that any one of several things happens. */
 export function costOfAny(costs) {
-    const lowest = Math.min(...costs);
+    let lowest = Infinity;
+    for (let i = 0; i < costs.length; i++) if (costs[i] < lowest) lowest = costs[i];
     let sum = 0;
-    for (let i = 0; i < costs.length; i++) sum += probabilityOf(costs[i] - lowest);
+    for (let i = 0; i < costs.length; i++)
+        if (costs[i] < lowest + NEGLIGIBLE_LAG) sum += probabilityOf(costs[i] - lowest);
     return lowest + costOf(sum);
 }

@@ -4,7 +4,7 @@ import { END_OF_TURN } from '../turns';
 import { beamKeys } from './beam';
 import { createKeyJudge } from './key_judge';
 import { climbLoosely } from './loose_climb';
-import { OPEN, plansFor } from './plans';
+import { likeliestOf, OPEN, plansFor } from './plans';
 
 // More letters add time and no certainty.
 const MOST_LETTERS = 1000;
@@ -52,7 +52,7 @@ const looseStarts = (plans) =>
     plans
         .filter((plan, i) => i < 2 || plans[0].length % plan.length === 0)
         .slice(0, LOOSE_PLANS)
-        .map((plan) => [plan, plan.likeliest]);
+        .map((plan) => [plan, likeliestOf(plan)]);
 
 function* search(ciphertext, { model, hints, propose }) {
     const samples = samplesOf(ciphertext, model);
@@ -61,7 +61,7 @@ function* search(ciphertext, { model, hints, propose }) {
     const crib = letters.length < MOST_LETTERS ? hints.crib : [];
     const plans = yield* plansFor(letters, crib);
     const given = plans.filter(({ fixed }) => !fixed.includes(OPEN)).slice(0, GIVEN_KEYS);
-    let standing = yield* propose(given.map(({ likeliest }) => samples[0].weigh(likeliest)));
+    let standing = yield* propose(given.map((plan) => samples[0].weigh(likeliestOf(plan))));
     let best = { total: Infinity };
 
     function* tryKeys(sample, keys, plan) {
@@ -107,7 +107,7 @@ function* search(ciphertext, { model, hints, propose }) {
             yield END_OF_TURN;
             yield* tryLoosely([[best.plan, best.shifts], ...looseStarts(plans)]);
         }
-        if (isLast || (isConvincing(standing) && standing.proposal.error < SURE_ERROR)) return;
+        if (isLast || (isConvincing(standing) && (standing.proposal.error ?? 0) < SURE_ERROR)) return;
         yield END_OF_TURN;
     }
 }

@@ -1,5 +1,5 @@
 // A plan is a key `length` worth trying, with the shifts that known words have `fixed` in it, and its `cost`: how
-// English the letters of each column are under their shifts. Its `likeliest` shifts go by those letters alone.
+// English the letters of each column are under their shifts.
 import { shiftCosts } from '../../analysis/period_evidence';
 import { topItems } from '../../analysis/top_items';
 import { MAX_KEYWORD_LENGTH } from '../../ciphers/vigenere';
@@ -33,8 +33,7 @@ function* plansOfLength(letters, length, crib) {
     const columns = Array.from({ length }, (_, first) => shiftCosts(letters, first, length));
     const openCosts = columns.map((costs) => costOfAny(costs));
     const cost = openCosts.reduce((sum, each) => sum + each + RANDOM_LETTER_COST, lengthCost(length));
-    const likeliest = Uint8Array.from(columns, (costs) => costs.indexOf(Math.min(...costs)));
-    if (crib.length === 0) return [{ length, cost, likeliest, fixed: new Int8Array(length).fill(OPEN) }];
+    if (crib.length === 0) return [{ length, cost, columns, fixed: new Int8Array(length).fill(OPEN) }];
 
     const places = [];
     for (let place = 0; place + crib.length <= letters.length; place++) {
@@ -47,16 +46,19 @@ function* plansOfLength(letters, length, crib) {
             places.push({ place, cost: cost + rise });
         if (place % PLACES_PER_STEP === 0) yield;
     }
-    return topItems(places, byCost).map(({ place, cost: placed }) => {
-        const fixed = fixedBy(crib, place, letters, length);
-        return {
-            length,
-            cost: placed,
-            fixed,
-            likeliest: likeliest.map((shift, i) => (fixed[i] === OPEN ? shift : fixed[i])),
-        };
-    });
+    return topItems(places, byCost).map((placed) => ({
+        length,
+        cost: placed.cost,
+        columns,
+        fixed: fixedBy(crib, placed.place, letters, length),
+    }));
 }
+
+/** A plan's shifts by the letters of each column alone. */
+export const likeliestOf = ({ columns, fixed }) =>
+    Uint8Array.from(columns, (costs, i) =>
+        fixed[i] === OPEN ? costs.indexOf(Math.min(...costs)) : fixed[i],
+    );
 
 /** The plans for a text, likeliest first. Each letter of the crib pays for a column. */
 export function* plansFor(letters, crib) {
