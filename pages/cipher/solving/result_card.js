@@ -25,7 +25,7 @@ function KeyInUse({ candidate, doubts }) {
                 kind="label"
                 selectable
             >{`${CIPHERS[candidate.cipher].name} · ${describeKeyOf(candidate)}`}</AppText>
-            <Fitness {...candidate} />
+            <Fitness fitness={candidate.fitness} />
             {flaw && (
                 <AppText kind="hint" tone={candidate.flaw ? 'caution' : 'muted'}>
                     {flaw}
@@ -71,7 +71,11 @@ function Findings({ result }) {
             >
                 <Message kind="heading" {...headlineOf(result)} />
                 {inUse &&
-                    (readings ? <Fitness {...inUse} /> : <KeyInUse candidate={inUse} doubts={doubts} />)}
+                    (readings ? (
+                        <Fitness fitness={inUse.fitness} />
+                    ) : (
+                        <KeyInUse candidate={inUse} doubts={doubts} />
+                    ))}
                 {advice !== '' && <AppText kind="hint">{advice}</AppText>}
                 {!inUse && <WayToKeys result={result} />}
             </View>
