@@ -21,6 +21,8 @@ export const LIMITS = {
     brokenShare: 0.2,
     // Taken as English words, another language costs at most this much more than random letters. A wrong key costs more.
     foreignExcess: 20,
+    // By its words and its letters together it gains this for each letter. English with many wrong letters gains less.
+    foreignGain: 1.1,
     // A search can ease off at these.
     convincingMargin: 80,
     convincingMean: 8.5,
@@ -35,6 +37,9 @@ export const hasNoise = ({ noise, count, isForeign }) =>
     !isForeign && noise.excess > LIMITS.noise * Math.max(1, (count / 400) ** 0.15);
 
 const isLanguage = ({ wordCost, chance }) => wordCost - chance <= LIMITS.foreignExcess;
+
+export const foreignGainOf = ({ chance, cost, wordCost, count }) =>
+    (chance - (cost + wordCost - LIMITS.foreignExcess) / 2) / count;
 
 export const isClaimed = (verdict) => verdict === 'english' || verdict === 'keyFound';
 
@@ -52,6 +57,7 @@ export function verdictOn(reading) {
     const isEnglish = excessOf(reading) <= 0;
     if (traits.bendsText && !isEnglish) return mayBeEnglish(reading) ? 'doubtful' : 'notEnglish';
     if (traits.shufflesText && !isEnglish && !reading.isSpaced) return 'doubtful';
+    if (reading.isForeign && foreignGainOf(reading) < LIMITS.foreignGain) return 'doubtful';
     const isBroken = hasNoise(reading) && noise.length > LIMITS.brokenShare * count;
     if (margin < LIMITS.sureMargin || risk > LIMITS.risk || error > LIMITS.error || isBroken)
         return 'doubtful';

@@ -1,7 +1,7 @@
 // Each row derives one limit of core/english/verdict.js from the tuning texts, by the rule that it states.
 import { percentOf, printRow } from '../../benchmarks/harness';
 import { CIPHERS } from '../../core/ciphers';
-import { excessOf, hasNoise, isClaimed, LIMITS } from '../../core/english/verdict';
+import { excessOf, foreignGainOf, hasNoise, isClaimed, LIMITS } from '../../core/english/verdict';
 import { encrypt, seededRandom } from '../../tests/support/samples';
 import { ENGLISH, FOREIGN } from './texts';
 import { openings, quantile, trials } from './trials';
@@ -65,8 +65,9 @@ async function tuneForeign() {
     const right = await trials('caesar', openings(FOREIGN, 400, [50, 100]), under('caesar'));
     const wrong = await trials('caesar', openings(ENGLISH, 400, [50, 100]), nearlyCaesar);
     row('foreignExcess', quantile(right, 0.99, overChance), '99% of other languages are under it');
+    row('foreignGain', quantile(right, 0.03, foreignGainOf), '97% of other languages gain more');
     const claimed = percentOf(wrong, ({ verdict }) => isClaimed(verdict));
-    printRow('', '', '', `With it, ${claimed} of English with a letter in four wrong is claimed`);
+    printRow('', '', '', `With these, ${claimed} of English with a letter in four wrong is claimed`);
     const fences = await trials('railFence', openings(ENGLISH, 200, [100, 400]), under('scytale'));
     const nearMisses = [...wrong, ...fences].filter(({ isRight, isForeign }) => !isRight && isForeign);
     row(
@@ -94,7 +95,7 @@ async function tuneDoubts() {
             name,
             LIMITS[name],
             '',
-            `Wrong: ${percentWrong(within)} of ${within.length} within it, ${percentWrong(past)} of ${past.length} past it`,
+            `Wrong: ${percentWrong(within)} of ${within.length} up to it, ${percentWrong(past)} of ${past.length} past it`,
         );
     };
     sides('risk', hard, ({ risk }) => risk);
@@ -105,11 +106,10 @@ async function tuneDoubts() {
         '',
         `${slipped.filter(({ noise, count }) => noise.length <= LIMITS.brokenShare * count).length} of ${slipped.length} texts with a letter lost are within it`,
     );
-    const wrong = hard.filter(({ isRight, mean }) => !isRight && mean <= LIMITS.convincingMean);
-    row(
+    sides(
         'convincingMargin',
-        quantile(wrong, 0.9, ({ margin }) => margin),
-        `90% of wrong readings under ${LIMITS.convincingMean} a letter fall short`,
+        hard.filter(({ mean }) => mean <= LIMITS.convincingMean),
+        ({ margin }) => margin,
     );
 }
 

@@ -82,6 +82,8 @@ test.each([
     [{ mean: 12, traits: { shufflesText: true } }, 'doubtful'],
     [{ mean: 12, traits: { shufflesText: true }, isSpaced: true }, 'keyFound'],
     [{ mean: 12 }, 'keyFound'],
+    [{ mean: 13, isForeign: true, cost: 1180, wordCost: 1300 }, 'keyFound'],
+    [{ mean: 14, isForeign: true, cost: 1290, wordCost: 1400 }, 'doubtful'],
     [{ mean: 15, wordCost: 1500 }, 'notEnglish'],
     [{ mean: 15, wordCost: 1500, cribMargin: 50 }, 'doubtful'],
     [{ noise: { excess: 100, length: 12 } }, 'keyFound'],
