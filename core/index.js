@@ -3,4 +3,4 @@ export { applyCipher } from './ciphers';
 export { splitWords } from './english/word_breaks';
 export { loadScorer } from './fitness/load_scorer';
 export { createScorer } from './fitness/scorer';
-export { solve } from './solvers';
+export { solve } from './solvers/solve';

@@ -5,11 +5,15 @@ import { create } from 'zustand';
 
 import { CIPHERS } from '../core/ciphers';
 import { loadScorer } from '../core/fitness/load_scorer';
-import { runsLong, solve } from '../core/solvers';
+import { loadOnce } from '../core/load_once';
+import { runsLong } from '../core/solvers/budget';
 import { changeDraft, showingKey, useDraft } from './draft';
 import { describeFailure } from './failures';
 import { notify, refuse } from './notices';
 import { showTab, useTabs } from './tabs';
+
+// The searches load with their data, so that neither start-up nor the first tap waits for them.
+const loadSolver = loadOnce(() => import('../core/solvers/solve'));
 
 const IDLE = { state: 'idle', job: null, progress: null, isStopping: false, failure: null, result: null };
 
@@ -90,8 +94,8 @@ async function solveAs(asked, { tryAnyway = false } = {}) {
     setRun({ state: 'running', job });
     // A run that no longer finds its job in the store stops, and its result is dropped.
     const isCancelled = () => useSolverRun.getState().job !== job;
-    const run = await loadScorer()
-        .then((scorer) =>
+    const run = await Promise.all([loadSolver(), loadScorer()])
+        .then(([{ solve }, scorer]) =>
             solve({
                 cipher: asked,
                 text: draft.inputText,

@@ -1,6 +1,6 @@
 // One run, from a request that has passed its checks to the best readings with their verdicts.
 import { isAllClear, isClaimed, LIMITS } from '../english/verdict';
-import { createBudget, TIME_LIMIT_MS } from './budget';
+import { createBudget } from './budget';
 import { fewestToTry, jobsFor, openView } from './jobs';
 import { areTwins, createRanking } from './ranking';
 import { SEARCHES } from './searches';
@@ -33,7 +33,7 @@ export function* createRun({ whole, ciphers, hints, timeLimitMs, isStopped, ...c
 
     const ranking = createRanking(whole, context.model);
     const { readings } = ranking;
-    const budget = createBudget(timeLimitMs ?? ((context.isNamed && ask('timeLimitMs')) || TIME_LIMIT_MS), {
+    const budget = createBudget(timeLimitMs, {
         isStopped,
         // Without known words a first key is never far off, and is worth the wait.
         canEnd: () => readings.length > 0 || hints.crib.length > 0,

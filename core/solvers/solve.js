@@ -4,6 +4,7 @@ import { createRandom, createSearchStream } from '../random';
 import { runInSlices } from '../slices';
 import { toLetters } from '../text/alphabet';
 import { capitalsOf, fitsLimit, TOO_LONG } from '../text/message';
+import { timeLimitOf } from './budget';
 import { candidateOf, openingOf } from './candidate';
 import { readCiphertext } from './ciphertext';
 import { cribFailure, failure, lengthFailure, noKeyFits } from './refusals';
@@ -23,7 +24,7 @@ export async function solve({
     crib: knownWords = '',
     known = {},
     tryAnyway = false,
-    timeLimitMs,
+    timeLimitMs = timeLimitOf(cipher),
     isCancelled = () => false,
     isStopped = () => false,
     onProgress,

@@ -30,7 +30,14 @@ export async function trials(cipher, plains, hide) {
         const text = i % 3 === 2 ? inBlocks(hide(plain)) : hide(plain);
         const whole = runAtOnce(readCiphertext(text));
         const run = runAtOnce(
-            createRun({ ...context, whole, hints, ciphers: [cipher], isStopped: () => false }),
+            createRun({
+                ...context,
+                whole,
+                hints,
+                ciphers: [cipher],
+                timeLimitMs: Infinity,
+                isStopped: () => false,
+            }),
         );
         const [best] = runAtOnce(run.search()).shown;
         if (!best) return [];

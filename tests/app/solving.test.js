@@ -4,7 +4,7 @@ import { setStringAsync } from 'expo-clipboard';
 import { CIPHERS } from '../../core/ciphers';
 import { loadScorer } from '../../core/fitness/load_scorer';
 import { ReferenceDataError } from '../../core/load_once';
-import { solve } from '../../core/solvers';
+import { solve } from '../../core/solvers/solve';
 import { useDraft } from '../../state/draft';
 import { useSolverRun } from '../../state/solver_run';
 import {
@@ -28,8 +28,8 @@ jest.mock('../../core/fitness/load_scorer', () => ({
     loadScorer: jest.fn(jest.requireActual('../../core/fitness/load_scorer').loadScorer),
 }));
 
-jest.mock('../../core/solvers', () => {
-    const solvers = jest.requireActual('../../core/solvers');
+jest.mock('../../core/solvers/solve', () => {
+    const solvers = jest.requireActual('../../core/solvers/solve');
     return { ...solvers, solve: jest.fn(solvers.solve) };
 });
 
@@ -230,7 +230,7 @@ test('Find the cipher says so when its key releases a lock', async () => {
 
 /** Makes the next run end as the real one does, but for these changes. */
 function alterNextRun(alter) {
-    const { solve: realSolve } = jest.requireActual('../../core/solvers');
+    const { solve: realSolve } = jest.requireActual('../../core/solvers/solve');
     solve.mockImplementationOnce((job) => realSolve(job).then(alter));
 }
 
