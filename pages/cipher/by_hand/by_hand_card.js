@@ -10,6 +10,7 @@ import { foldUnlessClear } from '../../../core/text/fold';
 import { alphabetByHand, unlockAllLetters } from '../../../state/by_hand';
 import { useDraft } from '../../../state/draft';
 import { useOutput } from '../../../state/output';
+import { useDoubtfulLetters } from '../../../state/solve_result';
 import { Worksheet } from './worksheet';
 
 /** The ciphertext in capitals on one line. Spaces that only make blocks would take a third of the room, and mislead. */
@@ -21,7 +22,7 @@ function asWorksheet(inputText, clear) {
         .trim();
 }
 
-function WorksheetCard({ inputText, clear, alphabet, locks }) {
+function WorksheetCard({ inputText, clear, alphabet, locks, doubts }) {
     const text = useMemo(() => asWorksheet(inputText, clear), [inputText, clear]);
     if (!/[A-Z]/.test(text)) return null;
 
@@ -34,7 +35,7 @@ function WorksheetCard({ inputText, clear, alphabet, locks }) {
             <AppText kind="hint">
                 Tap a letter, then what it stands for. Solve without key keeps the locks.
             </AppText>
-            <Worksheet text={text} alphabet={alphabet} locks={locks} />
+            <Worksheet text={text} alphabet={alphabet} locks={locks} doubts={doubts} />
         </Card>
     );
 }
@@ -45,11 +46,18 @@ export function ByHandCard() {
     const clear = useOutput((shown) => shown.clear);
     const alphabet = useDraft(alphabetByHand);
     const locks = useDraft((draft) => draft.locks);
+    const doubts = useDoubtfulLetters();
     if (!alphabet) return null;
     // Between frames, since a lock redraws the key, the output and the picture as well.
     return (
         <Deferred>
-            <WorksheetCard inputText={inputText} clear={clear} alphabet={alphabet} locks={locks} />
+            <WorksheetCard
+                inputText={inputText}
+                clear={clear}
+                alphabet={alphabet}
+                locks={locks}
+                doubts={doubts}
+            />
         </Deferred>
     );
 }

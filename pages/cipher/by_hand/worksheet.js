@@ -9,7 +9,6 @@ import { useReveal } from '../../../components/scroll_page';
 import { plainLetterOf } from '../../../core/letter_locks';
 import { ALPHABET } from '../../../core/text/alphabet';
 import { wrapLines } from '../../../core/text/lines';
-import { useDoubtfulLetters } from '../../../state/solve_result';
 import { CARD_PADDING, PAGE_GAP, SMALL_GAP } from '../../../theme';
 import { LetterPad } from './letter_pad';
 import { CELL_WIDTH, LetterRows, PlainLetter, ROWS_PADDING } from './letter_rows';
@@ -44,7 +43,7 @@ function describe({ isLocked, isDoubtful }) {
 }
 
 /** A page of the text with its reading, over the pad that changes it. */
-export function Worksheet({ text, alphabet, locks }) {
+export function Worksheet({ text, alphabet, locks, doubts }) {
     const window = useWindowDimensions();
     const [width, setWidth] = useState(window.width - 2 * (PAGE_GAP + CARD_PADDING));
     const [wanted, select] = useState(null);
@@ -57,7 +56,6 @@ export function Worksheet({ text, alphabet, locks }) {
         },
         [reveal],
     );
-    const doubts = useDoubtfulLetters();
 
     const cellWidth = CELL_WIDTH * window.fontScale;
     const columns = Math.max(1, Math.floor((width - 2 * ROWS_PADDING) / cellWidth));

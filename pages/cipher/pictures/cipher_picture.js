@@ -28,14 +28,8 @@ function Sentence({ text, place }) {
     );
 }
 
-function Picture() {
+function Picture({ cipher, mode, typedKey, text, clear }) {
     const styles = useStyles();
-    const cipher = useDraft((draft) => draft.cipher);
-    const mode = useDraft((draft) => draft.mode);
-    const typedKey = useDraft((draft) => draft.keys[cipher]);
-    // The output's own input, which trails typing as the output does.
-    const text = useOutput((shown) => shown.inputText);
-    const clear = useOutput((shown) => shown.clear);
     const { fontScale } = useWindowDimensions();
     const [width, setWidth] = useState(0);
 
@@ -74,6 +68,21 @@ function Picture() {
     );
 }
 
+/** Follows the draft between frames, so that the output is drawn first. */
+function DraftPicture() {
+    const cipher = useDraft((draft) => draft.cipher);
+    const mode = useDraft((draft) => draft.mode);
+    const typedKey = useDraft((draft) => draft.keys[cipher]);
+    // The output's own input, which trails typing as the output does.
+    const text = useOutput((shown) => shown.inputText);
+    const clear = useOutput((shown) => shown.clear);
+    return (
+        <Deferred>
+            <Picture cipher={cipher} mode={mode} typedKey={typedKey} text={text} clear={clear} />
+        </Deferred>
+    );
+}
+
 /** The cipher at work on the user's own text and key. The sentence under the picture is its spoken form too. */
 export function CipherPicture() {
     const isOpen = useSettings(({ showsPicture }) => showsPicture);
@@ -90,7 +99,7 @@ export function CipherPicture() {
                 />
             }
         >
-            {isOpen && <Picture />}
+            {isOpen && <DraftPicture />}
         </Card>
     );
 }

@@ -34,7 +34,8 @@ function Bar() {
             aria-valuenow={percent}
             style={styles.track}
         >
-            <View style={[styles.done, { width: `${percent}%` }]} />
+            {/* Scaled, since each change of a width would lay the page out again. */}
+            <View style={[styles.done, { transform: [{ scaleX: percent / 100 }] }]} />
         </View>
     );
 }
@@ -105,6 +106,6 @@ const useStyles = themedStyles((palette) => ({
     status: { gap: PAGE_GAP, paddingLeft: SMALL_GAP },
     words: { flex: 1, gap: 4 },
     track: { height: 4, borderRadius: 2, overflow: 'hidden', backgroundColor: palette.rule },
-    done: { height: '100%', backgroundColor: palette.accent },
+    done: { height: '100%', transformOrigin: 'left', backgroundColor: palette.accent },
     best: { gap: 2 },
 }));

@@ -71,6 +71,9 @@ export function SolveSection() {
     // Between frames, since a Swap has a whole new text to lay out first.
     const isDecrypting = useDeferredValue(useDraft(({ mode }) => mode === 'decrypt'));
     const state = useSolverRun((run) => run.state);
+    const isRunning = state === 'running';
+    // Likewise, since the key found redraws its panel and the output first.
+    const hasOutcome = !useDeferredValue(isRunning) && !isRunning;
     const waiting = useSolverRun((run) => run.waiting);
     const [latest, reveal] = useReveal();
     // A frame later, when a phone too has laid the result out.
@@ -78,9 +81,8 @@ export function SolveSection() {
         if (state === 'idle') return;
         const frame = requestAnimationFrame(reveal);
         return () => cancelAnimationFrame(frame);
-    }, [state, reveal]);
+    }, [state, hasOutcome, reveal]);
 
-    const isRunning = state === 'running';
     if (!isDecrypting && !isRunning && !waiting) return null;
     return (
         <View style={styles.section}>
@@ -89,7 +91,7 @@ export function SolveSection() {
             {(isRunning || isDecrypting) && (
                 <View ref={latest} collapsable={false} style={styles.section}>
                     {isRunning ? <Progress /> : <Actions />}
-                    {!isRunning && <Outcome state={state} />}
+                    {hasOutcome && <Outcome state={state} />}
                 </View>
             )}
         </View>
