@@ -64,19 +64,11 @@ function placeOfChange(before, after) {
 
 const isSameOutput = (one, other) => one.output === other.output && one.clear === other.clear;
 
-/** Word breaks go in the hidden part alone, which keeps the white space that sets it off. */
-async function withWordBreaks(output, clear) {
-    const { before, hidden, after } = partsOf(output, clear);
-    const trimmed = hidden.trim();
-    const spaced = await splitWords(trimmed, clear);
-    return before + hidden.replace(trimmed, () => spaced) + after;
-}
-
 async function showWordBreaks() {
     const { output, clear, suitsWordBreaks, wantsWordBreaks, spaced } = useOutput.getState();
     if (!suitsWordBreaks || !wantsWordBreaks || spaced !== null) return;
     try {
-        const withBreaks = await withWordBreaks(output, clear);
+        const withBreaks = await splitWords(output, clear);
         if (isSameOutput(useOutput.getState(), { output, clear })) useOutput.setState({ spaced: withBreaks });
     } catch (error) {
         useOutput.setState({ wantsWordBreaks: false });

@@ -40,9 +40,11 @@ export const readSettingsRow = (row) =>
 // What is noted about a text stands beside the key in `keyJson`, where it differs from these.
 const NO_NOTES = { clear: null, ...NO_HINTS };
 
+const areClearParts = ({ before, after, asides = [] }) =>
+    Array.isArray(asides) && [before, after, ...asides].every(isString);
+
 const NOTE_CHECKS = {
-    clear: (clear, text) =>
-        clear === null || ([clear.before, clear.after].every(isString) && holdsClear(text, clear)),
+    clear: (clear, text) => clear === null || (areClearParts(clear) && holdsClear(text, clear)),
     locks: areLocks,
     crib: isString,
     knownParts: (known) =>

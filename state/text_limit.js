@@ -12,8 +12,8 @@ const shortenText = (text, isCiphertext = false) =>
 export function shortenInput(text) {
     const { cipher, mode, keys, clear } = useDraft.getState();
     if (keys[cipher].moves === 'all') return text;
-    const { before, hidden, after } = partsOf(text, clear);
-    return before + shortenText(hidden, mode === 'decrypt') + after;
+    const { stretches, refill } = partsOf(text, clear);
+    return refill(stretches.map((stretch) => shortenText(stretch, mode === 'decrypt')));
 }
 
 /**

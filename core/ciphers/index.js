@@ -1,5 +1,5 @@
 import { takeMoving } from '../text/characters';
-import { partsOf } from '../text/clear_parts';
+import { cutLike, partsOf } from '../text/clear_parts';
 import { foldUnlessClear } from '../text/fold';
 import { fitsLimit, joinMessage, splitMessage, TOO_LONG } from '../text/message';
 import { caesar } from './caesar';
@@ -43,14 +43,18 @@ export function runOnCharacters({ cipher, mode, key, clear }, text) {
     return mode === 'encrypt' ? moved : foldUnlessClear(moved, clear);
 }
 
-function outputOf(job, text, settings) {
-    if (job.key.moves !== 'all')
-        return joinMessage(runOnLetters(job, splitMessage(text, job.clear)), settings);
-    // Remove and blocks would destroy such a ciphertext.
-    const output = runOnCharacters(job, text);
-    return settings?.outputCase === 'upper'
-        ? output.replace(/[a-z]+/g, (word) => word.toUpperCase())
-        : output;
+/** What the cipher makes of each stretch. The key runs on from one to the next, but each is laid out alone. */
+function outputsOf(job, { hidden, stretches }, settings) {
+    if (job.key.moves === 'all') {
+        // Remove and blocks would destroy such a ciphertext.
+        const output = runOnCharacters(job, hidden);
+        const isUpper = settings?.outputCase === 'upper';
+        return cutLike(stretches, isUpper ? output.replace(/[a-z]+/g, (word) => word.toUpperCase()) : output);
+    }
+    const split = (text) => splitMessage(text, job.clear);
+    const message = runOnLetters(job, split(hidden));
+    const messages = stretches.length > 1 ? cutLike(stretches, joinMessage(message)).map(split) : [message];
+    return messages.map((each) => joinMessage(each, settings));
 }
 
 /** Encrypts or decrypts all but the `clear` parts. Bad input gives a blank output and the reason. */
@@ -60,6 +64,6 @@ export function applyCipher({ cipher, mode, key: typedKey, text, clear, settings
     const { key, error } = readKey(cipher, typedKey);
     if (error) return { output: '', error };
     if (!fitsLimit(text)) return { output: '', error: TOO_LONG };
-    const { before, hidden, after } = partsOf(text, clear);
-    return { output: before + outputOf({ cipher, mode, key, clear }, hidden, settings) + after, error: null };
+    const parts = partsOf(text, clear);
+    return { output: parts.refill(outputsOf({ cipher, mode, key, clear }, parts, settings)), error: null };
 }

@@ -1,5 +1,6 @@
 import { runInSlices } from '../slices';
 import { toCapitals } from '../text/alphabet';
+import { partsOf } from '../text/clear_parts';
 import { joinMessage, splitMessage } from '../text/message';
 import { createRespacer } from '../text/punctuation';
 import { loadWords } from './model';
@@ -78,5 +79,17 @@ function* breakIntoWords(text, clear, model) {
     return pieces.join('') + respace(gaps.slice(last).join(''), { isLast: true });
 }
 
+/** Word breaks go in the hidden stretches alone, which keep the white space that sets them off. */
+function* breakStretches(text, clear, model) {
+    const { stretches, refill } = partsOf(text, clear);
+    const spaced = [];
+    for (const stretch of stretches) {
+        const words = yield* breakIntoWords(stretch.trim(), clear, model);
+        spaced.push(stretch.replace(stretch.trim(), () => words));
+        yield;
+    }
+    return refill(spaced);
+}
+
 /** The text without its block spaces, and with a space at each likely word break. One that has them is left alone. */
-export const splitWords = async (text, clear) => runInSlices(breakIntoWords(text, clear, await loadWords()));
+export const splitWords = async (text, clear) => runInSlices(breakStretches(text, clear, await loadWords()));

@@ -4,6 +4,8 @@ import { joinMessage } from '../text/message';
 
 const OPENING_LETTERS = 50;
 const EXCERPT_LETTERS = 16;
+// Longer than a pair of coordinates. A ruled line would fill the excerpt.
+const LONG_GAP = /[^A-Za-z]{24,}/g;
 
 /** Some letters of a plaintext with what stands between them, in one line. */
 function excerptOf({ letters, cases, gaps }, from, count) {
@@ -11,6 +13,7 @@ function excerptOf({ letters, cases, gaps }, from, count) {
     const between = [before, ...gaps.slice(from + 1, from + count + 1)];
     return joinMessage({ letters: part(letters), cases: part(cases), gaps: between })
         .replace(/\s+/g, ' ')
+        .replace(LONG_GAP, ' … ')
         .trim();
 }
 

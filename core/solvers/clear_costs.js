@@ -1,9 +1,10 @@
-// What a text costs as typed, from each of its ends inward, for as far as it may be clear.
+// What the parts of a text that may be clear cost as typed.
 import { RANDOM_LETTER_COST } from '../english/costs';
 import { flagRebate } from '../english/flag_label';
 import { createJudge } from '../english/judge';
 import { oddityCost } from '../english/oddities';
 import { ALPHABET } from '../text/alphabet';
+import { possibleAsides } from '../text/asides';
 import { capitalsOf, splitMessage } from '../text/message';
 
 // A walk ends this far into what reads worse than chance: about 40 letters of ciphertext, and more than any name.
@@ -15,15 +16,13 @@ const CONTEXT_CHARACTERS = 20;
 const LAST_WORD = /[A-Za-z']+[^A-Za-z{]*$/;
 
 /**
- * Gives each edge a `head` and a `tail`, if the walk from that end reaches it: the `letters` up to there, their
- * `cost` as typed, and their `gain` over random letters.
+ * Gives `price(from, to, firstOf)`: how many `letters` that piece has, their `cost` as typed, and their `gain` over
+ * random letters. `firstOf(letters)` says where they begin among all letters.
  */
-export function* priceEdges(edges, { text, letters, isNew }, model) {
+function createPricer({ text, isNew }, model) {
     const judge = createJudge(model);
-    const pieces = [];
 
-    function* price(i, firstOf) {
-        const [from, to] = [edges[i].at, edges[i + 1].at];
+    return function* price(from, to, firstOf) {
         const capitals = capitalsOf(text.slice(from, to));
         const { length } = capitals;
         if (length === 0) return { letters: 0, cost: 0, gain: 0 };
@@ -44,8 +43,14 @@ export function* priceEdges(edges, { text, letters, isNew }, model) {
             cost: (cost + (isKeyRow ? 0 : oddityCost(message))) * newShare,
             gain: chance - cost,
         };
-    }
+    };
+}
 
+/** Gives each edge a `head` and a `tail`, if the walk from that end reaches it: the price of the text up to there. */
+export function* priceEdges(edges, whole, model) {
+    const { letters } = whole;
+    const price = createPricer(whole, model);
+    const pieces = [];
     for (const [side, first, step] of [
         ['head', 0, 1],
         ['tail', edges.length - 1, -1],
@@ -54,7 +59,7 @@ export function* priceEdges(edges, { text, letters, isNew }, model) {
         for (let i = first, best = 0; edges[i + step] && sum.gain > best - DEEPEST_LOSS; i += step) {
             const firstOf = (length) => (step > 0 ? sum.letters : letters.length - sum.letters - length);
             const at = Math.min(i, i + step);
-            const piece = (pieces[at] ??= yield* price(at, firstOf));
+            const piece = (pieces[at] ??= yield* price(edges[at].at, edges[at + 1].at, firstOf));
             sum = edges[i + step][side] = {
                 letters: sum.letters + piece.letters,
                 cost: sum.cost + piece.cost,
@@ -63,4 +68,17 @@ export function* priceEdges(edges, { text, letters, isNew }, model) {
             best = Math.max(best, sum.gain);
         }
     }
+}
+
+/** The possible asides of a text, each with its price and its `first` letter. */
+export function* priceAsides(whole, model) {
+    const price = createPricer(whole, model);
+    const priced = [];
+    for (const aside of possibleAsides(whole.text)) {
+        const last = priced[priced.length - 1] ?? { from: 0, first: 0 };
+        const first = last.first + capitalsOf(whole.text.slice(last.from, aside.from)).length;
+        priced.push({ ...aside, first, ...(yield* price(aside.from, aside.to, () => first)) });
+        yield;
+    }
+    return priced;
 }

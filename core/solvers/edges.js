@@ -9,7 +9,7 @@ const KINDS = [
     { before: /[:：][ \u00a0](?=.)|[:：](?=[A-Za-z])/g, cost: 6 },
     { before: /["“«‘`[(](?=.)/g, after: /["”»`\]]|[ \u00a0][([]|[ \u00a0](?:[–—]|--?[ \u00a0])/g, cost: 9 },
     // Any ciphertext with punctuation has these, so they are the least telling.
-    { before: /[.!?)\-–—]["”’)]?[ \u00a0](?=.)/g, after: /([.!?]["”’)]?)[ \u00a0](?=.)/g, cost: 12 },
+    { before: /[.!?)\]\-–—>=|]["”’)]?[ \u00a0](?=.)/g, after: /([.!?]["”’)]?)[ \u00a0](?=.)/g, cost: 12 },
 ];
 
 // Dearer than any view that is searched, so a split at a mere space needs words that read well as typed.

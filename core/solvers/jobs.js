@@ -14,10 +14,14 @@ export const fewestToTry = (cipher) => SEARCHES[cipher].fewestAnyway ?? SEARCHES
  */
 export function* openView(view, whole, crib) {
     if (view.ciphertext) return view;
-    const { hidden, clear, first, count } = view;
+    const { hidden, clear, first, end, asides } = view;
     view.folded = hidden === whole.text ? whole : yield* readCiphertext(hidden);
     view.ciphertext = clear?.skipsAccents ? yield* readCiphertext(hidden, clear) : view.folded;
-    const clearLetters = [whole.letters.subarray(0, first), whole.letters.subarray(first + count)];
+    const clearLetters = [
+        [0, first],
+        ...asides.map((aside) => [aside.first, aside.first + aside.letters]),
+        [end],
+    ].map((range) => whole.letters.subarray(...range));
     view.crib = clearLetters.some((letters) => placeOfCrib(letters, crib) >= 0) ? NO_CRIB : crib;
     return view;
 }

@@ -10,11 +10,11 @@ const COMPARED_LETTERS = 2000;
 export const NO_READING = { margin: -Infinity, mean: Infinity };
 
 /** In what share of the letters that `reading` deciphers the other one differs. */
-function differingShare({ letters, view: { first, count } }, other) {
-    const end = first + Math.min(count, COMPARED_LETTERS);
+function differingShare({ letters, view: { first, end } }, other) {
+    const count = Math.min(end - first, COMPARED_LETTERS);
     let differing = 0;
-    for (let i = first; i < end; i++) if (letters[i] !== other.letters[i]) differing++;
-    return differing / (end - first);
+    for (let i = first; i < first + count; i++) if (letters[i] !== other.letters[i]) differing++;
+    return differing / count;
 }
 
 const areSame = (a, b) => a.every((item, i) => item === b[i]);
@@ -22,7 +22,7 @@ const areSame = (a, b) => a.every((item, i) => item === b[i]);
 /** Whether two readings give the same letters, with the same gaps between them. */
 export function areTwins(a, b) {
     const from = Math.min(a.view.first, b.view.first);
-    const to = Math.max(a.view.first + a.view.count, b.view.first + b.view.count);
+    const to = Math.max(a.view.end, b.view.end);
     const [gaps, others] = [a.message.gaps, b.message.gaps];
     return (
         areSame(a.letters.subarray(from, to), b.letters.subarray(from, to)) &&

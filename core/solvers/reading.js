@@ -29,6 +29,17 @@ export function* decipher(cipher, key, { clear, hidden, ciphertext }) {
     return splitMessage(plain);
 }
 
+/** The letters of the whole output: the `plain` ones in the places that the view hides. */
+function amongClearLetters(plain, { first, end, asides }, whole) {
+    const letters = whole.letters.slice();
+    let [place, used] = [first, 0];
+    for (const next of [...asides, { first: end, letters: 0 }]) {
+        letters.set(plain.subarray(used, (used += next.first - place)), place);
+        place = next.first + next.letters;
+    }
+    return letters;
+}
+
 /** Gives `weigh(message, view, keyCost, traits, bestMean)`: a reading's figures. */
 export function createScale(whole, model) {
     const judge = createJudge(model);
@@ -56,7 +67,7 @@ export function createScale(whole, model) {
 
     return function* weigh(message, view, keyCost, traits, bestMean = Infinity) {
         const { bendsText } = traits;
-        const { folded, first } = view;
+        const { folded } = view;
         const place = placeOfCrib(message.letters, view.crib);
         const lacksCrib = place < 0;
         const crib = lacksCrib ? [] : view.crib;
@@ -73,14 +84,12 @@ export function createScale(whole, model) {
         const isByWords = crib.length === 0 && !priced.isForeign;
         const lead = folded.chanceCost - cost;
 
-        const letters = whole.letters.slice();
-        letters.set(message.letters, first);
         const margin = Math.min(gain, lead - view.splitCost);
         return {
             ...priced,
             message,
             view,
-            letters,
+            letters: amongClearLetters(message.letters, view, whole),
             traits,
             lacksCrib,
             margin,

@@ -16,7 +16,9 @@ const isSettled = (leader) =>
     isConvincing(leader) || (leader.margin >= LIMITS.convincingMargin && isClaimed(verdictOn(leader)));
 
 /** Whether the leader's cipher could do better under another view, with the letters that both hide read as well. */
-export function mayGainUnder({ first, count, cost }, { view, costsTo }) {
+export function mayGainUnder({ first, count, cost, asides }, { view, costsTo }) {
+    // Past an aside the two do not give a letter the same place, so its cost under one says nothing of the other.
+    if (asides.length + view.asides.length > 0) return true;
     const costUpTo = (letter) => costsTo[Math.max(0, Math.min(costsTo.length - 1, letter - view.first))];
     const shared = Math.min(first + count, view.first + view.count) - Math.max(first, view.first);
     const saved = costUpTo(first) + costUpTo(Infinity) - costUpTo(first + count);

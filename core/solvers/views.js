@@ -1,14 +1,17 @@
 // A view splits the input into ciphertext and clear parts. Its `cost` is that of the clear parts as typed, and of
 // the split itself, so that readings under all views stand on one scale.
 import { topItems } from '../analysis/top_items';
+import { textsOf } from '../text/asides';
+import { clearOrNull, partsOf } from '../text/clear_parts';
 import { accentedLettersOf } from '../text/fold';
-import { priceEdges } from './clear_costs';
+import { withAsides } from './aside_views';
+import { priceAsides, priceEdges } from './clear_costs';
 import { edgesOf } from './edges';
 
 // A view that is this much less likely than the first, before any key is known, is not searched.
 export const WORST_LAG = 40;
 const MOST_SPLITS = 6;
-// More than an oddity, so that a space is set aside only where that mends a reading.
+// More than an oddity, so that a space is left clear only where that mends a reading.
 const STRAY_SPACE_COST = 13;
 // This app writes no accented letter into a ciphertext, so one that is there was more likely passed over.
 const FOLDED_ACCENT_COST = 5;
@@ -56,8 +59,8 @@ const dearer = (view, cost) => ({
     lag: view.lag + cost,
 });
 
-/** The view, and those that set aside one or all of the spaces at either end. */
-function withSpacesAside(view, text) {
+/** The view, and those that leave clear one or all of the spaces at either end. */
+function withClearSpaces(view, text) {
     const hidden = text.slice(view.from, view.to);
     const choices = (spaces) => [...new Set([0, Math.min(1, spaces), spaces])];
     // A line break holds its place anyway, so only what stands beside it can be astray.
@@ -74,14 +77,15 @@ function withSpacesAside(view, text) {
     );
 }
 
-function withAccentsAside(view, text) {
+function withClearAccents(view, text) {
     if (accentedLettersOf(text.slice(view.from, view.to)).length === 0) return [view];
     return [{ ...view, skipsAccents: true }, dearer(view, FOLDED_ACCENT_COST)];
 }
 
 /**
  * The views of a text worth searching, likeliest first, and always the whole text. Each has its `clear` parts, its
- * `hidden` text, which is `count` letters from the `first`, and its `lag` behind the likeliest.
+ * `hidden` text, which is the `count` letters from the `first` to the `end` but for its `asides`, and its `lag`
+ * behind the likeliest.
  * It `repeatsLetters` if an earlier view hides the same letters, and differs only in the characters around them.
  */
 export function* viewsOf(whole, model, fewestLetters, atAnySpace = false) {
@@ -97,29 +101,33 @@ export function* viewsOf(whole, model, fewestLetters, atAnySpace = false) {
             ),
         );
     }
+    const asides = yield* priceAsides(whole, model);
     const candidates = splits
-        .flatMap((view) => withSpacesAside(view, text))
-        .flatMap((view) => withAccentsAside(view, text))
+        .map((split) => ({ ...split, end: split.first + split.count, asides: [] }))
+        .flatMap((view) => withClearSpaces(view, text))
+        .flatMap((view) => withAsides(view, text, asides, fewestLetters))
+        .flatMap((view) => withClearAccents(view, text))
         .sort(byLag);
 
     const views = [];
     const letterRuns = new Set();
     for (const { from, to, skipsAccents = false, ...view } of candidates) {
         const lag = view.lag - candidates[0].lag;
-        const isAll = to - from === text.length;
-        const [before, hidden, after] = [text.slice(0, from), text.slice(from, to), text.slice(to)];
+        const isAll = to - from === text.length && view.asides.length === 0;
         const letterRun = [view.first, view.count, skipsAccents].join();
         if (!isAll && (lag > WORST_LAG || views.length >= 2 * MOST_SPLITS)) continue;
-        const clear = isAll && !skipsAccents ? null : { before, after, skipsAccents };
+        const [before, after] = [text.slice(0, from), text.slice(to)];
+        const clear = clearOrNull({ before, after, skipsAccents, asides: textsOf(view.asides) });
         views.push({
             ...view,
-            id: [from, to, skipsAccents],
+            id: [from, to, view.count, skipsAccents],
             lag,
             clear,
-            hidden,
+            hidden: partsOf(text, clear).hidden,
             repeatsLetters: letterRuns.has(letterRun),
         });
         letterRuns.add(letterRun);
+        yield;
     }
     return views;
 }

@@ -1,24 +1,32 @@
-import { isAnotherText } from './change';
-import { holdsClear, partsOf } from './clear_parts';
+import { pickAsides, possibleAsides, textsOf } from './asides';
+import { changeBetween, isAnotherText } from './change';
+import { clearOrNull, holdsClear, partsOf } from './clear_parts';
 import { accentedLettersOf } from './fold';
 
-// A hidden part as long as this does not turn up in another text by chance.
+// A middle as long as this does not turn up in another text by chance.
 const UNMISTAKABLE_LENGTH = 12;
 
 /** `{ before, after }` once an edit has been made, or null if it cut across the edge of one. */
 function endsAfterEdit(clear, oldText, text) {
     if (holdsClear(text, clear)) return clear;
-    const { before, hidden, after } = partsOf(oldText, clear);
-    if (hidden === '') return null;
-    if (text.endsWith(hidden + after)) return { before: text.slice(0, -(hidden + after).length), after };
-    if (text.startsWith(before + hidden)) return { before, after: text.slice((before + hidden).length) };
-    const start = before && after && hidden.length >= UNMISTAKABLE_LENGTH ? text.indexOf(hidden) : -1;
-    return start < 0 ? null : { before: text.slice(0, start), after: text.slice(start + hidden.length) };
+    const { before, middle, after } = partsOf(oldText, clear);
+    if (middle === '') return null;
+    if (text.endsWith(middle + after)) return { before: text.slice(0, -(middle + after).length), after };
+    if (text.startsWith(before + middle)) return { before, after: text.slice((before + middle).length) };
+    const start = before && after && middle.length >= UNMISTAKABLE_LENGTH ? text.indexOf(middle) : -1;
+    return start < 0 ? null : { before: text.slice(0, start), after: text.slice(start + middle.length) };
 }
 
-/** Clear parts as the draft holds them: null if they leave nothing alone. */
-export const clearOrNull = ({ before = '', after = '', skipsAccents = false }) =>
-    before || after || skipsAccents ? { before, after, skipsAccents } : null;
+/** The texts of the asides that an edited `middle` still has. One takes in an edit made inside it. */
+function asidesAfterEdit(asides, oldMiddle, middle) {
+    const { start, removed } = changeBetween(oldMiddle, middle);
+    const edited = pickAsides(possibleAsides(oldMiddle), asides).find(
+        ({ from, to }) => from < start && start + removed.length < to,
+    );
+    const possible = possibleAsides(middle);
+    const texts = [...asides, possible.find(({ from }) => from === edited?.from)?.text];
+    return textsOf(pickAsides(possible, texts));
+}
 
 /**
  * The `clear` parts once a text has been edited. They take in an edit made inside one of them. `wasCut` says
@@ -28,6 +36,11 @@ export function followEdit(clear, oldText, text) {
     const ends = endsAfterEdit(clear, oldText, text);
     const isSameText = !isAnotherText(oldText, text);
     const skipsAccents = clear.skipsAccents && isSameText && accentedLettersOf(text).length > 0;
-    if (ends === clear && skipsAccents === clear.skipsAccents) return { clear, wasCut: false };
-    return { clear: clearOrNull({ ...ends, skipsAccents }), wasCut: !ends && isSameText };
+    const asides =
+        clear.asides && ends
+            ? asidesAfterEdit(clear.asides, partsOf(oldText, clear).middle, partsOf(text, ends).middle)
+            : undefined;
+    if (ends === clear && skipsAccents === clear.skipsAccents && String(asides) === String(clear.asides))
+        return { clear, wasCut: false };
+    return { clear: clearOrNull({ ...ends, skipsAccents, asides }), wasCut: !ends && isSameText };
 }

@@ -24,8 +24,14 @@ function quote(part) {
     return `“${cut}${words.length > QUOTED_CHARACTERS ? '…' : ''}”`;
 }
 
-function nameParts({ before, after, skipsAccents }) {
-    const names = [...[before, after].filter(Boolean).map(quote), skipsAccents && 'accented letters'];
+function nameParts({ before, after, skipsAccents, asides }) {
+    const inside = asides && (asides.length > 1 ? 'labels or notes inside' : quote(asides[0]));
+    const names = [
+        before && quote(before),
+        inside,
+        after && quote(after),
+        skipsAccents && 'accented letters',
+    ];
     return [...new Set(names.filter(Boolean))].join(', ');
 }
 

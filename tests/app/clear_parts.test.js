@@ -93,6 +93,35 @@ describe('a label and a last line that are clear', () => {
     });
 });
 
+describe('an aside', () => {
+    const clear = { before: '', after: '', skipsAccents: false, asides: ['[by the gate]'] };
+    const PLAIN = 'Meet me [by the gate] at noon';
+    beforeEach(() => act(() => changeDraft({ inputText: 'Phhw ph [by the gate] dw qrrq', clear })));
+
+    test('is named, and outlives Swap and a restart', async () => {
+        await press('button', 'Swap');
+        await relaunch();
+        await press('button', 'Swap');
+        expect(output()).toBe(PLAIN);
+        expectText('Left clear: “[by the gate]”');
+    });
+
+    test('follows an edit inside it, and ends when it is deleted', async () => {
+        await type('Input', 'Phhw ph [by the old gate] dw qrrq');
+        expect(output()).toBe('Meet me [by the old gate] at noon');
+        await type('Input', 'Phhw ph [by the old gate] dw qrrq [wrgdb]');
+        expect(output()).toBe('Meet me [by the old gate] at noon [today]');
+        await type('Input', 'Phhw ph dw qrrq [wrgdb]');
+        expect(screen.queryByText(/^Left clear/)).toBeNull();
+    });
+
+    test('is left alone by Words', async () => {
+        await act(() => changeDraft({ inputText: 'PHHWPHWKHUHWRPRUURZ [by the gate] DWQRRQRUODWHU', clear }));
+        await press('switch', 'Words');
+        expect(output()).toBe('MEET ME THERE TOMORROW [by the gate] AT NOON OR LATER');
+    });
+});
+
 describe('an accented letter in a ciphertext', () => {
     beforeEach(async () => {
         await chooseCipher('Vigenère');

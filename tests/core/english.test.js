@@ -109,9 +109,9 @@ test('a word may follow the second-best split', async () => {
 });
 
 test('word breaks keep an accented letter that is clear', async () => {
-    expect(await splitWords('meetatthecafébehindthestation', { skipsAccents: true })).toBe(
-        'meet at the café behind the station',
-    );
+    expect(
+        await splitWords('meetatthecafébehindthestation', { before: '', after: '', skipsAccents: true }),
+    ).toBe('meet at the café behind the station');
 });
 
 test.each([

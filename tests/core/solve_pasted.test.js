@@ -28,6 +28,11 @@ test.each([
         'Hint\nBehind the sign\n\nA|B|C|D|E|F|G|H|I|J|K|L|M\nN|O|P|Q|R|S|T|U|V|W|X|Y|Z',
         {},
     ],
+    [
+        'Hint 1: Ybbx hc\nHint 2: Vg vf terra\nHint 3: Arne gur orapu',
+        'Hint 1: Look up\nHint 2: It is green\nHint 3: Near the bench',
+        {},
+    ],
     ['HTB{haqre_gur_byq_fgbar_oevqtr}', 'HTB{under_the_old_stone_bridge}', {}],
     ['actf{wpfgt_vjg_qnf_uvqpg_dtkfig}', 'actf{under_the_old_stone_bridge}', {}],
     ['qrzbPGS{haqre_gur_byq_fgbar_oevqtr}', 'demoCTF{under_the_old_stone_bridge}', { clear: null }],
@@ -63,6 +68,8 @@ const AROUND = [
     ['The message was: "', '" (from the second drawer)'],
     ['What does this say? ', '\n\nA clue: V stands for U'],
     [' ', '  \n'],
+    ['[Stage 2] ', ''],
+    ['Clue 4 -> ', ''],
 ];
 
 test.each(KEYS)('%s with %j is read between any clear parts', async (cipher, key) => {
@@ -70,6 +77,74 @@ test.each(KEYS)('%s with %j is read between any clear parts', async (cipher, key
         const { output, verdict } = await solved(cipher, before + encrypt(cipher, key, PLAIN) + after);
         expect([output, verdict]).toEqual([before + PLAIN + after, 'english']);
     }
+});
+
+const ASIDES = ['\nPart two: ', '\r\n\r\nThe second note\r\n', '[not the wooden one]'];
+
+test.each(KEYS)('%s with %j is read around an aside', async (cipher, key) => {
+    const place = PLAIN.indexOf(' ', PLAIN.length / 2) + 1;
+    for (const aside of ASIDES) {
+        const around = (text) => `Part one: ${text.slice(0, place)}${aside}${text.slice(place)}`;
+        expect(await solved(cipher, around(encrypt(cipher, key, PLAIN)))).toMatchObject({
+            output: around(PLAIN),
+            verdict: 'english',
+            clear: { asides: [aside] },
+        });
+    }
+});
+
+test('the speakers of a dialogue are asides, though names read no better than chance', async () => {
+    const text =
+        'Ann: Jurer qvq lbh uvqr gur xrl?\nBob: Haqre gur zng.\nAnn: Vg vf abg gurer.\nBob: Ybbx ntnva.';
+    expect((await solved('unknown', text)).output).toBe(
+        'Ann: Where did you hide the key?\nBob: Under the mat.\nAnn: It is not there.\nBob: Look again.',
+    );
+});
+
+test('a ruled line does not fill a key’s opening', async () => {
+    expect((await solved('caesar', `Uryyb ${'='.repeat(60)} jbeyq`)).opening).toBe('Hello … world');
+});
+
+test('brackets and labels that were enciphered are no asides', async () => {
+    const plain = 'Look under the [big] stone by the gate.\nThen: walk north (not far) and dig.';
+    const run = await solved('unknown', encrypt('vigenere', { keyword: 'MOON' }, plain));
+    expect(run).toMatchObject({ output: plain, clear: null });
+});
+
+test.each(['(GPS)', '(km nw)'])('an enciphered %j is deciphered under any shift', async (part) => {
+    const plain = `Take a bearing ${part} from the old stone bridge.`;
+    for (let shift = 1; shift < 26; shift++)
+        expect((await solved('caesar', encrypt('caesar', { shift }, plain))).output).toBe(plain);
+});
+
+test('a short aside is found though the whole text convinces, and its key is shown once', async () => {
+    const around = (text) => text.replace(/, /, ' (see map), ');
+    for (let shift = 1; shift < 26; shift++) {
+        const { output, candidates } = await solved('caesar', around(encrypt('caesar', { shift }, PLAIN)));
+        expect(output).toBe(around(PLAIN));
+        expect(candidates.filter(({ key }) => key.shift === shift)).toHaveLength(1);
+    }
+});
+
+test('a label of one letter is deciphered, though it reads better as typed', async () => {
+    const plain = PLAIN.replace(' in my', '\nQ: in my');
+    const text = encrypt('substitution', { alphabet: 'PHQGIUMEJYLNOFDXAKRCVSTZWB' }, plain);
+    expect((await solved('substitution', text)).clear).toBeNull();
+});
+
+test('a word that may or may not be an aside casts no doubt on the key', async () => {
+    for (let shift = 1; shift < 26; shift++) {
+        const text = encrypt('caesar', { shift }, PLAIN).replace(', ', ' (north), ');
+        expect(await solved('caesar', text)).toMatchObject({ key: { shift }, verdict: 'english' });
+    }
+});
+
+test('known words may stand in an aside', async () => {
+    const text = 'Ybbx haqre gur [largest] fgbar ol gur tngr.';
+    expect(await solved('caesar', text, { crib: 'largest' })).toMatchObject({
+        output: 'Look under the [largest] stone by the gate.',
+        verdict: 'english',
+    });
 });
 
 test('a key is shown once, and not again with the title garbled', async () => {
@@ -148,6 +223,27 @@ test('clear parts pass through every cipher and setting, and survive the way bac
                 );
             },
         ),
+    );
+});
+
+test('asides pass through every cipher and setting, and the key runs on past them', () => {
+    const settings = fc.record({ nonLetters: fc.constantFrom('keep', 'remove'), groupFive: fc.boolean() });
+    const asides = fc.array(fc.constantFrom(...ASIDES), { minLength: 2, maxLength: 2 });
+    fc.assert(
+        fc.property(fc.constantFrom(...KEYS), asides, settings, ([cipher, key], [one, other], format) => {
+            const around = (text) => text.slice(0, 4) + one + text.slice(4, 9) + other + text.slice(9);
+            const job = {
+                cipher,
+                key,
+                clear: { before: '', after: '', asides: [one, other] },
+                settings: format,
+            };
+            const { output } = applyCipher({ ...job, mode: 'encrypt', text: around('ATTACKATDAWN') });
+            expect(output).toBe(around(encrypt(cipher, key, 'ATTACKATDAWN')));
+            expect(applyCipher({ ...job, mode: 'decrypt', text: output }).output).toBe(
+                around('ATTACKATDAWN'),
+            );
+        }),
     );
 });
 
