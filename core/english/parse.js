@@ -1,5 +1,6 @@
 // What letters cost as a run of English words. Slower than quadgrams, and much harder to fool.
 
+import { LIMITS } from './verdict';
 import { UNKNOWN } from './word_model';
 import { beginParse, OUTLOOK, SPACER, STATE_SIZE, WORD_END, wordEndingAt } from './parse_step';
 
@@ -9,6 +10,8 @@ const REACH = 8;
 const COMEBACK = 25;
 // A few names at the start of a good text cost at most this much extra.
 const BAD_OPENING = 120;
+// No language costs this for each letter, and most searches go by no more letters than these.
+const NOISE = { mean: 16, letters: 1000 };
 // Most texts that are given up show it at once, so the first steps are short.
 const STEP = { least: 24, most: 400 };
 
@@ -40,8 +43,12 @@ export function createParse(model, spacing) {
 
     /** The same with pauses. It gives up once letters cost well over `ceiling` each, and says how far it got. */
     function* followInSteps(letters, ceiling = Infinity) {
+        // A key that opens with more noise than this is never claimed, even if all others are as bad.
+        const patience = ceiling < Infinity ? Math.max(NOISE.letters, LIMITS.brokenShare * length) : length;
+        const isNoise = (from, to) => costTo(to) - costTo(from) > NOISE.mean * (to - from);
         let done = 0;
         while (done < length && !(costTo(done) > ceiling * done + BAD_OPENING)) {
+            if (done > patience && isNoise(0, done) && isNoise(Math.floor(patience), done)) break;
             const step = Math.min(STEP.most, Math.max(STEP.least, done));
             follow(letters, done, (done = Math.min(length, done + step)));
             yield;

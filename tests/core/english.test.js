@@ -9,13 +9,14 @@ import { costAsWords, createParse, noBreaks } from '../../core/english/parse';
 import { runAtOnce } from '../../core/slices';
 import { toLetters } from '../../core/text/alphabet';
 import { splitMessage } from '../../core/text/message';
+import { ENGLISH, seededRandom } from '../support/samples';
 
 let words;
 beforeAll(async () => (words = await loadWords()));
 
-function judged(text) {
+function judged(text, ceiling) {
     const message = splitMessage(text);
-    return runAtOnce(createJudge(words)(message, runAtOnce(findNewLetters(message.letters))));
+    return runAtOnce(createJudge(words)(message, runAtOnce(findNewLetters(message.letters)), ceiling));
 }
 
 test('the last word of the vocabulary is known', () => {
@@ -32,6 +33,17 @@ test.each([
     ['the spelling of unknown words', 'he met mister brandleton', 'he met mister bnrtdlaeno'],
 ])('the judge knows %s', (_, better, worse) => {
     expect(judged(better).cost).toBeLessThan(judged(worse).cost - 20);
+});
+
+test('beside a rival that is noise too, the judge gives up only after a long opening of noise', () => {
+    const isFollowed = (noise, copies, ceiling) => {
+        const text = seededRandom(1).letters(noise) + ENGLISH.replace(/\W/g, '').repeat(copies);
+        return judged(text, ceiling).costsTo.length > text.length;
+    };
+    expect(isFollowed(2000, 1, 30)).toBe(false);
+    expect(isFollowed(2000, 1, Infinity)).toBe(true);
+    expect(isFollowed(2000, 20, 30)).toBe(true);
+    expect(isFollowed(400, 1, 30)).toBe(true);
 });
 
 test('a phrase typed again adds no cost, and so no evidence', () => {
