@@ -1,4 +1,5 @@
 // A job is one cipher's search on one view.
+import { isConvincing } from '../english/verdict';
 import { readCiphertext } from './ciphertext';
 import { placeOfCrib } from './known_words';
 import { NO_READING } from './ranking';
@@ -26,11 +27,15 @@ export function* openView(view, whole, crib) {
     return view;
 }
 
+/** Letters that read as English once moved were not also changed. */
+const provesShuffle = (leader) => leader?.traits.shufflesText && !leader.isForeign && isConvincing(leader);
+
 /** The jobs for some ciphers and views, likeliest view first. */
 export function jobsFor(ciphers, views, { whole, ranking, budget, hints, ...context }) {
     function* steps(job) {
         const { cipher, view } = job;
-        const { search, refusal } = SEARCHES[cipher];
+        const { search, refusal, shufflesText } = SEARCHES[cipher];
+        if (!shufflesText && provesShuffle(ranking.readings[0])) return;
         const { ciphertext, crib } = yield* openView(view, whole, hints.crib);
         const viewHints = { ...hints, crib };
         const { length } = ciphertext.letters;

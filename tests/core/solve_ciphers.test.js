@@ -2,6 +2,7 @@ import { uniq } from 'lodash';
 
 import { loadScorer } from '../../core';
 import { caesar } from '../../core/ciphers/caesar';
+import { vigenereSearch } from '../../core/solvers/vigenere';
 import { ALPHABET_KEY, decrypt, encrypt, ENGLISH, firstLetters, seededRandom } from '../support/samples';
 import { openings, solved, wrongShares } from '../support/solving';
 
@@ -110,3 +111,12 @@ test.each(['unknown', 'caesar', 'scytale', 'vigenere'])(
         expect(run).toMatchObject({ isAlreadyEnglish: true });
     },
 );
+
+test('a transposition that reads as English spares the searches that change letters', async () => {
+    const search = jest.spyOn(vigenereSearch, 'search');
+    expect((await solved('unknown', encrypt('scytale', { diameter: 7 }, PLAIN))).output).toBe(PLAIN);
+    expect(search).not.toHaveBeenCalled();
+    await solved('unknown', encrypt('caesar', { shift: 7 }, PLAIN));
+    expect(search).toHaveBeenCalled();
+    search.mockRestore();
+});
