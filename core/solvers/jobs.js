@@ -1,5 +1,4 @@
 // A job is one cipher's search on one view.
-import { isConvincing } from '../english/verdict';
 import { readCiphertext } from './ciphertext';
 import { placeOfCrib } from './known_words';
 import { NO_READING } from './ranking';
@@ -27,15 +26,11 @@ export function* openView(view, whole, crib) {
     return view;
 }
 
-/** Letters that read as English once moved were not also changed. */
-const provesShuffle = (leader) => leader?.traits.shufflesText && !leader.isForeign && isConvincing(leader);
-
 /** The jobs for some ciphers and views, likeliest view first. */
 export function jobsFor(ciphers, views, { whole, ranking, budget, hints, ...context }) {
     function* steps(job) {
         const { cipher, view } = job;
-        const { search, refusal, shufflesText } = SEARCHES[cipher];
-        if (!shufflesText && provesShuffle(ranking.readings[0])) return;
+        const { search, refusal } = SEARCHES[cipher];
         const { ciphertext, crib } = yield* openView(view, whole, hints.crib);
         const viewHints = { ...hints, crib };
         const { length } = ciphertext.letters;
@@ -51,7 +46,8 @@ export function jobsFor(ciphers, views, { whole, ranking, budget, hints, ...cont
 
     return views.flatMap((view) =>
         ciphers
-            .filter((cipher) => !view.repeatsLetters || SEARCHES[cipher].shufflesText)
-            .map((cipher) => ({ cipher, view, steps: steps({ cipher, view }) })),
+            .map((cipher) => ({ cipher, view, shufflesText: SEARCHES[cipher].shufflesText }))
+            .filter(({ shufflesText }) => !view.repeatsLetters || shufflesText)
+            .map((job) => ({ ...job, steps: steps(job) })),
     );
 }

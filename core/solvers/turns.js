@@ -25,9 +25,13 @@ export function mayGainUnder({ first, count, cost, asides }, { view, costsTo }) 
     return cost - view.cost + LEAST_MEAN * (count - Math.max(0, shared)) - saved < UNSEEN_GAIN;
 }
 
-function deservesTurn({ cipher, view }, leader, isFirstTurn) {
+/** Letters that read as English once moved were not also changed. */
+const provesShuffle = (leader) => leader?.traits.shufflesText && !leader.isForeign && isConvincing(leader);
+
+function deservesTurn({ cipher, view, shufflesText }, leader, isFirstTurn) {
     const [hasCipher, hasView] = [cipher === leader?.cipher, view === leader?.view];
     if (hasCipher && hasView) return true;
+    if (!shufflesText && provesShuffle(leader)) return false;
     if (view.lag > WORST_LAG && leader?.margin >= LIMITS.sureMargin && !hasView) return false;
     if (leader && isSettled(leader))
         return isFirstTurn && (hasView || (hasCipher && mayGainUnder(view, leader)));
@@ -35,8 +39,8 @@ function deservesTurn({ cipher, view }, leader, isFirstTurn) {
 }
 
 /**
- * Gives each job `{ cipher, view, steps }` a turn in order, round after round, until all have ended or the best
- * reading makes them pointless. Gives whether the `budget` ended them first.
+ * Gives each job `{ cipher, view, shufflesText, steps }` a turn in order, round after round, until all have ended or
+ * the best reading makes them pointless. Gives whether the `budget` ended them first.
  */
 export function* takeTurns(jobs, readings, budget) {
     for (let round = 0; jobs.length > 0; round++) {
