@@ -18,11 +18,9 @@ function endsAfterEdit(clear, oldText, text) {
 }
 
 /** The texts of the asides that an edited `middle` still has. One takes in an edit made inside it. */
-function asidesAfterEdit(asides, oldMiddle, middle) {
-    const { start, removed } = changeBetween(oldMiddle, middle);
-    const edited = pickAsides(possibleAsides(oldMiddle), asides).find(
-        ({ from, to }) => from < start && start + removed.length < to,
-    );
+function asidesAfterEdit(asides, oldParts, middle) {
+    const { start, removed } = changeBetween(oldParts.middle, middle);
+    const edited = oldParts.asides.find(({ from, to }) => from < start && start + removed.length < to);
     const possible = possibleAsides(middle);
     const texts = [...asides, possible.find(({ from }) => from === edited?.from)?.text];
     return textsOf(pickAsides(possible, texts));
@@ -38,7 +36,7 @@ export function followEdit(clear, oldText, text) {
     const skipsAccents = clear.skipsAccents && isSameText && accentedLettersOf(text).length > 0;
     const asides =
         clear.asides && ends
-            ? asidesAfterEdit(clear.asides, partsOf(oldText, clear).middle, partsOf(text, ends).middle)
+            ? asidesAfterEdit(clear.asides, partsOf(oldText, clear), partsOf(text, ends).middle)
             : undefined;
     if (ends === clear && skipsAccents === clear.skipsAccents && String(asides) === String(clear.asides))
         return { clear, wasCut: false };

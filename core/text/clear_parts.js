@@ -15,7 +15,7 @@ export const holdsClear = (text, { before, after }) =>
 /**
  * The `stretches` of a text that are not clear, and all of them as one `hidden` text, with a line break for each
  * aside, since no cipher moves that. `refill` gives the text with other stretches in their places.
- * All of it is hidden unless it holds the clear parts.
+ * The `asides` have their places in the `middle`. All of it is hidden unless it holds the clear parts.
  */
 export function partsOf(text, clear) {
     const { before, after, asides } = clear && holdsClear(text, clear) ? clear : { before: '', after: '' };
@@ -24,7 +24,7 @@ export function partsOf(text, clear) {
     const stretches = [...picked, {}].map(({ from }, i) => middle.slice(picked[i - 1]?.to, from));
     const refill = (others) =>
         before + others.map((each, i) => each + (picked[i]?.text ?? '')).join('') + after;
-    return { before, middle, after, stretches, hidden: stretches.join('\n'), refill };
+    return { before, middle, after, asides: picked, stretches, hidden: stretches.join('\n'), refill };
 }
 
 /** Cuts what a cipher made of a hidden text where that was joined from these `stretches`. */
